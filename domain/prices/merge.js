@@ -1,0 +1,52 @@
+// How published quotes join those already kept. Neither the order of files nor a repeat changes the result.
+import { commodityId } from '../crops/commodities.js';
+import { remember } from '../remember.js';
+import { daysBetween } from '../time.js';
+import { CHART_DAYS, MAX_SERIES } from './limits.js';
+import { seriesIdFinder } from './series.js';
+
+export const sameFigures = (a, b) =>
+  a.modalPaise === b.modalPaise && a.minPaise === b.minPaise && a.maxPaise === b.maxPaise;
+
+export const newestFirst = (a, b) => Number(a.date < b.date) - Number(a.date > b.date);
+
+/** One district's quotes of one day with `incoming` laid over them, and which of those are news. */
+export function mergeDay(kept, incoming, seriesId = seriesIdFinder()) {
+  const quotes = new Map(kept.map((quote) => [seriesId(quote), quote]));
+  const added = [];
+  const changed = [];
+  for (const quote of incoming) {
+    const earlier = quotes.get(seriesId(quote));
+    if (earlier && sameFigures(earlier, quote)) continue;
+    (earlier ? changed : added).push(quote);
+    quotes.set(seriesId(quote), quote);
+  }
+  return { quotes: [...quotes.values()], added, changed };
+}
+
+const asPrevious = ({ date, modalPaise }) => ({ date, modalPaise });
+
+function advance(latest, quote) {
+  if (!latest) return { ...quote, previous: null };
+  if (quote.date > latest.date) return { ...quote, previous: asPrevious(latest) };
+  if (quote.date === latest.date) return { ...quote, previous: latest.previous };
+  return quote.date >= (latest.previous?.date ?? '') ? { ...latest, previous: asPrevious(quote) } : latest;
+}
+
+/** The latest quote of each series with the one before it, newest first. */
+export function mergeLatest(kept, incoming, seriesId = seriesIdFinder()) {
+  const latest = new Map(kept.map((quote) => [seriesId(quote), quote]));
+  for (const quote of incoming) latest.set(seriesId(quote), advance(latest.get(seriesId(quote)), quote));
+  return [...latest.values()].sort(newestFirst).slice(0, MAX_SERIES);
+}
+
+/**
+ * Parts `latest` into what members see and the series that have been silent for a month while their
+ * commodity traded on. A commodity's last known price stays current however old it is.
+ */
+export function splitDormant(latest) {
+  const idOf = remember(commodityId);
+  const lastTraded = new Map([...latest].reverse().map(({ commodity, date }) => [idOf(commodity), date]));
+  const isCurrent = ({ commodity, date }) => daysBetween(date, lastTraded.get(idOf(commodity))) < CHART_DAYS;
+  return { current: latest.filter(isCurrent), dormant: latest.filter((quote) => !isCurrent(quote)) };
+}

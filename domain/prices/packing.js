@@ -1,0 +1,34 @@
+// Quotes as one short string. Firestore's wire format spends more on a field's wrapping than on its value,
+// and a district's quotes repeat a few dozen names and dates.
+
+const rupees = (paise) => (paise ?? 0) / 100;
+const paise = (amount) => Math.round(amount * 100) || null;
+
+/** A quote may carry `previous: { date, modalPaise }`, the one before it in its series. */
+export function packQuotes(quotes) {
+  const words = new Map();
+  const word = (text) => words.get(text) ?? words.set(text, words.size).get(text);
+  const rows = quotes.map((quote) => [
+    ...[quote.market, quote.commodity, quote.variety, quote.grade, quote.date].map(word),
+    ...[quote.minPaise, quote.maxPaise, quote.modalPaise].map(rupees),
+    ...(quote.previous ? [word(quote.previous.date), rupees(quote.previous.modalPaise)] : []),
+  ]);
+  return JSON.stringify([[...words.keys()], rows]);
+}
+
+export function unpackQuotes(packed) {
+  const [words, rows] = packed ? JSON.parse(packed) : [[], []];
+  return rows.map(
+    ([market, commodity, variety, grade, date, min, max, modal, previousDate, previousModal]) => ({
+      market: words[market],
+      commodity: words[commodity],
+      variety: words[variety],
+      grade: words[grade],
+      date: words[date],
+      minPaise: paise(min),
+      maxPaise: paise(max),
+      modalPaise: paise(modal),
+      previous: previousModal ? { date: words[previousDate], modalPaise: paise(previousModal) } : null,
+    }),
+  );
+}
