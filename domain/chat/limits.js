@@ -1,0 +1,18 @@
+import { HOUR } from '../time.js';
+
+/** In UTF-16 units. */
+export const MAX_TEXT_LENGTH = 4000;
+export const MAX_QUOTE_LENGTH = 120;
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_CIPHER_TEXT_LENGTH = 40000;
+export const DELETE_WINDOW = HOUR;
+
+export const DEVICES_PER_NEED = 50;
+/** Kept small, because the first message under a new key waits while these are wrapped. */
+export const FIRST_GRANT_DEVICES = 20;
+export const EARLIER_KEYS_SEALED = 10;
+
+/** Above this many members, heads, pushes and key rotation slow down. */
+export const LARGE_GROUP = 300;
+/** Up to this many members, a group shows when everybody has received and read a message. */
+export const RECEIPTS_GROUP = 32;
