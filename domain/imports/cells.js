@@ -4,6 +4,7 @@ import { toAsciiDigits } from '../text/digits.js';
 import { RowError } from './problems.js';
 
 const NOT_REPORTED = /^(|[-–—]+|n\.?\/?a\.?|nr|null|nan|not reported)$/i;
+const THOUSANDS_SPACE = /(\d) (?=\d)/g;
 const EXPONENT = /^-?\d+(\.\d+)?e[+-]?\d{1,2}$/i;
 
 /** One line of plain text: no control characters, full-width letters or runs of spaces. */
@@ -28,7 +29,11 @@ export function readLine(label, text, maxLength) {
 }
 
 function figure(text, unit) {
-  const bare = toAsciiDigits(cleanLine(text)).replace(unit, '').replace('−', '-').trim();
+  const bare = toAsciiDigits(cleanLine(text))
+    .replace(unit, '')
+    .replace('−', '-')
+    .replace(THOUSANDS_SPACE, '$1,')
+    .trim();
   return EXPONENT.test(bare) ? String(Number(bare)) : bare;
 }
 

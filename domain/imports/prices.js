@@ -1,11 +1,14 @@
 // Reads and checks a mandi file. Nothing here touches a server.
-import { formatRupees } from '../money.js';
+import { groupBy } from '../groupBy.js';
+import { formatRupees, groupDigits } from '../money.js';
+import { MAX_SERIES } from '../prices/limits.js';
 import { sameFigures } from '../prices/merge.js';
 import { seriesIdFinder } from '../prices/series.js';
 import { checkDateOrder } from './dates.js';
 import { unmatchedProblem, unmatchedSpellings } from './districts.js';
 import { PRICE_COLUMNS, quoteReader } from './priceRow.js';
-import { byLine, problem, readRows } from './problems.js';
+import { byLine, FileError, problem, readRows } from './problems.js';
+import { districtDay } from './steps.js';
 import { readTable } from './table.js';
 
 const LEAST_LIKELY_PAISE = 100 * 100;
@@ -29,6 +32,13 @@ function reasonsToHold(line, quote, { today, accepts = () => false }) {
   ].filter(Boolean);
 }
 
+function checkCrowding(quotes) {
+  const [crowded] = [...groupBy(quotes, districtDay).values()].find((day) => day.length > MAX_SERIES) ?? [];
+  if (!crowded) return quotes;
+  const limit = groupDigits(MAX_SERIES);
+  throw new FileError('crowded-day', `${crowded.district} has more than ${limit} quotes on ${crowded.date}.`);
+}
+
 function checkRows({ rows, problems: tableProblems = [], headings = {}, unrecognised = [] }, choices) {
   const { items, problems } = readRows(rows, quoteReader(headings, choices));
   const seriesId = seriesIdFinder();
@@ -49,7 +59,7 @@ function checkRows({ rows, problems: tableProblems = [], headings = {}, unrecogn
   const quotes = items.map(({ item }) => item);
   return {
     quotes,
-    ready: [...ready.values()].map(({ quote }) => quote),
+    ready: checkCrowding([...ready.values()].map(({ quote }) => quote)),
     problems: [...tableProblems, ...problems].sort(byLine),
     unmatched: unmatchedSpellings(quotes),
     unrecognised,

@@ -4,6 +4,8 @@ import { bestHeader, findHeader } from './header.js';
 import { checkFileSize, MAX_ROWS, tooManyRows } from './limits.js';
 import { FileError, problem } from './problems.js';
 
+const UNIT = /^[([]?((rs\.?|₹|inr)( ?(\/|per) ?[\w .]+)?|(°|deg) ?[cf]|mm|cm|kg|%)[)\]]?$/i;
+
 const isFilled = (cell) => cell.trim() !== '';
 const inQuotes = (names) => names.map((name) => `"${name.slice(0, 60)}"`).join(', ');
 
@@ -33,12 +35,31 @@ function checkHeader(header, columns, choices) {
   }
 }
 
-function readBody({ grid, index, names, positions }, columns, supplied) {
+/** A row of units below the column names belongs to them: "Modal" over "Rs/kg" is "Modal (Rs/kg)". */
+function unitsBelow({ grid, index, positions }) {
+  const cells = grid.head[index + 1]?.cells.map((cell) => cell.trim()) ?? [];
+  const filled = Object.values(positions)
+    .map(([column]) => cells[column])
+    .filter(Boolean);
+  return filled.length > 0 && filled.every((cell) => UNIT.test(cell)) ? cells : null;
+}
+
+function headingsOf(header) {
+  const units = unitsBelow(header) ?? [];
+  const heading = (column) =>
+    header.names[column] + (units[column] ? ` (${units[column].replace(/[()[\]]/g, '')})` : '');
+  return Object.fromEntries(
+    Object.entries(header.positions).map(([field, [column]]) => [field, heading(column)]),
+  );
+}
+
+function readBody(header, columns, supplied) {
+  const { grid, index, names, positions } = header;
   // Files that were joined end to end repeat their header.
   const isHeader = (cells) => names.every((name, column) => name === (cells[column] ?? '').trim());
   const body = grid
     .allRows()
-    .slice(index + 1)
+    .slice(index + (unitsBelow(header) ? 2 : 1))
     .filter(({ cells }) => cells.some(isFilled) && !isHeader(cells));
   if (body.length === 0) throw new FileError('no-rows', 'The file has column names but no rows.');
   if (body.length > MAX_ROWS) throw tooManyRows();
@@ -82,11 +103,10 @@ export function readTable(bytes, columns, { pointed = {}, supplied = {} } = {}) 
     .map(({ grid }) =>
       problem(null, 'other-sheet', `The sheet "${grid.sheet}" was not read. Import it by itself.`),
     );
-  const headings = Object.entries(header.positions).map(([field, [index]]) => [field, header.names[index]]);
   return {
     rows,
     problems: [...unread, ...problems],
-    headings: Object.fromEntries(headings),
+    headings: headingsOf(header),
     unrecognised: unrecognisedNames(header),
   };
 }

@@ -1,6 +1,13 @@
 // Reads and checks a forecast table. Nothing here touches a server.
 import { addDays, indianDay } from '../time.js';
-import { COLDEST_C, HOTTEST_C, MAX_DAYS_AHEAD, MAX_RAIN_MM, MAX_SUMMARY_LENGTH } from '../weather/limits.js';
+import {
+  COLDEST_C,
+  HOTTEST_C,
+  MAX_DAYS_AHEAD,
+  MAX_DAYS_BEHIND,
+  MAX_RAIN_MM,
+  MAX_SUMMARY_LENGTH,
+} from '../weather/limits.js';
 import { badValue, cleanLine, readLine, readNumber, required } from './cells.js';
 import { checkDateOrder, readDay, readTime } from './dates.js';
 import {
@@ -67,8 +74,11 @@ function readDates(values, { today, monthFirst }) {
   // No later revision could replace a forecast that claims to come from the future.
   if (near > today) throw new RowError('future-date', `The issue time "${values.issued}" is in the future.`);
   const date = readDay('The date', values.date ?? '', { monthFirst, near });
-  if (date > addDays(today, MAX_DAYS_AHEAD)) {
-    throw new RowError('future-date', `The date ${date} is more than ${MAX_DAYS_AHEAD} days ahead.`);
+  if (date > addDays(near, MAX_DAYS_AHEAD) || (issuedAt && date < addDays(near, -MAX_DAYS_BEHIND))) {
+    throw new RowError(
+      'far-date',
+      `A forecast made on ${near} cannot be for ${date}. Check day, month and year.`,
+    );
   }
   return { date, issuedAt };
 }

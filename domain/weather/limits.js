@@ -6,5 +6,6 @@ export const MAX_SUMMARY_LENGTH = 200;
 
 export const FORECAST_DAYS = 5;
 
-/** No forecast reaches further than this, so a later date is a slip. */
-export const MAX_DAYS_AHEAD = 30;
+/** A date further than this from the day of issue is a slip, or has its day and month swapped. */
+export const MAX_DAYS_AHEAD = 21;
+export const MAX_DAYS_BEHIND = 7;

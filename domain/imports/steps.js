@@ -1,0 +1,55 @@
+// An import is published in steps. Each is whole or not at all, and does nothing the second time,
+// so an interrupted import is simply run again.
+import { groupBy } from '../groupBy.js';
+import { MAX_SERIES } from '../prices/limits.js';
+
+/** The fullest day that a district may have fits one step. */
+export const MAX_STEP_ROWS = MAX_SERIES;
+
+/** A step covers at most this many district-days, and each is a document or two. */
+export const MAX_STEP_DAYS = 100;
+
+export const districtDay = ({ districtId, date }) => `${districtId}|${date}`;
+
+/** Quotes or forecasts in steps. A district stays in one step where it fits, so that it is written once. */
+export function planSteps(rows) {
+  const steps = [];
+  const hasRoom = (rowCount, dayCount) =>
+    steps.length > 0 &&
+    steps.at(-1).rows.length + rowCount <= MAX_STEP_ROWS &&
+    steps.at(-1).days + dayCount <= MAX_STEP_DAYS;
+  const makeRoom = (rowCount, dayCount) => {
+    if (!hasRoom(rowCount, dayCount) && steps.at(-1)?.days !== 0) steps.push({ rows: [], days: 0 });
+  };
+  for (const ofDistrict of groupBy(rows, (row) => row.districtId).values()) {
+    const days = [...groupBy(ofDistrict, (row) => row.date).values()];
+    makeRoom(ofDistrict.length, days.length);
+    for (const ofDay of days) {
+      makeRoom(ofDay.length, 1);
+      steps.at(-1).rows.push(...ofDay);
+      steps.at(-1).days += 1;
+    }
+  }
+  return steps.map((step) => step.rows);
+}
+
+export const addCounts = (a, b) => ({
+  added: a.added + b.added,
+  changed: a.changed + b.changed,
+  unchanged: a.unchanged + b.unchanged,
+});
+
+export const NO_COUNTS = { added: 0, changed: 0, unchanged: 0 };
+
+/** Hands each step to `send`, which previews or publishes it, and adds up its `{ added, changed, unchanged }`. */
+export async function runSteps(steps, send, onProgress = () => {}) {
+  const total = steps.reduce((sum, step) => sum + step.length, 0);
+  let counts = NO_COUNTS;
+  let done = 0;
+  for (const step of steps) {
+    counts = addCounts(counts, await send(step));
+    done += step.length;
+    onProgress({ done, total });
+  }
+  return counts;
+}

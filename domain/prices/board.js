@@ -1,0 +1,96 @@
+// Which of a district's quotes a member sees, and in what order.
+import { commodityId, cropOfCommodity } from '../crops/commodities.js';
+import { CROPS } from '../crops/index.js';
+import { groupBy } from '../groupBy.js';
+import { remember } from '../remember.js';
+import { daysBetween } from '../time.js';
+import { FRESH_DAYS } from './limits.js';
+import { newestFirst } from './merge.js';
+import { marketId, seriesIdFinder } from './series.js';
+
+const HEADER_PLACES = 3;
+const MAIN_COMMODITIES = new Set(CROPS.map(({ commodities }) => commodities[0]));
+
+const inOrder =
+  (...comparisons) =>
+  (a, b) =>
+    comparisons.reduce((order, compare) => order || compare(a, b), 0);
+const mostFirst = (measure) => (a, b) => Number(measure(b)) - Number(measure(a));
+const byId = (a, b) => Number(a.id > b.id) - Number(a.id < b.id);
+const dearestFirst = mostFirst((quote) => quote.modalPaise);
+const sorted = (list, ...comparisons) => [...list].sort(inOrder(...comparisons));
+
+export const isOld = (quote, today) => daysBetween(quote.date, today) > FRESH_DAYS;
+
+/** Quotes with the ids that everything below goes by. */
+export function identify(quotes) {
+  const seriesId = seriesIdFinder();
+  const [ofMarket, ofCommodity, cropOf] = [marketId, commodityId, cropOfCommodity].map(remember);
+  return quotes.map((quote) => ({
+    ...quote,
+    id: seriesId(quote),
+    marketId: ofMarket(quote.market),
+    commodityId: ofCommodity(quote.commodity),
+    crop: cropOf(quote.commodity),
+  }));
+}
+
+/** The chosen market's quote, or else the newest. Ties go the same way every day. */
+const leadingQuote = (quotes, chosenMarketId) =>
+  sorted(
+    quotes,
+    mostFirst((quote) => quote.marketId === chosenMarketId),
+    newestFirst,
+    mostFirst((quote) => MAIN_COMMODITIES.has(quote.commodityId)),
+    mostFirst((quote) => quote.grade.toUpperCase() === 'FAQ'),
+    byId,
+  )[0] ?? null;
+
+/** `{ crop, quote }` for each of the member's crops. The quote is null where the district has none. */
+export const cropPrices = (quotes, crops, chosenMarketId) =>
+  crops.map((crop) => ({
+    crop,
+    quote: leadingQuote(
+      quotes.filter((quote) => quote.crop === crop),
+      chosenMarketId,
+    ),
+  }));
+
+/** Quotes in lists by `keyOf`: the newest first, then what is grown before what is milled, then the most quoted. */
+const busiestFirst = (quotes, keyOf) =>
+  sorted(
+    groupBy(sorted(quotes, newestFirst, dearestFirst, byId), keyOf).values(),
+    ([a], [b]) => newestFirst(a, b),
+    mostFirst(([quote]) => quote.crop !== null),
+    mostFirst((list) => list.length),
+    ([a], [b]) => byId(a, b),
+  );
+
+/** The header's three places: the member's crops, and then what the district trades most. */
+export function topPrices(quotes, crops, chosenMarketId) {
+  const own = sorted(
+    cropPrices(quotes, crops, chosenMarketId),
+    mostFirst(({ quote }) => crops.length > HEADER_PLACES && quote !== null),
+  );
+  const others = quotes.filter((quote) => !crops.includes(quote.crop));
+  const spare = busiestFirst(others, (quote) => quote.crop ?? quote.commodityId)
+    .slice(0, HEADER_PLACES)
+    .map((list) => ({ crop: list[0].crop, quote: leadingQuote(list, chosenMarketId) }));
+  return [...own, ...spare].slice(0, HEADER_PLACES);
+}
+
+/** The mandi table: a list of quotes for each commodity, with the member's crops on top. */
+export const commodityLists = (quotes, crops) =>
+  sorted(
+    busiestFirst(quotes, (quote) => quote.commodityId),
+    mostFirst(([quote]) => crops.includes(quote.crop)),
+  );
+
+/** A market's price for a commodity is its best on the last day that it traded it. */
+export const marketPrices = (quotes) =>
+  [...groupBy(quotes, (quote) => `${quote.commodityId}|${quote.marketId}`).values()].map(
+    (list) => sorted(list, newestFirst, dearestFirst, byId)[0],
+  );
+
+export const rankMarkets = (quotes, wantedCommodityId) =>
+  sorted(marketPrices(quotes.filter((quote) => quote.commodityId === wantedCommodityId)), dearestFirst, byId);
