@@ -1,0 +1,15 @@
+import { object } from 'yup';
+import { choice, digits, phone } from '../fields.js';
+import { LANGUAGE_CODES } from '../languages.js';
+import { MINUTE, SECOND } from '../time.js';
+
+export const CODE_LENGTH = 6;
+export const CODE_LIFETIME = 10 * MINUTE;
+export const MAX_WRONG_CODES = 5;
+export const LOCK_TIME = 15 * MINUTE;
+export const RESEND_GAP = 30 * SECOND;
+export const MAX_CODES_A_DAY = 10;
+
+export const phoneSchema = object({ phone: phone() });
+export const codeRequestSchema = phoneSchema.shape({ language: choice(LANGUAGE_CODES).default('en') });
+export const codeSchema = phoneSchema.shape({ code: digits(CODE_LENGTH) });
