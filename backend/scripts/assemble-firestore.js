@@ -1,0 +1,3 @@
+import { writeFirestoreFiles } from '../firestore/assemble.js';
+
+writeFirestoreFiles();

@@ -1,0 +1,43 @@
+// A notice is `{ kind, text, values, link }`: one of NOTICE_KINDS, the key of a `{ title, body }`
+// pair in the locale files with its values, and the path of the screen that it opens.
+import { findLanguage } from '@haatbaat/domain/languages.js';
+import { DAY } from '@haatbaat/domain/time.js';
+import { loadTranslator } from '@haatbaat/domain/translator.js';
+import { createdFirst } from '../store/conflicts.js';
+import { readAll } from '../store/pages.js';
+
+const KEPT_FOR = 90 * DAY;
+const translators = new Map();
+
+function translatorFor(language) {
+  const code = findLanguage(language)?.code ?? 'en';
+  if (!translators.has(code)) translators.set(code, loadTranslator(code));
+  return translators.get(code);
+}
+
+/** Pushes in the member's language, unless they switched that kind off. It never fails its caller. */
+export async function pushNotice({ db, notifier, log }, uid, { kind, text, values, link }) {
+  if (!notifier) return;
+  try {
+    const [profile, preferences] = await readAll(db, [`profiles/${uid}`, `preferences/${uid}`]);
+    if (!profile.exists || preferences.get('mutedKinds')?.includes(kind)) return;
+    const t = await translatorFor(profile.get('language'));
+    await notifier.notify(uid, {
+      userId: uid,
+      kind,
+      title: t(`${text}.title`, values),
+      body: t(`${text}.body`, values),
+      link,
+    });
+  } catch (error) {
+    log.warn('A push was not sent', error);
+  }
+}
+
+/** Adds to the member's list in the app and pushes, once for each `id`. */
+export async function notifyMember(context, uid, { id, values = {}, ...notice }) {
+  const { db, now } = context;
+  const entry = { ...notice, values, createdAt: new Date(now()), deleteAt: new Date(now() + KEPT_FOR) };
+  if (await createdFirst(db.doc(`accounts/${uid}/notices/${id}`).create(entry)))
+    await pushNotice(context, uid, entry);
+}

@@ -1,0 +1,37 @@
+import { readOwnMember } from '../profile/members.js';
+import { retryOnConflict } from '../store/conflicts.js';
+import { spendCode } from './codes.js';
+
+/** Adds the server's two documents of a new account to `batch`. */
+export function addAccount({ db, now }, batch, { uid, phone, ...overrides }) {
+  const account = { phone, role: 'member', expertTags: [], suspended: false, createdAt: new Date(now()) };
+  return batch
+    .create(db.doc(`phoneNumbers/${phone}`), { uid })
+    .create(db.doc(`accounts/${uid}`), { ...account, ...overrides });
+}
+
+export async function findUidByPhone({ db }, phone) {
+  return (await db.doc(`phoneNumbers/${phone}`).get()).get('uid') ?? null;
+}
+
+/** The user id of whoever holds this code. A new number gets an account with a random id. */
+export async function proveNumber(context, { phone, code }) {
+  await spendCode(context, { phone, code });
+  return retryOnConflict(async () => {
+    const known = await findUidByPhone(context, phone);
+    if (known) return known;
+    const uid = context.db.collection('accounts').doc().id;
+    await addAccount(context, context.db.batch(), { uid, phone }).commit();
+    return uid;
+  });
+}
+
+/** The member comes with the token, to save the phone a round trip. */
+export async function signIn(context, input) {
+  const uid = await proveNumber(context, input);
+  const [token, member] = await Promise.all([
+    context.auth.createCustomToken(uid),
+    readOwnMember(context, uid),
+  ]);
+  return { uid, token, member };
+}

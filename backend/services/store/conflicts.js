@@ -1,0 +1,43 @@
+// Read, decide, then write only if nothing changed meanwhile. Under a crowd this finishes where
+// Firestore's locking transactions abort.
+import { AppError } from '@haatbaat/domain/errors.js';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import retry from 'p-retry';
+
+const CONFLICTS = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED];
+
+const isConflict = (error) => CONFLICTS.includes(error.code);
+
+/** Adds a write of `fields` to `batch` that fails if the document has changed since `snapshot`. */
+export function setIfUnchanged(batch, snapshot, fields) {
+  return snapshot.exists
+    ? batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime })
+    : batch.create(snapshot.ref, fields);
+}
+
+/** Runs `attempt` again, after a jittered pause, each time somebody else wrote first. */
+export async function retryOnConflict(attempt) {
+  try {
+    return await retry(attempt, {
+      retries: 60,
+      minTimeout: 15,
+      maxTimeout: 1000,
+      factor: 1.5,
+      randomize: true,
+      shouldRetry: isConflict,
+    });
+  } catch (error) {
+    throw isConflict(error) ? new AppError('server/busy', {}, { cause: error }) : error;
+  }
+}
+
+/** Awaits a write that creates a document. False means that it was there already. */
+export async function createdFirst(write) {
+  try {
+    await write;
+    return true;
+  } catch (error) {
+    if (error.code === GrpcStatus.ALREADY_EXISTS) return false;
+    throw error;
+  }
+}
