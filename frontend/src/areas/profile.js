@@ -1,0 +1,9 @@
+import { EditProfileScreen } from '../screens/Profile/EditProfileScreen.jsx';
+import { profileSenders } from '../services/profile/member.js';
+
+export default {
+  screens: {
+    EditProfile: { component: EditProfileScreen, title: 'profile.editTitle', path: 'profile' },
+  },
+  senders: profileSenders,
+};

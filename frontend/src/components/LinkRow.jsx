@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space, TOUCH_TARGET } from '../constants/theme.js';
+import { Badge } from './Badge.jsx';
+import { Icon, IconDisc } from './Icon.jsx';
+import { Stack } from './Layout.jsx';
+import { Text } from './Text.jsx';
+import { Touchable } from './Touchable.jsx';
+
+/** A row that leads somewhere. `picture` replaces the icon's disc, and `after` the chevron. */
+export function LinkRow({ icon, picture, tone, title, hint, badge, after, style, ...props }) {
+  return (
+    <Touchable label={[title, hint, badge].filter(Boolean).join(', ')} style={[styles.row, style]} {...props}>
+      {picture ?? <IconDisc name={icon} tone={tone} />}
+      <Stack grow gap="none">
+        <Text bold color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {hint ? (
+          <Text variant="caption" color="secondary">
+            {hint}
+          </Text>
+        ) : null}
+      </Stack>
+      <Badge count={badge} />
+      {after ?? <Icon name="chevron-forward" size={20} color="secondary" />}
+    </Touchable>
+  );
+}
+
+/** The whole row is the switch, which is easier to hit than the system's small one. */
+export function SwitchRow({ value, onChange, ...props }) {
+  const track = (
+    <View style={[styles.track, value && styles.trackOn]}>
+      <View style={styles.thumb}>{value && <Icon name="checkmark" size={16} color="green" />}</View>
+    </View>
+  );
+  return (
+    <LinkRow role="switch" aria-checked={value} onPress={() => onChange(!value)} after={track} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET },
+  track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.inputBorder },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.green },
+  thumb: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.white,
+  },
+});

@@ -1,0 +1,52 @@
+import { FlatList } from 'react-native';
+import { useT } from '../i18n/language.js';
+import { Button } from './Button.jsx';
+import { Stack } from './Layout.jsx';
+import { ErrorNotice } from './Notice.jsx';
+import { SavedView, UpdatedLabel } from './SavedView.jsx';
+import { screenContent, usePullToRefresh } from './Screen.jsx';
+
+/** A usePaged result as a list with all its states. `items` may stand in for its own, to add unsent ones. */
+export function PagedList({ paged, items = paged.items, renderItem, header, empty, ...props }) {
+  const t = useT();
+  const stale = paged.error && paged.savedAt;
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      contentContainerStyle={screenContent}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
+      windowSize={7}
+      refreshControl={usePullToRefresh(paged.refresh)}
+      onEndReached={() => paged.moreError || paged.error || paged.loadMore()}
+      onEndReachedThreshold={0.5}
+      ListHeaderComponent={
+        header || stale ? (
+          <Stack>
+            {header}
+            <UpdatedLabel onlyIfStale saved={paged} />
+          </Stack>
+        ) : null
+      }
+      ListEmptyComponent={<SavedView saved={paged}>{() => (paged.hasMore ? null : empty)}</SavedView>}
+      ListFooterComponent={
+        paged.hasMore ? (
+          <Stack>
+            <ErrorNotice error={paged.moreError} />
+            <Button
+              kind="plain"
+              icon="chevron-down"
+              label={t('common.showMore')}
+              busy={paged.loadingMore}
+              onPress={paged.loadMore}
+            />
+          </Stack>
+        ) : null
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { formatMoment } from '@haatbaat/domain/dates.js';
+import { UNREACHABLE } from '@haatbaat/domain/errors.js';
+import { useNow } from '../hooks/useNow.js';
+import { useT } from '../i18n/language.js';
+import { ErrorState, Loading } from './EmptyState.jsx';
+import { Icon } from './Icon.jsx';
+import { Row } from './Layout.jsx';
+import { Text } from './Text.jsx';
+
+/** The loading, error and offline states of a useSaved result. `children(data)` draws the rest. */
+export function SavedView({ saved, children }) {
+  if (saved.data !== undefined) return children(saved.data);
+  return saved.error ? <ErrorState error={saved.error} onRetry={saved.refresh} /> : <Loading />;
+}
+
+/** "Updated <time>" for a useSaved result, and why it is no newer. With `onlyIfStale` it shows only then. */
+export function UpdatedLabel({ saved: { savedAt, error }, onlyIfStale, color, style }) {
+  const t = useT();
+  const now = useNow();
+  if (!savedAt || (onlyIfStale && !error)) return null;
+  const ink = color ?? (error ? 'warn' : 'secondary');
+  const updated = t('common.updated', { time: formatMoment(t, savedAt, now) });
+  const reason = error && t(error.code === UNREACHABLE ? 'common.offline' : 'common.notRefreshed');
+  return (
+    <Row gap="xs" style={style}>
+      <Icon name={error ? 'cloud-offline-outline' : 'time-outline'} size={16} color={ink} />
+      <Text variant="caption" color={ink}>
+        {reason ? `${updated} · ${reason}` : updated}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,59 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, MAX_APP_WIDTH, radius, space } from '../constants/theme.js';
+import { useT } from '../i18n/language.js';
+import { IconButton } from './Button.jsx';
+import { Row } from './Layout.jsx';
+import { Text } from './Text.jsx';
+
+/** A bottom sheet. A `tall` one keeps its height and leaves scrolling to its child, a list. */
+export function Sheet({ visible, title, onClose, onDismiss, tall, children }) {
+  const t = useT();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType="fade"
+      visible={visible}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => onClose()} />
+        <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
+          <Row spread style={styles.top}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {tall ? (
+            children
+          ) : (
+            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+              {children}
+            </ScrollView>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_APP_WIDTH,
+    maxHeight: '88%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  tall: { height: '88%' },
+  top: { padding: space.sm, paddingLeft: space.lg },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+});

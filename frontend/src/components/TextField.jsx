@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, space, TOUCH_TARGET, type } from '../constants/theme.js';
+import { fontStyle } from '../i18n/fonts.js';
+import { useScript, useT } from '../i18n/language.js';
+import { IconButton } from './Button.jsx';
+import { Field, fieldStyles } from './Field.jsx';
+import { Icon } from './Icon.jsx';
+
+/** A text input. `before` and `after` sit inside its box. With `hideLabel`, only screen readers get the label. */
+export function TextField({
+  label,
+  hideLabel,
+  icon,
+  hint,
+  error,
+  value,
+  onChange,
+  before,
+  after,
+  style,
+  inputStyle,
+  ...props
+}) {
+  const [focused, setFocused] = useState(false);
+  const font = fontStyle(useScript(), false);
+  return (
+    <Field label={hideLabel ? null : label} icon={icon} hint={hint} error={error} style={style}>
+      <View style={[fieldStyles.box, focused && fieldStyles.focused, error && fieldStyles.faulty]}>
+        {before}
+        <TextInput
+          aria-label={label}
+          value={String(value ?? '')}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          placeholderTextColor={colors.secondary}
+          style={[styles.input, font, props.multiline && styles.multiline, inputStyle]}
+          {...props}
+        />
+        {after}
+      </View>
+    </Field>
+  );
+}
+
+export function SearchBox({ label, value, onChange, ...props }) {
+  const t = useT();
+  const clear = (
+    <IconButton
+      icon="close-circle"
+      color="secondary"
+      label={t('common.clear')}
+      onPress={() => onChange('')}
+      style={styles.clear}
+    />
+  );
+  return (
+    <TextField
+      hideLabel
+      label={label ?? t('common.search')}
+      placeholder={label ?? t('common.search')}
+      role="searchbox"
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      value={value}
+      onChange={onChange}
+      before={<Icon name="search" size={20} color="secondary" />}
+      after={value ? clear : null}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    fontSize: type.body.fontSize,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: {
+    minHeight: 120,
+    paddingVertical: space.md,
+    lineHeight: type.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+  clear: { marginRight: -space.md },
+});

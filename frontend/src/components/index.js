@@ -1,0 +1,28 @@
+// The kit that every screen is built from.
+export { Avatar } from './Avatar.jsx';
+export { Badge, Pill } from './Badge.jsx';
+export { Button, IconButton } from './Button.jsx';
+export { Card } from './Card.jsx';
+export { Chip, ChipRow } from './Chip.jsx';
+export { CropPicture } from './CropPicture.jsx';
+export { EmptyState, ErrorState, Loading } from './EmptyState.jsx';
+export { Field } from './Field.jsx';
+export { Header } from './Header.jsx';
+export { Icon, IconDisc } from './Icon.jsx';
+export { Divider, Row, Stack } from './Layout.jsx';
+export { LinkRow, SwitchRow } from './LinkRow.jsx';
+export { Logo } from './Logo.jsx';
+export { ErrorNotice, Notice } from './Notice.jsx';
+export { PagedList } from './PagedList.jsx';
+export { PendingWrite } from './PendingWrite.jsx';
+export { PlaceFields } from './PlaceFields.jsx';
+export { ProgressBar } from './ProgressBar.jsx';
+export { SavedView, UpdatedLabel } from './SavedView.jsx';
+export { Screen, screenContent, usePullToRefresh } from './Screen.jsx';
+export { SectionTabs } from './SectionTabs.jsx';
+export { SelectField } from './SelectField.jsx';
+export { SelectSheet } from './SelectSheet.jsx';
+export { Sheet } from './Sheet.jsx';
+export { Text } from './Text.jsx';
+export { SearchBox, TextField } from './TextField.jsx';
+export { Touchable } from './Touchable.jsx';

@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useDevice } from '../stores/device.js';
+import { usePhone } from './usePhone.js';
+
+export const useOnline = () => useStore(usePhone().server.connection.store, ({ online }) => online);
+
+/**
+ * True with data saver on or on a slow link: nothing large loads or plays until it is tapped.
+ * It may set off the 3 KB speed test, so use it only where something large is about to load.
+ */
+export function useLightMode() {
+  const { speed } = usePhone().server;
+  const dataSaver = useDevice((device) => device.dataSaver);
+  useEffect(() => {
+    if (!dataSaver) speed.check();
+  }, [speed, dataSaver]);
+  return useStore(speed.store, ({ slow }) => slow) || dataSaver;
+}

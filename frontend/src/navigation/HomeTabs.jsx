@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ErrorNotice, Header, Logo, Row, Text } from '../components/index.js';
+import { useKeyboardOpen } from '../hooks/useKeyboardOpen.js';
+import { useMember } from '../hooks/useMember.js';
+import { useT } from '../i18n/language.js';
+import { AreaParts } from './AreaParts.jsx';
+import { TABS } from './routes.js';
+import { TabBar } from './TabBar.jsx';
+
+const Tabs = createBottomTabNavigator();
+
+export function HomeTabs() {
+  const t = useT();
+  const { account } = useMember();
+  // With the keyboard up, a small screen has no room for the prices or the tabs.
+  const typing = useKeyboardOpen();
+  return (
+    <>
+      <Header actions={<AreaParts name="HomeAction" />}>
+        <Row>
+          <Logo size={32} />
+          <Text role="heading" variant="price" color="lime" numberOfLines={1} maxFontSizeMultiplier={1}>
+            {t('common.appName')}
+          </Text>
+        </Row>
+      </Header>
+      {!typing && <AreaParts name="HomeStrip" />}
+      {account.suspended && <ErrorNotice error={{ code: 'access/suspended' }} />}
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => !typing && <TabBar {...props} />}
+      >
+        {TABS.map(({ name, component, label }) => (
+          <Tabs.Screen key={name} name={name} component={component} options={{ title: t(label) }} />
+        ))}
+      </Tabs.Navigator>
+    </>
+  );
+}

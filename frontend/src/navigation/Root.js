@@ -1,0 +1,1 @@
+export { PhoneApp as Root } from './PhoneApp.jsx';

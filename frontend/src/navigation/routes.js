@@ -1,0 +1,25 @@
+import { partsNamed } from '../areas/index.js';
+
+const tabParts = Object.assign({}, ...partsNamed('tabs'));
+
+export const TABS = [
+  { name: 'Feed', path: 'feed', icon: 'home' },
+  { name: 'Market', path: 'market', icon: 'storefront' },
+  { name: 'Forums', path: 'forums', icon: 'people' },
+  { name: 'Chats', path: 'chats', icon: 'chatbubbles' },
+  { name: 'Media', path: 'media', icon: 'play-circle' },
+].map((tab) => ({ ...tab, label: `common.tabs.${tab.path}`, component: () => null, ...tabParts[tab.name] }));
+
+export const SCREENS = Object.entries(Object.assign({}, ...partsNamed('screens'))).map(([name, screen]) => ({
+  name,
+  ...screen,
+}));
+
+const pathsOf = (routes) =>
+  Object.fromEntries(routes.filter(({ path }) => path).map(({ name, path }) => [name, path]));
+
+/** A link opens its screen over Home, so that Back has somewhere to go. */
+export const linksFor = ({ appUrl }) => ({
+  prefixes: ['haatbaat://', appUrl].filter(Boolean),
+  config: { initialRouteName: 'Home', screens: { Home: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) } },
+});

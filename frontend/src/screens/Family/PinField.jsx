@@ -1,0 +1,14 @@
+import { TextField } from '../../components/index.js';
+import { digitStyles } from '../SignIn/Lead.jsx';
+
+export function PinField(props) {
+  return (
+    <TextField
+      secureTextEntry
+      inputMode="numeric"
+      autoComplete="off"
+      inputStyle={digitStyles.code}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const sizeOfFile = async (uri) => (await (await fetch(uri)).blob()).size;

@@ -1,0 +1,57 @@
+// The link to our backend, shared by every account on the phone.
+import { AppError, UNREACHABLE } from '@haatbaat/domain/errors.js';
+import { SECOND } from '@haatbaat/domain/time.js';
+import { createConnection } from './connection.js';
+import { createSpeedGauge } from './speed.js';
+
+// GPRS brings about 100 KB in this time.
+export const USUAL_TIMEOUT = 30 * SECOND;
+
+// A reply's own journey explains a smaller difference between the two clocks.
+const CLOCK_TOLERANCE = 20 * SECOND;
+
+const unreachable = (cause) => Promise.reject(new AppError(UNREACHABLE, {}, { cause }));
+
+export function createServer({ functionsUrl, clockOffset = 0, onClockOffset = () => {} }) {
+  const url = `${functionsUrl}/api`;
+  const download = (path, signal) =>
+    fetch(`${url}/${path}`, { signal, cache: 'no-store' }).then((response) => response.arrayBuffer());
+  const connection = createConnection({ ping: (signal) => download('ping', signal) });
+
+  let offset = clockOffset;
+  const now = () => Date.now() + offset;
+
+  function setClock(serverTime) {
+    if (Math.abs(serverTime - now()) < CLOCK_TOLERANCE) return;
+    offset = serverTime - Date.now();
+    onClockOffset(offset);
+  }
+
+  async function post(body, token, signal) {
+    const headers = {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    };
+    const response = await fetch(url, { method: 'POST', headers, body: JSON.stringify(body), signal }).catch(
+      unreachable,
+    );
+    if (!response.headers.get('Content-Type')?.includes('json')) throw new AppError('server/failed');
+    const reply = await response.json().catch(unreachable);
+    if (!reply.now) throw new AppError('server/failed');
+    setClock(reply.now);
+    if (reply.error) throw new AppError(reply.error.code, reply.error.values);
+    return reply;
+  }
+
+  return {
+    connection,
+    speed: createSpeedGauge({ connection, download }),
+    /** The server's time, whatever the phone's clock says. */
+    now,
+    /** Gives `{ result, tag }`. `result` is left out when `have` is still its tag. */
+    request: (route, input, { getToken, have, timeoutMs = USUAL_TIMEOUT } = {}) =>
+      connection.attempt(timeoutMs, async (signal) =>
+        post({ route, input, have }, await getToken?.(), signal),
+      ),
+  };
+}

@@ -1,0 +1,80 @@
+import { AppError } from '@haatbaat/domain/errors.js';
+import { collection, doc } from 'firebase/firestore/lite';
+import { USUAL_TIMEOUT } from '../network/server.js';
+import { createCache } from '../storage/cache.js';
+import { openQueue } from '../storage/queue.js';
+import { createRefresher } from '../storage/refresher.js';
+import { throwAsAppError, tokenOf } from './firebase.js';
+
+const MAX_CACHE_BYTES = 20 * 1024 * 1024;
+
+/**
+ * One account's way to everything, handed first to every service.
+ * `senders` maps each kind of queued item to `(session, payload, { id, attempt, signal, saveProgress })`.
+ */
+export async function openSession({ uid, firebase, server, database, senders, onSignedOut, ...parts }) {
+  const { connection, speed, now } = server;
+  const closers = [];
+  let closed = false;
+
+  function noteSignOut(error) {
+    if (error.code === 'access/signed-out' && !closed) onSignedOut?.();
+    throw error;
+  }
+
+  // A reply that comes after sign-out must not put the account's data back on the phone.
+  const storage = {
+    account: uid,
+    now,
+    database: {
+      getAllAsync: (sql, values) => database.getAllAsync(sql, values),
+      runAsync: async (sql, values) => closed || database.runAsync(sql, values),
+    },
+  };
+
+  const session = {
+    ...parts,
+    uid,
+    app: firebase.app,
+    connection,
+    speed,
+    now,
+    cache: createCache(storage),
+
+    getToken: () => tokenOf(firebase.auth),
+
+    newId: () => doc(collection(firebase.db, 'ids')).id,
+
+    request: (route, input, options) =>
+      server.request(route, input, { ...options, getToken: session.getToken }).catch(noteSignOut),
+
+    call: async (route, input, options) => (await session.request(route, input, options)).result,
+
+    /** Runs `work(db)` on the plain-HTTP Firestore client, under a deadline and with our error codes. */
+    firestore: (work, { timeoutMs = USUAL_TIMEOUT } = {}) =>
+      connection
+        .attempt(timeoutMs, async () => {
+          await session.getToken();
+          if (closed) throw new AppError('access/signed-out');
+          return work(firebase.db).catch(throwAsAppError);
+        })
+        .catch(noteSignOut),
+
+    onClose: (close) => void (closed ? close() : closers.unshift(close)),
+
+    async close() {
+      closed = true;
+      session.queue.stop();
+      for (const close of closers.splice(0)) await close();
+    },
+  };
+
+  await session.cache.trim(MAX_CACHE_BYTES);
+  Object.assign(session, createRefresher(session));
+  session.queue = await openQueue({
+    ...storage,
+    connection,
+    send: ({ id, kind, payload }, options) => senders[kind](session, payload, { id, ...options }),
+  });
+  return session;
+}

@@ -1,0 +1,29 @@
+import { showLanguage } from '../../i18n/language.js';
+import { useDevice } from '../../stores/device.js';
+import { openDatabase } from '../device/database.js';
+import { settleIn } from '../device/host';
+import { watchNetwork } from '../device/watchNetwork.js';
+import { createServer } from '../network/server.js';
+import { createAccounts } from './accounts.js';
+
+/** Everything that happens before the first screen. None of it waits for the network. */
+export async function startPhone(parts, { onWaiting }) {
+  await useDevice.persist.rehydrate();
+  const { language, clockOffset } = useDevice.getState();
+  const server = createServer({
+    functionsUrl: parts.settings.functionsUrl,
+    clockOffset,
+    onClockOffset: (offset) => useDevice.setState({ clockOffset: offset }),
+  });
+  watchNetwork(server.connection);
+
+  const [database] = await Promise.all([
+    settleIn({ onWaiting }).then(openDatabase),
+    showLanguage(language ?? 'en'),
+  ]);
+  // Another tab may have changed it while this one waited.
+  await useDevice.persist.rehydrate();
+  const accounts = createAccounts({ ...parts, server, database });
+  await accounts.resume();
+  return { server, accounts, settings: parts.settings };
+}

@@ -1,0 +1,36 @@
+/**
+ * Fetches resources into the cache. A resource is `{ key, route, input? }`, or
+ * `{ key, load(session, savedValue) }` when one call is not enough, and may set `keep` and `freshFor`.
+ */
+export function createRefresher(session) {
+  const underWay = new Map();
+  const fetchedAt = new Map();
+
+  async function fetchInto(resource) {
+    const { key, route, input, load, keep, timeoutMs } = resource;
+    const saved = await session.cache.read(key);
+    const { result = saved.value, tag } = load
+      ? { result: (await load(session, saved?.value)) ?? null }
+      : await session.request(route, input, { have: saved?.tag ?? undefined, timeoutMs });
+    // The member changed it meanwhile, so this answer may be older than what they see.
+    if (session.cache.peek(key) !== saved) return fetchInto(resource);
+    await session.cache.write(key, result, { tag, keep });
+    fetchedAt.set(key, session.now());
+    return result;
+  }
+
+  return {
+    refresh(resource) {
+      const { key } = resource;
+      if (!underWay.has(key))
+        underWay.set(
+          key,
+          fetchInto(resource).finally(() => underWay.delete(key)),
+        );
+      return underWay.get(key);
+    },
+
+    isFresh: ({ key, freshFor = 0 }) =>
+      Boolean(session.cache.peek(key)) && session.now() - fetchedAt.get(key) < freshFor,
+  };
+}
