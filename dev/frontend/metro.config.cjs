@@ -1,0 +1,1 @@
+module.exports = require('@haatbaat/frontend/metroConfigFor.cjs')(__dirname);

@@ -1,0 +1,79 @@
+import { createWriteStream } from 'node:fs';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { execa } from 'execa';
+import which from 'which';
+import { LOOPBACK, PROJECT_ID } from '../frontend/addresses.js';
+import { addresses, inProject, shift, stackEnvironment } from '../environment.js';
+
+function firebaseConfig(host) {
+  const { ports } = addresses;
+  const open = (name) => [name, { host, port: ports[name] }];
+  const inner = (name) => [name, { host: LOOPBACK, port: ports[name] }];
+  return {
+    firestore: { rules: 'firestore.rules' },
+    functions: { source: 'dev/backend', runtime: 'nodejs22' },
+    emulators: {
+      ...Object.fromEntries([
+        ...['auth', 'functions'].map(open),
+        ...['hub', 'logging', 'eventarc', 'tasks'].map(inner),
+      ]),
+      firestore: { host, port: ports.firestore, websocketPort: ports.firestoreSocket },
+      ui: { enabled: false },
+      // Each backend test file works in a project of its own.
+      singleProjectMode: false,
+    },
+  };
+}
+
+/** Starts the Auth, Firestore and Functions emulators, and gives the function that stops them. */
+export async function startEmulators({ host, signal }) {
+  for (const program of ['firebase', 'java']) {
+    if (!(await which(program, { nothrow: true })))
+      throw new Error(`\`${program}\` is not on PATH. The README lists what to have first.`);
+  }
+  // The CLI reads nothing outside its config's folder, so the config sits in the project's root.
+  const configFile = inProject(`.firebase-dev-${shift}.json`);
+  const logFile = inProject(`.cache/emulators-${shift}.log`);
+  await mkdir(inProject('.cache'), { recursive: true });
+  await writeFile(configFile, JSON.stringify(firebaseConfig(host)));
+
+  const options = ['--config', configFile, '--project', PROJECT_ID, '--only', 'auth,firestore,functions'];
+  // With an inspector all Functions share one process; without, each call in flight takes 130 MB.
+  const cli = execa(
+    'firebase',
+    ['emulators:start', ...options, '--inspect-functions', `${addresses.ports.inspector}`],
+    {
+      cwd: inProject('.cache'),
+      env: {
+        ...stackEnvironment,
+        CI: 'true',
+        FUNCTIONS_DISCOVERY_TIMEOUT: '180',
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+      },
+      // Out of the terminal's reach: a second interrupt makes the CLI quit and leave Java running.
+      detached: true,
+      all: true,
+      buffer: false,
+      reject: false,
+    },
+  );
+  cli.all.pipe(createWriteStream(logFile));
+
+  async function stop() {
+    cli.kill('SIGINT');
+    await cli;
+    await rm(configFile, { force: true });
+  }
+
+  const ready = await new Promise((resolve) => {
+    cli.all.on('data', (text) => {
+      if (text.includes('Failed to load function definition')) resolve(false);
+      if (text.includes('All emulators ready')) resolve(true);
+    });
+    signal.addEventListener('abort', () => resolve(false));
+    cli.then(() => resolve(false));
+  });
+  if (ready) return stop;
+  await stop();
+  throw new Error(`The emulators did not start. See ${logFile}`);
+}
