@@ -1,3 +1,5 @@
+import { groupBy } from '../groupBy.js';
+import { inLanguage } from '../languages.js';
 import { nameKey } from '../text/nameKey.js';
 import table from './crops.json' with { type: 'json' };
 
@@ -7,10 +9,7 @@ export const CROP_IDS = CROPS.map(({ id }) => id);
 
 const rowsById = new Map(table.map((row) => [row.id, row]));
 
-export function cropName(t, id) {
-  const names = rowsById.get(id)?.names;
-  return names?.[t.language] ?? names?.en ?? id;
-}
+export const cropName = (t, id) => inLanguage(rowsById.get(id)?.names, t.language) || id;
 
 /** What people call a crop: its name in every language, other local names, and those in Latin letters. */
 export function cropWords(id) {
@@ -19,18 +18,16 @@ export function cropWords(id) {
 }
 
 function indexByWord() {
-  const index = new Map();
-  for (const id of CROP_IDS) {
-    for (const key of new Set(cropWords(id).map(nameKey))) index.set(key, [...(index.get(key) ?? []), id]);
-  }
-  return index;
+  const words = CROP_IDS.flatMap((id) => cropWords(id).map((word) => ({ id, word })));
+  return groupBy(words, ({ word }) => nameKey(word));
 }
 
 // Built at the first search, so that a slow phone does not pay for it at launch.
-let idsByWord;
+let wordIndex;
 
 /** The ids of the crops that a whole word or name means, in any script. "Gobhi" means two. */
 export function cropsForWord(word) {
-  idsByWord ??= indexByWord();
-  return idsByWord.get(nameKey(word)) ?? [];
+  wordIndex ??= indexByWord();
+  const matches = wordIndex.get(nameKey(word)) ?? [];
+  return [...new Set(matches.map(({ id }) => id))];
 }

@@ -1,27 +1,27 @@
 import { expect, test } from 'vitest';
+import { englishTranslator, loadTranslator } from '../translator.js';
 import { DISTRICTS, STATES, districtName, districtsOf, findDistrict, findState, stateName } from './index.js';
-
-const showKey = (key) => key;
 
 test('there are 36 states and 784 districts, each in one state', () => {
   expect(STATES).toHaveLength(36);
   expect(DISTRICTS).toHaveLength(784);
   expect(new Set(DISTRICTS.map(({ id }) => id)).size).toBe(784);
+  expect([...STATES, ...DISTRICTS].filter(({ name }) => !name)).toEqual([]);
   expect(districtsOf('3')).toHaveLength(23);
 });
 
 test('a place is found and named by its directory code', () => {
   expect(findState('3')).toEqual({ id: '3', name: 'Punjab' });
   expect(findDistrict('28')).toEqual({ id: '28', stateId: '3', name: 'Bathinda' });
-  expect(stateName(showKey, '3')).toBe('places.states.3');
-  expect(districtName(showKey, '28')).toBe('places.districts.28');
+  expect(stateName(englishTranslator, '3')).toBe('Punjab');
+  expect(districtName(englishTranslator, '28')).toBe('Bathinda');
 });
 
 test('an unknown or unchosen place has no record, districts or name', () => {
   expect(findDistrict('9999')).toBeUndefined();
   expect(districtsOf(undefined)).toEqual([]);
-  expect(districtName(showKey, undefined)).toBe('');
-  expect(stateName(showKey, '99')).toBe('');
+  expect(districtName(englishTranslator, undefined)).toBe('');
+  expect(stateName(englishTranslator, '99')).toBe('');
 });
 
 test.each([
@@ -33,10 +33,10 @@ test.each([
   ['te', '506', 'గుంటూరు'],
   ['kn', '528', 'ಬಳ್ಳಾರಿ'],
 ])('%s tells every place from its neighbours, and calls %s %s', async (language, districtId, name) => {
-  const { states, districts } = (await import(`../locales/${language}/places.json`)).default;
-  const countNames = (places, names) => new Set(places.map(({ id }) => names[id]).filter(Boolean)).size;
+  const t = await loadTranslator(language);
+  const countNames = (places, nameOf) => new Set(places.map(({ id }) => nameOf(t, id))).size;
 
-  expect(districts[districtId]).toBe(name);
-  expect(countNames(STATES, states)).toBe(STATES.length);
-  for (const { id } of STATES) expect(countNames(districtsOf(id), districts)).toBe(districtsOf(id).length);
+  expect(districtName(t, districtId)).toBe(name);
+  expect(countNames(STATES, stateName)).toBe(STATES.length);
+  for (const { id } of STATES) expect(countNames(districtsOf(id), districtName)).toBe(districtsOf(id).length);
 });

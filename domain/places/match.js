@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy.js';
 import { nameKey } from '../text/nameKey.js';
 import districtAliases from './districtAliases.json' with { type: 'json' };
 import { DISTRICTS, STATES, findState } from './index.js';
@@ -9,13 +10,10 @@ const FILLER_WORDS = /\b(the|and|district|distt?)\b/gi;
 export const placeKey = (text) => nameKey((text ?? '').replace(FILLER_WORDS, ' '));
 
 function indexBySpelling(places, aliasesOf) {
-  const index = new Map();
-  for (const place of places) {
-    for (const key of [place.name, ...(aliasesOf(place) ?? [])].map(placeKey)) {
-      index.set(key, [...(index.get(key) ?? []), place]);
-    }
-  }
-  return index;
+  const spellings = places.flatMap((place) =>
+    [place.name, ...(aliasesOf(place) ?? [])].map((name) => ({ ...place, name })),
+  );
+  return groupBy(spellings, ({ name }) => placeKey(name));
 }
 
 const states = indexBySpelling(STATES, ({ name }) => stateAliases[name]);
