@@ -1,1 +1,3 @@
-export default {};
+import { sendMembership } from '../services/forums/groups.js';
+
+export default { senders: { membership: sendMembership } };

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { useT } from '../i18n/language.js';
+import { groupDirectory, withMembership } from '../services/forums/groups.js';
+import { useQueued } from './useQueued.js';
+import { useSaved } from './useSaved.js';
+
+const NO_GROUPS = { groups: [], joinedIds: [] };
+
+/**
+ * useSaved for the forums, with unsent joins and leaves applied. `groups` and `joined` hold
+ * `{ id, name, cropId | topic, memberCount, questionCount, joined }`, named in the app's language.
+ */
+export function useGroups() {
+  const saved = useSaved(groupDirectory(useT().language));
+  const unsent = useQueued('membership');
+  const lists = useMemo(() => {
+    const directory = unsent
+      .filter(({ state }) => state === 'pending')
+      .reduce((current, { payload }) => withMembership(current, payload), saved.data ?? NO_GROUPS);
+    const groups = directory.groups.map((group) => ({
+      ...group,
+      joined: directory.joinedIds.includes(group.id),
+    }));
+    return { groups, joined: groups.filter((group) => group.joined) };
+  }, [saved.data, unsent]);
+  return { ...saved, ...lists };
+}
