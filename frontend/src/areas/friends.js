@@ -1,1 +1,3 @@
-export default {};
+import { reportSenders } from '../services/friends/reports.js';
+
+export default { senders: reportSenders };

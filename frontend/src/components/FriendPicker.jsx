@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlatList } from 'react-native';
+import { useFriends } from '../hooks/useFriends.js';
+import { usePeopleSearch } from '../hooks/usePeopleSearch.js';
+import { useT } from '../i18n/language.js';
+import { EmptyState } from './EmptyState.jsx';
+import { Icon } from './Icon.jsx';
+import { Stack } from './Layout.jsx';
+import { PersonRow } from './PersonRow.jsx';
+import { SavedView } from './SavedView.jsx';
+import { screenContent } from './Screen.jsx';
+import { SearchBox } from './TextField.jsx';
+
+function Nobody({ searching, hasFriends }) {
+  const t = useT();
+  const navigation = useNavigation();
+  if (searching)
+    return <EmptyState icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />;
+  return (
+    <EmptyState
+      icon="people-outline"
+      title={t(hasFriends ? 'friends.noneLeft' : 'friends.none')}
+      hint={t('friends.noneHint')}
+      action={{
+        label: t('friends.add'),
+        icon: 'person-add-outline',
+        kind: 'secondary',
+        onPress: () => navigation.navigate('AddFriend'),
+      }}
+    />
+  );
+}
+
+/**
+ * A searchable list of friends that fills its parent and scrolls by itself, under `header`.
+ * For one friend pass `onPick(friend)`; for several, `value` (user ids) and `onChange(uids)`.
+ */
+export function FriendPicker({ onPick, value, onChange, exclude = [], header }) {
+  const t = useT();
+  const saved = useFriends();
+  const { query, setQuery, found } = usePeopleSearch(saved.friends);
+  const [excluded, picked] = [new Set(exclude), new Set(value)];
+
+  function drawFriend({ item: friend }) {
+    if (onPick) return <PersonRow person={friend} onPress={() => onPick(friend)} />;
+    const checked = picked.has(friend.uid);
+    return (
+      <PersonRow
+        role="checkbox"
+        aria-checked={checked}
+        person={friend}
+        after={
+          <Icon
+            name={checked ? 'checkbox' : 'square-outline'}
+            size={28}
+            color={checked ? 'green' : 'secondary'}
+          />
+        }
+        onPress={() => onChange(checked ? value.filter((uid) => uid !== friend.uid) : [...value, friend.uid])}
+      />
+    );
+  }
+
+  return (
+    <FlatList
+      data={found.filter(({ uid }) => !excluded.has(uid))}
+      keyExtractor={({ uid }) => uid}
+      renderItem={drawFriend}
+      contentContainerStyle={screenContent}
+      keyboardShouldPersistTaps="handled"
+      windowSize={7}
+      ListHeaderComponent={
+        <Stack>
+          {header}
+          {saved.friends.length > 0 && (
+            <SearchBox label={t('friends.search')} value={query} onChange={setQuery} />
+          )}
+        </Stack>
+      }
+      ListEmptyComponent={
+        <SavedView saved={saved}>
+          {() => <Nobody searching={query !== ''} hasFriends={saved.friends.length > 0} />}
+        </SavedView>
+      }
+    />
+  );
+}
