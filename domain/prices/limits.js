@@ -11,4 +11,4 @@ export const FRESH_DAYS = 3;
 
 export const CHART_DAYS = 30;
 
-export const MAX_ALERTS = 10;
+export const MAX_ALERTS = 20;

@@ -13,7 +13,7 @@ export const marketName = (name) =>
 export const marketId = (name) => nameKey(marketName(name));
 
 const joinIds = (ofMarket, ofCommodity, ofName) => (quote) =>
-  `${ofCommodity(quote.commodity)}|${ofMarket(quote.market)}|${ofName(quote.variety)}|${ofName(quote.grade)}`;
+  `${ofCommodity(quote.commodity)}_${ofMarket(quote.market)}_${ofName(quote.variety)}_${ofName(quote.grade)}`;
 
 export const seriesId = joinIds(marketId, commodityId, nameKey);
 

@@ -2,7 +2,9 @@
 const KG_IN = { quintal: 100, kg20: 20, kg: 1 };
 
 export const PRICE_UNITS = Object.keys(KG_IN);
-export const DEFAULT_UNIT = 'quintal';
+
+export const unitOf = (preferences) =>
+  PRICE_UNITS.includes(preferences?.priceUnit) ? preferences.priceUnit : 'quintal';
 
 export const inUnit = (quintalPaise, unit) => Math.round((quintalPaise * KG_IN[unit]) / 100);
 

@@ -1,0 +1,55 @@
+import { formatDate } from '@haatbaat/domain/dates.js';
+import { groupDigits } from '@haatbaat/domain/money.js';
+import { englishTranslator } from '@haatbaat/domain/translator.js';
+import { SUPPLIABLE } from './commandLine.js';
+
+const PROBLEMS_SHOWN = 100;
+
+function remedies({ code, missing = [] }) {
+  if (code === 'month-first') return ['If every date in it is so, add --month-first.'];
+  return missing.map((field) =>
+    SUPPLIABLE.includes(field)
+      ? `Supply the ${field} with --${field}, or name its column with --column "${field}=NAME".`
+      : `Name its column with --column "${field}=NAME".`,
+  );
+}
+
+export function printProblems(problems) {
+  for (const problem of problems.slice(0, PROBLEMS_SHOWN)) {
+    console.error(
+      [`${problem.line ? `Line ${problem.line}: ` : ''}${problem.message}`, ...remedies(problem)].join(
+        '\n  ',
+      ),
+    );
+  }
+  const more = problems.length - PROBLEMS_SHOWN;
+  if (more > 0) console.error(`… and ${groupDigits(more)} more. --json lists them all.`);
+}
+
+export function printProgress({ done, total }) {
+  console.error(`  ${groupDigits(done)} of ${groupDigits(total)}`);
+}
+
+// The dates are shown because a file with day and month swapped can look sound in every other way.
+function datesOf(items) {
+  const dates = [...new Set(items.map(({ date }) => date).filter(Boolean))].sort();
+  const ends = [...new Set([dates[0], dates.at(-1)])].filter(Boolean);
+  return ends.length > 0 ? ` for ${ends.map((day) => formatDate(englishTranslator, day)).join(' to ')}` : '';
+}
+
+export function printResult({ kind, json }, { items, ready, problems, unrecognised, published }) {
+  if (!json || items.length === 0) printProblems(problems);
+  if (json) {
+    console.log(JSON.stringify({ [kind.list]: items, problems, published }));
+    return;
+  }
+  if (unrecognised.length > 0) console.log(`Columns not used: ${unrecognised.join(', ')}`);
+  const [read, fit, faults] = [items, ready, problems].map(({ length }) => groupDigits(length));
+  console.log(`Read ${read} ${kind.list}${datesOf(items)}. Fit to publish: ${fit}. Problems: ${faults}.`);
+  const [added, changed, unchanged] = Object.values(published ?? {}).map(groupDigits);
+  console.log(
+    published
+      ? `Published: ${added} new, ${changed} changed, ${unchanged} unchanged.`
+      : 'Nothing was published.',
+  );
+}

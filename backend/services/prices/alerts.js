@@ -1,0 +1,75 @@
+import { commodityName } from '@haatbaat/domain/crops/commodities.js';
+import { findLanguage } from '@haatbaat/domain/languages.js';
+import { isReached, watchKey } from '@haatbaat/domain/prices/alerts.js';
+import { unpackQuotes } from '@haatbaat/domain/prices/packing.js';
+import { seriesId } from '@haatbaat/domain/prices/series.js';
+import { unitOf } from '@haatbaat/domain/prices/units.js';
+import { priceWithUnit, quoteInWords } from '@haatbaat/domain/prices/words.js';
+import { remember } from '@haatbaat/domain/remember.js';
+import { loadTranslator } from '@haatbaat/domain/translator.js';
+import pMap from 'p-map';
+import { notifyMember } from '../notices/notify.js';
+import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
+import { pagesOf, readAll } from '../store/pages.js';
+import { plain } from '../store/plain.js';
+import { alertsPath } from './paths.js';
+
+const AT_ONCE = { concurrency: 10 };
+
+const translatorFor = remember((language) => loadTranslator(findLanguage(language)?.code ?? 'en'));
+
+export async function readAlerts({ db }, uid) {
+  const { docs } = await db.collection(alertsPath(uid)).get();
+  return docs.map((alert) => ({ ...plain(alert.data()), slot: alert.id }));
+}
+
+async function tell(context, uid, alert, quote) {
+  const [profile, preferences] = await readAll(context.db, [`profiles/${uid}`, `preferences/${uid}`]);
+  if (!profile.exists) return;
+  const t = await translatorFor(profile.get('language'));
+  const unit = unitOf(preferences.data());
+  await notifyMember(context, uid, {
+    // One notice for each setting of an alert, however many imports reach it at once.
+    id: `price-alert-${alert.slot}-${alert.setAt.toMillis()}`,
+    kind: 'alerts',
+    text: `prices.reached.${alert.direction}`,
+    values: {
+      commodity: commodityName(t, quote.commodity),
+      target: priceWithUnit(t, alert.targetPaise, unit),
+      quote: quoteInWords(t, quote, { unit }),
+    },
+    link: `/price/${alert.districtId}/${encodeURIComponent(seriesId(quote))}`,
+  });
+}
+
+/** Marks an alert as fired, unless its owner has set it again or removed it meanwhile. */
+const putToRest = ({ db, now }, fired) =>
+  retryOnConflict(async () => {
+    const alert = await fired.ref.get();
+    if (!alert.get('setAt')?.isEqual(fired.get('setAt'))) return;
+    await setIfUnchanged(db.batch(), alert, { firedAt: new Date(now()) }).commit();
+  });
+
+async function fireInDistrict(context, districtId, quotes, publishedAt) {
+  const watched = new Map(quotes.map((quote) => [watchKey({ ...quote, districtId }), quote]));
+  async function fireIfReached(snapshot) {
+    const alert = { ...snapshot.data(), slot: snapshot.id };
+    const quote = watched.get(watchKey(alert));
+    if (!quote || !isReached(alert, quote) || alert.setAt > publishedAt) return;
+    await tell(context, snapshot.ref.parent.parent.id, alert, quote);
+    await putToRest(context, snapshot);
+  }
+  const waiting = context.db
+    .collectionGroup('priceAlerts')
+    .where('districtId', '==', districtId)
+    .where('firedAt', '==', null);
+  for await (const page of pagesOf(waiting)) await pMap(page, fireIfReached, AT_ONCE);
+}
+
+/** Fires the alerts that one step's new prices have reached, and then forgets the step. */
+export async function fireAlerts(context, movesId, { moves, publishedAt }) {
+  const fire = ([districtId, packed]) =>
+    fireInDistrict(context, districtId, unpackQuotes(packed), publishedAt);
+  await pMap(Object.entries(moves), fire, AT_ONCE);
+  await context.db.doc(`priceMoves/${movesId}`).delete();
+}

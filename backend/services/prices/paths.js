@@ -1,0 +1,3 @@
+export const digestPath = (districtId) => `districtDigests/${districtId}`;
+export const historyPath = (districtId) => `${digestPath(districtId)}/priceDays`;
+export const alertsPath = (uid) => `preferences/${uid}/priceAlerts`;

@@ -1,0 +1,99 @@
+import { groupBy } from '@haatbaat/domain/groupBy.js';
+import { districtDay } from '@haatbaat/domain/imports/steps.js';
+import { findDistrict } from '@haatbaat/domain/places/index.js';
+import { identify, isOld, marketPrices } from '@haatbaat/domain/prices/board.js';
+import { mergeDay, mergeLatest, splitDormant } from '@haatbaat/domain/prices/merge.js';
+import { packQuotes, unpackQuotes } from '@haatbaat/domain/prices/packing.js';
+import { marketName, seriesIdFinder } from '@haatbaat/domain/prices/series.js';
+import { remember } from '@haatbaat/domain/remember.js';
+import { indianDay } from '@haatbaat/domain/time.js';
+import { FieldValue } from 'firebase-admin/firestore';
+import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
+import { readAll } from '../store/pages.js';
+import { digestPath, historyPath } from './paths.js';
+
+/** For each district-day of a step: its document, and what laying the step over it comes to. */
+async function compareWithHistory(db, quotes, seriesId) {
+  const shortName = remember(marketName);
+  const tidied = quotes.map((quote) => ({ ...quote, market: shortName(quote.market) }));
+  const days = [...groupBy(tidied, districtDay).values()];
+  const snapshots = await readAll(
+    db,
+    days.map(([{ districtId, date }]) => `${historyPath(districtId)}/${date}`),
+  );
+  return snapshots.map((snapshot, index) => ({
+    snapshot,
+    ...mergeDay(unpackQuotes(snapshot.get('quotes')), days[index], seriesId),
+  }));
+}
+
+function countsOf(days, total) {
+  const [added, changed] = ['added', 'changed'].map((list) =>
+    days.reduce((sum, day) => sum + day[list].length, 0),
+  );
+  return { added, changed, unchanged: total - added - changed };
+}
+
+function nextDigest(digest, news, seriesId) {
+  const kept = [...unpackQuotes(digest.get('quotes')), ...unpackQuotes(digest.get('dormantQuotes'))];
+  const { current, dormant } = splitDormant(mergeLatest(kept, news, seriesId));
+  const quotes = identify(current);
+  const cropsOldestFirst = quotes.filter(({ crop }) => crop).reverse();
+  const cropDates = Object.fromEntries(cropsOldestFirst.map(({ crop, date }) => [crop, date]));
+  const fields = {
+    stateId: findDistrict(digest.id).stateId,
+    latestDate: quotes[0].date,
+    crops: Object.keys(cropDates),
+    cropDates,
+    quotes: packQuotes(quotes),
+    dormantQuotes: packQuotes(dormant),
+  };
+  return { quotes, fields };
+}
+
+/** The markets' prices that `news` has just set. An old file sets none, so it fires no alert. */
+function freshMoves(quotes, news, today, seriesId) {
+  const fresh = new Set(
+    news.filter((quote) => !isOld(quote, today)).map((quote) => seriesId(quote) + quote.date),
+  );
+  return marketPrices(quotes).filter(({ id, date }) => fresh.has(id + date));
+}
+
+/** What publishing one step of checked quotes would do, as `{ added, changed, unchanged }`. */
+export const previewPrices = async ({ db }, quotes) =>
+  countsOf(await compareWithHistory(db, quotes, seriesIdFinder()), quotes.length);
+
+/** Publishes one step of checked quotes in one commit. What is there already costs no write. */
+export function publishPrices({ db, now }, quotes) {
+  const seriesId = seriesIdFinder();
+  const digestPaths = [...new Set(quotes.map(({ districtId }) => digestPath(districtId)))];
+  return retryOnConflict(async () => {
+    const [days, digests] = await Promise.all([
+      compareWithHistory(db, quotes, seriesId),
+      readAll(db, digestPaths),
+    ]);
+    const touched = days.filter(({ added, changed }) => added.length + changed.length > 0);
+    const news = groupBy(
+      touched.flatMap(({ added, changed }) => [...added, ...changed]),
+      (quote) => quote.districtId,
+    );
+
+    const batch = db.batch();
+    const moves = {};
+    for (const day of touched) {
+      setIfUnchanged(batch, day.snapshot, { date: day.snapshot.id, quotes: packQuotes(day.quotes) });
+    }
+    for (const digest of digests.filter(({ id }) => news.has(id))) {
+      const next = nextDigest(digest, news.get(digest.id), seriesId);
+      setIfUnchanged(batch, digest, next.fields);
+      const moved = freshMoves(next.quotes, news.get(digest.id), indianDay(now()), seriesId);
+      if (moved.length > 0) moves[digest.id] = packQuotes(moved);
+    }
+    // A trigger fires the alerts, so that none is lost when an import is cut short.
+    if (Object.keys(moves).length > 0) {
+      batch.create(db.collection('priceMoves').doc(), { moves, publishedAt: FieldValue.serverTimestamp() });
+    }
+    if (touched.length > 0) await batch.commit();
+    return countsOf(days, quotes.length);
+  });
+}
