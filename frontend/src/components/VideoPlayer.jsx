@@ -18,17 +18,18 @@ import { Text } from './Text.jsx';
 const CAPTIONS = { loading: 'common.loading', reconnecting: 'media.reconnecting', failed: 'common.retry' };
 
 /** Waits for the speed test, so that a slow link is never taken for a fast one. */
-function useAutoPlay(player, wanted) {
+function AutoPlay({ player }) {
   const { speed } = usePhone().server;
   useEffect(() => {
-    if (!wanted || useDevice.getState().dataSaver) return undefined;
+    if (useDevice.getState().dataSaver) return undefined;
     let stillWanted = true;
     speed.check().then((slow) => stillWanted && !slow && player.play());
     return () => {
       stillWanted = false;
       player.stop();
     };
-  }, [player, speed, wanted]);
+  }, [player, speed]);
+  return null;
 }
 
 /**
@@ -49,7 +50,6 @@ export function VideoPlayer({
 }) {
   const t = useT();
   const { player, phase, output, error } = usePlayer(openVideo, { uri, load, live, durationSec });
-  useAutoPlay(player, autoPlay);
   const facts = [durationSec && formatDuration(durationSec), sizeBytes && formatSize(sizeBytes)];
   const caption = CAPTIONS[phase] ? t(CAPTIONS[phase]) : facts.filter(Boolean).join(' · ');
 
@@ -87,6 +87,7 @@ export function VideoPlayer({
         )}
       </View>
       <ErrorNotice error={error} />
+      {autoPlay && <AutoPlay player={player} />}
     </Stack>
   );
 }
