@@ -11,7 +11,7 @@ const home = (name, crops) => ({
 export const HOMES = {
   en: home('Nashik', ['onion', 'tomato', 'maize']),
   hi: home('Indore', ['soyabean', 'wheat', 'gram']),
-  gu: home('Rajkot', ['cotton', 'groundnut', 'wheat']),
+  gu: home('Rajkot', ['groundnut', 'wheat', 'cumin', 'cotton']),
   pa: home('Ludhiana', ['wheat', 'paddy', 'potato']),
   ta: home('Erode', ['turmeric', 'paddy', 'banana']),
   te: home('Guntur', ['chilli', 'cotton', 'paddy']),

@@ -9,7 +9,7 @@ import { readAll } from '../store/pages.js';
 const KEPT_FOR = 90 * DAY;
 const translators = new Map();
 
-function translatorFor(language) {
+export function translatorFor(language) {
   const code = findLanguage(language)?.code ?? 'en';
   if (!translators.has(code)) translators.set(code, loadTranslator(code));
   return translators.get(code);

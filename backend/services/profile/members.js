@@ -10,7 +10,7 @@ export async function readOwnMember({ db }, uid) {
   return { account, profile, preferences: preferences ?? {} };
 }
 
-function cardOf(profile) {
+export function cardOf(profile) {
   if (!profile?.name) return null;
   const { name, village, districtId, photoUrl, expert } = profile;
   return { name, village, districtId, ...(photoUrl && { photoUrl }), ...(expert && { expert }) };

@@ -7,7 +7,8 @@ const UPLOAD_TIMEOUT = 12 * HOUR;
 
 function checkUploadable({ mediaStore }, file) {
   if (!mediaStore) throw new AppError('file/no-store');
-  checkFileSize(file.sizeBytes);
+  // An encrypted file is a little larger than the one that the member picked.
+  checkFileSize(file.plainBytes ?? file.sizeBytes);
 }
 
 /** Copies a picked file to where it outlives a restart. The result can go in a draft or the queue. */
