@@ -1,5 +1,6 @@
 // A notice is `{ kind, text, values, link }`: one of NOTICE_KINDS, the key of a `{ title, body }`
 // pair in the locale files with its values, and the path of the screen that it opens.
+// A notice about a person names them by id in `from`; their name of the day fills in `{{name}}`.
 import { findLanguage } from '@haatbaat/domain/languages.js';
 import { DAY } from '@haatbaat/domain/time.js';
 import { loadTranslator } from '@haatbaat/domain/translator.js';
@@ -16,17 +17,19 @@ export function translatorFor(language) {
 }
 
 /** Pushes in the member's language, unless they switched that kind off. It never fails its caller. */
-export async function pushNotice({ db, notifier, log }, uid, { kind, text, values, link }) {
+export async function pushNotice({ db, notifier, log }, uid, { kind, text, values, from, link }) {
   if (!notifier) return;
   try {
-    const [profile, preferences] = await readAll(db, [`profiles/${uid}`, `preferences/${uid}`]);
+    const paths = [`profiles/${uid}`, `preferences/${uid}`, ...(from ? [`profiles/${from}`] : [])];
+    const [profile, preferences, sender] = await readAll(db, paths);
     if (!profile.exists || preferences.get('mutedKinds')?.includes(kind)) return;
     const t = await translatorFor(profile.get('language'));
+    const filling = { name: sender?.get('name'), ...values };
     await notifier.notify(uid, {
       userId: uid,
       kind,
-      title: t(`${text}.title`, values),
-      body: t(`${text}.body`, values),
+      title: t(`${text}.title`, filling),
+      body: t(`${text}.body`, filling),
       link,
     });
   } catch (error) {

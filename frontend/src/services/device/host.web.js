@@ -1,3 +1,6 @@
+const LOCK = 'haatbaat';
+let turn;
+
 async function keepFilesForOffline() {
   const { serviceWorker } = navigator;
   // Only an exported build names a worker.
@@ -10,14 +13,15 @@ async function keepFilesForOffline() {
 }
 
 /** Only one tab can open the database. A second calls `onWaiting`, and goes on when the first closes. */
-export function settleIn({ onWaiting }) {
+export async function settleIn({ onWaiting }) {
   // Without the worker the app still runs; it only needs the network to launch.
   keepFilesForOffline().catch(() => {});
-  const waiting = setTimeout(onWaiting, 1500);
-  return new Promise((resolve) => {
-    navigator.locks.request('haatbaat', () => {
-      resolve(clearTimeout(waiting));
+  if (!turn && (await navigator.locks.query()).held.some(({ name }) => name === LOCK)) onWaiting();
+  turn ??= new Promise((resolve) => {
+    navigator.locks.request(LOCK, () => {
+      resolve();
       return new Promise(() => {});
     });
   });
+  await turn;
 }
