@@ -1,1 +1,5 @@
-export default {};
+import { ArticleScreen } from '../screens/News/ArticleScreen.jsx';
+
+export default {
+  screens: { Article: { component: ArticleScreen, title: 'news.title', path: 'news/:newsId' } },
+};

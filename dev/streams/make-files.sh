@@ -1,0 +1,15 @@
+#!/bin/sh
+# Makes the sample recordings in files/. They are committed, so only this script needs ffmpeg.
+set -e
+cd "$(dirname "$0")/files"
+make() { ffmpeg -v error -y "$@"; }
+
+WORDS='This is a sample recording for the farm app. Walk through your field early in the morning and look under the leaves. Test your soil before you buy fertiliser. Do not spray when rain is near. Ask for a bill with every bag of seed.'
+VOICE="flite=voice=slt:text='$WORDS',apad=pad_dur=1,aloop=loop=-1:size=1000000"
+FIELD="color=0xBFE3F5:s=320x180:r=10,drawtext=text='●':fontsize=56:fontcolor=0xF5B82E:x='mod(t*32,384)-56':y='60-50*sin(PI*mod(t,12)/12)',drawbox=y=110:h=70:c=0x15803D:t=fill,drawbox=y=130:h=8:c=0x1B5E20:t=fill,drawbox=y=156:h=12:c=0x1B5E20:t=fill"
+CODECS='-c:v libx264 -profile:v baseline -pix_fmt yuv420p -crf 33 -g 20 -sc_threshold 0 -c:a aac -ar 16000 -b:a 16k'
+
+make -f lavfi -i "$VOICE" -t 60 -c:a libmp3lame -b:a 16k talk.mp3
+make -f lavfi -i "$FIELD" -f lavfi -i "$VOICE" -t 16 $CODECS -movflags +faststart field.mp4
+make -f lavfi -i "$FIELD" -f lavfi -i "$VOICE" -t 12 $CODECS -f segment -segment_time 4 -segment_format mpegts tv-%d.m2ts
+make -f lavfi -i "$VOICE" -t 11.9 -c:a aac -ar 16000 -b:a 16k -f segment -segment_time 4 -segment_format mpegts radio-%d.m2ts

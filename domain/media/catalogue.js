@@ -1,0 +1,6 @@
+/** A podcast is a show, and its recordings are its episodes. */
+export const MEDIA_KINDS = ['podcast', 'video', 'radio', 'tv'];
+
+export const isLive = (kind) => kind === 'radio' || kind === 'tv';
+
+export const bytesPerHour = (kbps) => (kbps * 1000 * 3600) / 8;

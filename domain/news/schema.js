@@ -1,0 +1,28 @@
+import { array, object } from 'yup';
+import { choice, fault, text } from '../fields.js';
+import { LANGUAGE_CODES } from '../languages.js';
+import { optionalId, title, translations, webAddress } from '../media/fields.js';
+import { STATES } from '../places/index.js';
+
+export const MAX_NEWS_BODY = 6000;
+
+const stateId = () => choice(STATES.map(({ id }) => id));
+
+const matchesTitles = (bodies, { parent }) =>
+  LANGUAGE_CODES.every((code) => Boolean(bodies[code]) === Boolean(parent.title?.[code]));
+
+/** With no `stateIds` it is for all of India. */
+export const newsSchema = object({
+  id: optionalId(),
+  title: title(),
+  body: translations({ max: MAX_NEWS_BODY, multiline: true }).test(
+    'paired',
+    fault('news/half-written'),
+    matchesTitles,
+  ),
+  stateIds: array(stateId()).default([]).max(STATES.length),
+  source: text({ max: 80 }),
+  thumbUrl: webAddress(),
+});
+
+export const readerSchema = object({ language: choice(LANGUAGE_CODES), stateId: stateId() });

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { Artwork } from '../../components/Artwork.jsx';
+import { Card, EmptyState, PagedList, Row, Stack, Text } from '../../components/index.js';
+import { useT } from '../../i18n/language.js';
+import { useDateline, useNews } from './useNews.js';
+
+function NewsCard({ news }) {
+  const navigation = useNavigation();
+  const dateline = useDateline(news);
+  const local = news.stateIds.length > 0;
+  return (
+    <Card
+      label={`${news.title}, ${dateline}`}
+      onPress={() => navigation.navigate('Article', { newsId: news.id })}
+    >
+      <Row gap="md" align="flex-start">
+        <Artwork
+          url={news.thumbUrl}
+          icon={local ? 'location' : 'newspaper'}
+          tone={local ? 'warn' : 'info'}
+          size={56}
+        />
+        <Stack grow gap="xs">
+          <Text bold>{news.title}</Text>
+          <Text variant="caption" color="secondary">
+            {dateline}
+          </Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+export function NewsList() {
+  const t = useT();
+  return (
+    <PagedList
+      paged={useNews()}
+      renderItem={(news) => <NewsCard news={news} />}
+      empty={<EmptyState icon="newspaper-outline" title={t('news.empty')} hint={t('news.emptyHint')} />}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { formatDay } from '@haatbaat/domain/dates.js';
+import { stateName } from '@haatbaat/domain/places/index.js';
+import { indianDay } from '@haatbaat/domain/time.js';
+import { useCached } from '../../hooks/useCached.js';
+import { useMember } from '../../hooks/useMember.js';
+import { usePaged } from '../../hooks/usePaged.js';
+import { useSaved } from '../../hooks/useSaved.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useT } from '../../i18n/language.js';
+import { newsArticle, newsList } from '../../services/news/resources.js';
+
+const useOwnList = () => newsList(useT().language, useMember().profile.stateId);
+
+export const useNews = () => usePaged(useOwnList());
+
+/** An article from the saved list if it is whole there. Otherwise it is fetched, and its start shows meanwhile. */
+export function useArticle(newsId) {
+  const { language } = useT();
+  const list = useCached(useOwnList().key);
+  const listed = list?.value.items.find(({ id }) => id === newsId);
+  const mustFetch = list !== undefined && (!listed || listed.partial);
+  const saved = useSaved(mustFetch ? newsArticle(language, newsId) : null);
+  if (!mustFetch) return { data: listed };
+  // Advice that was withdrawn must not live on in a saved copy.
+  return saved.error?.code === 'item/gone'
+    ? { error: saved.error }
+    : { ...saved, data: saved.data ?? listed };
+}
+
+/** "Today · Gujarat". */
+export function useDateline({ publishedAt, stateIds }) {
+  const t = useT();
+  const { now } = useSession();
+  const { stateId } = useMember().profile;
+  const place = stateIds.includes(stateId) ? stateId : stateIds[0];
+  const day = formatDay(t, indianDay(publishedAt), indianDay(now()));
+  return `${day} · ${place ? stateName(t, place) : t('news.allIndia')}`;
+}
