@@ -1,1 +1,25 @@
-export default {};
+import { pageCursor } from '@haatbaat/domain/feed/schema.js';
+import { choice, documentId } from '@haatbaat/domain/fields.js';
+import { LANGUAGE_CODES } from '@haatbaat/domain/languages.js';
+import { object } from 'yup';
+import { readFeed, readGroupPosts, readMemberPosts } from '../services/feed/pages.js';
+import { readPost, readRestOfPost } from '../services/feed/post.js';
+import { deletePost } from '../services/feed/removal.js';
+
+const onePost = { postId: documentId() };
+const paging = { language: choice(LANGUAGE_CODES).default('en'), after: pageCursor() };
+
+const route = (access, fields, service) => ({
+  access,
+  input: object(fields),
+  run: (context, { uid }, input) => service(context, uid, input),
+});
+
+export default {
+  page: route('signedIn', paging, readFeed),
+  ofGroup: route('signedIn', { ...paging, groupId: documentId() }, readGroupPosts),
+  ofMember: route('signedIn', { ...paging, authorId: documentId() }, readMemberPosts),
+  post: route('signedIn', { ...paging, ...onePost }, readPost),
+  rest: route('signedIn', onePost, readRestOfPost),
+  delete: route('member', onePost, deletePost),
+};

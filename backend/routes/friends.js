@@ -1,10 +1,48 @@
+import { documentId, phone } from '@haatbaat/domain/fields.js';
+import { reportSchema } from '@haatbaat/domain/reports/schema.js';
+import { DAY, HOUR } from '@haatbaat/domain/time.js';
 import { number, object } from 'yup';
+import { changeFriendship } from '../services/friends/change.js';
 import { listPeople } from '../services/friends/list.js';
+import { findMemberByPhone, readMemberPage } from '../services/friends/members.js';
+import { fileReport } from '../services/reports/file.js';
+
+const otherMember = object({ uid: documentId() });
+
+const stepRoute = (step, limit) => ({
+  access: 'member',
+  input: otherMember,
+  limit,
+  run: (context, caller, { uid }) => changeFriendship(context, caller.uid, uid, step),
+});
 
 export default {
   list: {
     access: 'signedIn',
     input: object({ since: number().integer().min(0).max(1e14) }),
     run: (context, { uid }, input) => listPeople(context, uid, input),
+  },
+  member: {
+    access: 'signedIn',
+    input: otherMember,
+    run: (context, caller, { uid }) => readMemberPage(context, caller.uid, uid),
+  },
+  find: {
+    access: 'member',
+    input: object({ phone: phone() }),
+    // Enough for a village's numbers, and too few to list members by trying numbers in turn.
+    limit: { max: 50, per: DAY },
+    run: (context, { uid }, input) => findMemberByPhone(context, uid, input.phone),
+  },
+  request: stepRoute('request', { max: 200, per: DAY }),
+  accept: stepRoute('accept'),
+  remove: stepRoute('remove'),
+  block: stepRoute('block', { max: 200, per: DAY }),
+  unblock: stepRoute('unblock'),
+  report: {
+    access: 'member',
+    input: reportSchema,
+    limit: { max: 60, per: HOUR },
+    run: (context, { uid }, input) => fileReport(context, uid, input),
   },
 };

@@ -1,0 +1,39 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { tellAbout } from '../friends/notices.js';
+import { commitOnce } from '../store/commitOnce.js';
+import { isStanding } from './audience.js';
+
+/** Moves one of a post's counts, once for each event. Gives the post, or null if it has gone. */
+async function count(context, eventId, postId, field, step) {
+  const [post] = await context.db.getAll(context.db.doc(`posts/${postId}`), {
+    fieldMask: ['authorId', 'deleted'],
+  });
+  if (!isStanding(post)) return null;
+  await commitOnce(
+    context,
+    eventId,
+    context.db.batch().update(post.ref, { [field]: FieldValue.increment(step) }),
+  );
+  return post;
+}
+
+export async function countLike(context, { id, before, after }) {
+  const step = Boolean(after) - Boolean(before);
+  if (step !== 0) await count(context, id, (after ?? before).postId, 'likeCount', step);
+}
+
+const isCounted = (comment) => Boolean(comment) && !comment.hidden;
+
+/** Also tells the post's author of a new comment. */
+export async function countComment(context, { id, params, before, after }) {
+  const step = isCounted(after) - isCounted(before);
+  if (step === 0) return;
+  const { postId, authorId } = after ?? before;
+  const postAuthorId = (await count(context, id, postId, 'commentCount', step))?.get('authorId');
+  if (before || !postAuthorId || postAuthorId === authorId) return;
+  await tellAbout(context, postAuthorId, authorId, {
+    id: `comment-${params.commentId}`,
+    text: 'feed.commentNotice',
+    link: `/post/${postId}`,
+  });
+}

@@ -1,0 +1,57 @@
+import { AppError } from '@haatbaat/domain/errors.js';
+import { MAX_FRIENDS, sidesAfter } from '@haatbaat/domain/friends/friendship.js';
+import { alignReader } from '../feed/readers.js';
+import { readMemberCards } from '../profile/members.js';
+import { tellAbout } from './notices.js';
+import { sidePath, sidesOf, statusOf, writeSide } from './sides.js';
+
+const NOTICES = { received: 'friends.requestNotice', accepted: 'friends.acceptedNotice' };
+
+async function checkRoomForFriend(context, uid) {
+  const friends = await sidesOf(context, uid).where('status', '==', 'accepted').count().get();
+  if (friends.data().count >= MAX_FRIENDS) throw new AppError('friends/too-many', { max: MAX_FRIENDS });
+}
+
+function moveSides(context, pairs, step) {
+  return context.db.runTransaction(async (transaction) => {
+    const sides = await transaction.getAll(...pairs.map((pair) => context.db.doc(sidePath(...pair))));
+    const before = sides.map(statusOf);
+    const after = sidesAfter(step, before);
+    for (const [index, [userId, friendId]] of pairs.entries()) {
+      if (after[index] === before[index]) continue;
+      if (after[index] === 'accepted') await checkRoomForFriend(context, userId);
+      writeSide(context, transaction, userId, friendId, after[index]);
+    }
+    return { before, after };
+  });
+}
+
+/** Takes one of FRIEND_STEPS towards `otherId`, and gives their card with `uid` and the caller's own `status`. */
+export async function changeFriendship(context, uid, otherId, step) {
+  if (otherId === uid) throw new AppError('friends/self');
+  const cards = await readMemberCards(context, [uid, otherId]);
+  if (!cards[uid]) throw new AppError('access/denied');
+  if (!cards[otherId]) throw new AppError('friends/gone');
+
+  const pairs = [
+    [uid, otherId],
+    [otherId, uid],
+  ];
+  const {
+    before,
+    after: [mine, theirs],
+  } = await moveSides(context, pairs, step);
+
+  // A trigger does this too, in case we stop here. Doing it now shows in the very next feed page.
+  if (before[0] === 'accepted' || mine === 'accepted') {
+    await Promise.all(pairs.map((pair) => alignReader(context, ...pair)));
+  }
+  if (theirs !== before[1] && NOTICES[theirs]) {
+    await tellAbout(context, otherId, uid, {
+      id: `friend-${theirs}-${uid}`,
+      text: NOTICES[theirs],
+      link: `/member/${uid}`,
+    });
+  }
+  return { uid: otherId, status: mine, ...cards[otherId] };
+}
