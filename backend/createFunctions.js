@@ -6,6 +6,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { createApi } from './api.js';
 import { createContext } from './context.js';
 import { checkServerAdapters } from './interfaces.js';
+import { createPaymentCallback } from './paymentCallback.js';
 import { triggers } from './triggers/index.js';
 
 const region = 'asia-south1';
@@ -29,6 +30,7 @@ export function createFunctions(parts) {
   const context = createContext(initializeApp(), { log, ...parts });
   return {
     api: onRequest({ region, memory: '512MiB', timeoutSeconds: 120 }, createApi(context)),
+    paymentCallback: onRequest({ region }, createPaymentCallback(context)),
     on: Object.fromEntries(
       Object.entries(triggers).map(([name, trigger]) => [name, toFunction(context, trigger)]),
     ),

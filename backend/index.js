@@ -5,4 +5,8 @@ import { readSettings } from './settings.js';
 
 const settings = readSettings(process.env);
 
-export const { api, on } = createFunctions({ settings, mailer: createSmtpMailer(settings), ...adapters });
+export const { api, paymentCallback, on } = createFunctions({
+  settings,
+  mailer: createSmtpMailer(settings),
+  ...adapters,
+});

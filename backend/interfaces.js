@@ -25,6 +25,26 @@ import { checkAdapters } from '@haatbaat/domain/adapters.js';
  *   Resolves also when there was nothing to remove.
  */
 
-const METHODS = { sms: ['send'], mailer: ['send'], notifier: ['notify'], mediaStore: ['remove'] };
+/**
+ * @typedef {object} Payments
+ * @property {(attempt: { reference: string, amountPaise: number, expiresAt: number, returnUrl: string, language: string }) => Promise<{ url: string }>} start
+ *   `url` is the gateway's page, which sends the member on to `returnUrl`. Money that comes after
+ *   `expiresAt` (epoch milliseconds) is refunded, so close the page then if the gateway can.
+ * @property {(callback: { body: Buffer, headers: object }) => Promise<{ outcome: string, reference: string, paymentRef: string, amountPaise: number } | null>} verify
+ *   Null unless the signature is the gateway's. `outcome` is `paid` once the money is captured, or
+ *   `failed`; any other is acknowledged and ignored. `paymentRef` is the gateway's id for the
+ *   payment, and `amountPaise` what it really took.
+ * @property {(refund: { refundId: string, paymentRef: string, amountPaise: number }) => Promise<{ done: boolean }>} refund
+ *   Must pay one `refundId` only once: it is called again, with the same id, until it gives
+ *   `done: true`. Rejects when the gateway refuses.
+ */
+
+const METHODS = {
+  sms: ['send'],
+  mailer: ['send'],
+  notifier: ['notify'],
+  payments: ['start', 'verify', 'refund'],
+  mediaStore: ['remove'],
+};
 
 export const checkServerAdapters = (adapters) => checkAdapters(METHODS, adapters);

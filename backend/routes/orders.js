@@ -1,11 +1,66 @@
+import { documentId } from '@haatbaat/domain/fields.js';
+import {
+  complaintSchema,
+  pageCursor,
+  placeOrderSchema,
+  replyLanguage,
+} from '@haatbaat/domain/orders/schemas.js';
 import { districtChoice } from '@haatbaat/domain/orders/shop.js';
-import { object } from 'yup';
+import { HOUR } from '@haatbaat/domain/time.js';
+import { object, string } from 'yup';
+import { raiseComplaint } from '../services/orders/complaints.js';
+import {
+  cancelOwnOrder,
+  listOwnOrders,
+  presentOrder,
+  readCart,
+  readOwnOrder,
+  repriceOrder,
+} from '../services/orders/member.js';
+import { payInCashInstead, startPayment } from '../services/orders/payments.js';
+import { placeOrder } from '../services/orders/place.js';
 import { readShopFor } from '../services/orders/shop.js';
+
+const inLanguage = object({ language: replyLanguage() });
+const oneOrder = inLanguage.shape({ orderId: documentId() });
+
+const reading = (input, read) => ({
+  access: 'signedIn',
+  input,
+  run: (context, { uid }, request) => read(context, uid, request),
+});
+
+/** Answers with the order as it then stands, which saves the phone a round trip. */
+const changing = (input, change) => ({
+  access: 'member',
+  input,
+  limit: { max: 60, per: HOUR },
+  run: async (context, { uid }, request) =>
+    presentOrder(context, await change(context, uid, request), request.language),
+});
 
 export default {
   shop: {
     access: 'anyone',
     input: object({ districtId: districtChoice() }),
     run: (context, _, { districtId }) => readShopFor(context, districtId),
+  },
+  cart: reading(inLanguage, readCart),
+  list: reading(inLanguage.shape({ after: pageCursor() }), listOwnOrders),
+  get: reading(oneOrder, readOwnOrder),
+  reprice: reading(oneOrder, repriceOrder),
+  place: changing(placeOrderSchema, placeOrder),
+  cancel: changing(oneOrder, cancelOwnOrder),
+  payInCash: changing(oneOrder, payInCashInstead),
+  complain: changing(oneOrder.concat(complaintSchema).shape({ complaintId: documentId() }), raiseComplaint),
+  pay: {
+    access: 'member',
+    input: oneOrder.shape({
+      returnUrl: string()
+        .required()
+        .max(300)
+        .matches(/^(https?|haatbaat|exp):\/\/\S+$/),
+    }),
+    run: (context, { uid }, input) => startPayment(context, uid, input),
   },
 };

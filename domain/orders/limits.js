@@ -13,6 +13,7 @@ export const MAX_PAYMENT_ATTEMPTS = 10;
 export const MAX_UNPAID_ORDERS = 5;
 
 export const MAX_COMPLAINTS_PER_ORDER = 5;
+export const MAX_COMPLAINT_REPLIES = 20;
 export const MAX_COMPLAINT_LENGTH = 1000;
 export const MAX_NOTE_LENGTH = 200;
 export const MAX_BULK_ORDERS = 200;

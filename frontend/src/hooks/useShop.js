@@ -19,5 +19,10 @@ export function useShop(otherDistrictId) {
     freshFor: HOUR,
   });
   const delivery = shop.data?.delivery;
-  return { ...shop, served: delivery?.served, arrivesOn: delivery ? arrivalDay(delivery, now()) : null };
+  return {
+    ...shop,
+    districtId,
+    served: delivery?.served,
+    arrivesOn: delivery ? arrivalDay(delivery, now()) : null,
+  };
 }
