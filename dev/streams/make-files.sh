@@ -11,5 +11,5 @@ CODECS='-c:v libx264 -profile:v baseline -pix_fmt yuv420p -crf 33 -g 20 -sc_thre
 
 make -f lavfi -i "$VOICE" -t 60 -c:a libmp3lame -b:a 16k talk.mp3
 make -f lavfi -i "$FIELD" -f lavfi -i "$VOICE" -t 16 $CODECS -movflags +faststart field.mp4
-make -f lavfi -i "$FIELD" -f lavfi -i "$VOICE" -t 12 $CODECS -f segment -segment_time 4 -segment_format mpegts tv-%d.m2ts
-make -f lavfi -i "$VOICE" -t 11.9 -c:a aac -ar 16000 -b:a 16k -f segment -segment_time 4 -segment_format mpegts radio-%d.m2ts
+make -f lavfi -i "$FIELD" -f lavfi -i "$VOICE" -map 0 -map 1 -t 12 $CODECS -f segment -segment_time 4 -segment_format mpegts tv-%d.mpegts
+make -f lavfi -i "$VOICE" -map 0 -t 11.9 -c:a aac -ar 16000 -b:a 16k -f segment -segment_time 4 -segment_format mpegts radio-%d.mpegts

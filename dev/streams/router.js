@@ -40,6 +40,6 @@ for (const channel of CHANNELS) {
     .get(`/${channel}/:number.ts`, ({ params }, response) =>
       response
         .type('video/mp2t')
-        .sendFile(`${channel}-${params.number % SEGMENTS_IN_LOOP}.m2ts`, { root: FILES }),
+        .sendFile(`${channel}-${params.number % SEGMENTS_IN_LOOP}.mpegts`, { root: FILES }),
     );
 }

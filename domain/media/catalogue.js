@@ -3,4 +3,4 @@ export const MEDIA_KINDS = ['podcast', 'video', 'radio', 'tv'];
 
 export const isLive = (kind) => kind === 'radio' || kind === 'tv';
 
-export const bytesPerHour = (kbps) => (kbps * 1000 * 3600) / 8;
+export const bytesOf = (kbps, seconds) => (kbps * 1000 * seconds) / 8;
