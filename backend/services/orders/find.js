@@ -3,6 +3,7 @@ import { normalisePhone, phoneFault } from '@haatbaat/domain/phone.js';
 import { compactDigits } from '@haatbaat/domain/text/digits.js';
 import { DAY, startOfIndianDay } from '@haatbaat/domain/time.js';
 import { Filter } from 'firebase-admin/firestore';
+import { findUidByPhone } from '../signIn/signIn.js';
 import { complaintsAbout } from './complaints.js';
 import { newestPage } from './pages.js';
 import { orderOf, readOrder } from './store.js';
@@ -11,15 +12,13 @@ import { orderOf, readOrder } from './store.js';
 const COUNTED_UP_TO = 1000;
 
 /** A mobile number is the buyer's own or the one on the parcel. A ticket starts with its order's number. */
-async function matching({ db }, search) {
+async function matching(context, search) {
   const mobile = normalisePhone(search);
   if (phoneFault(mobile))
     return Filter.where('number', '==', compactDigits(search.replace('#', '')).slice(0, 8));
-  const accounts = await db.collection('accounts').where('phone', '==', mobile).limit(1).get();
-  return Filter.or(
-    Filter.where('address.mobile', '==', mobile),
-    ...accounts.docs.map(({ id }) => Filter.where('userId', '==', id)),
-  );
+  const uid = await findUidByPhone(context, mobile);
+  const onParcel = Filter.where('address.mobile', '==', mobile);
+  return uid ? Filter.or(onParcel, Filter.where('userId', '==', uid)) : onParcel;
 }
 
 const filtersFor = ({ list, payMethod, from, to }) =>
