@@ -1,0 +1,134 @@
+import { DAY, MINUTE, SECOND } from '@haatbaat/domain/time.js';
+import { describe, expect, test } from 'vitest';
+import { testBackend } from '../support/backend.js';
+import { addMember, unusedPhone } from '../support/members.js';
+
+const { context, call, clock, sent } = testBackend();
+
+const outcome = (request) =>
+  request.then(
+    () => 'ok',
+    ({ code }) => code,
+  );
+const verify = (phone, code) => call(null, 'signIn.verifyCode', { phone, code });
+const otherThan = (code, by = 1) => String((Number(code) + by) % 1e6).padStart(6, '0');
+const count = (outcomes, wanted) => outcomes.filter((one) => one === wanted).length;
+
+async function askCode(phone) {
+  clock.advance(31 * SECOND);
+  await call(null, 'signIn.sendCode', { phone, language: 'hi' });
+  return sent.sms.at(-1).variables.code;
+}
+
+test('a code goes out by template, is stored hashed, and works once', async () => {
+  const phone = unusedPhone();
+  const code = await askCode(phone);
+  expect(sent.sms.at(-1)).toEqual({
+    to: phone,
+    templateId: 'sign-in-code',
+    language: 'hi',
+    variables: { code: expect.stringMatching(/^\d{6}$/), minutes: 10 },
+  });
+  const stored = (await context.db.doc(`signInCodes/${phone}`).get()).data();
+  expect(stored.hash).toHaveLength(32);
+  expect(Object.values(stored).map(String)).not.toContain(code);
+
+  const twice = await Promise.all([outcome(verify(phone, code)), outcome(verify(phone, code))]);
+  expect(twice.sort()).toEqual(['ok', 'sign-in/code-expired']);
+});
+
+test('every spelling of a number is one account, whose id is not the number', async () => {
+  const uids = new Set();
+  for (const typed of ['9876543210', '098765 43210', '+91 98765-43210', '९८७६५४३२१०']) {
+    const inTamilDigits = (await askCode(typed)).replace(/\d/g, (digit) => '௦௧௨௩௪௫௬௭௮௯'[digit]);
+    const { uid, member } = await verify(typed, inTamilDigits);
+    expect(member).toMatchObject({ account: { phone: '9876543210', role: 'member' }, profile: null });
+    uids.add(uid);
+  }
+  expect([...uids]).toEqual([expect.not.stringContaining('9876543210')]);
+});
+
+test('a code lasts ten minutes', async () => {
+  const [early, late] = [unusedPhone(), unusedPhone()];
+  const [lateCode, earlyCode] = [await askCode(late), await askCode(early)];
+  clock.advance(9 * MINUTE);
+  expect(await outcome(verify(early, earlyCode))).toBe('ok');
+  clock.advance(30 * SECOND);
+  expect(await outcome(verify(late, lateCode))).toBe('sign-in/code-expired');
+});
+
+test('five wrong codes lock the number for 15 minutes, and a new code does not reset the count', async () => {
+  const phone = unusedPhone();
+  for (let wrong = 0; wrong < 4; wrong += 1) {
+    expect(await outcome(verify(phone, otherThan(await askCode(phone))))).toBe('sign-in/code-incorrect');
+  }
+  const code = await askCode(phone);
+  await expect(verify(phone, otherThan(code))).rejects.toMatchObject({
+    code: 'sign-in/locked',
+    values: { minutes: 15 },
+  });
+  expect(await outcome(verify(phone, code))).toBe('sign-in/locked');
+
+  clock.advance(13 * MINUTE);
+  expect(await outcome(askCode(phone))).toBe('sign-in/locked');
+  clock.advance(MINUTE);
+  expect(await outcome(verify(phone, await askCode(phone)))).toBe('ok');
+});
+
+test('of fifty guesses at once, only five are judged', async () => {
+  const phone = unusedPhone();
+  const code = await askCode(phone);
+  const outcomes = await Promise.all(
+    Array.from({ length: 50 }, (_, index) => outcome(verify(phone, otherThan(code, index + 1)))),
+  );
+  expect(count(outcomes, 'sign-in/code-incorrect')).toBe(4);
+  expect(count(outcomes, 'sign-in/locked')).toBe(46);
+});
+
+test('a number gets one code in 30 seconds and ten in a day', async () => {
+  const phone = unusedPhone();
+  const messages = () => sent.sms.filter(({ to }) => to === phone);
+  await Promise.all([1, 2, 3].map(() => call(null, 'signIn.sendCode', { phone })));
+  expect(messages()).toHaveLength(1);
+
+  while (messages().length < 10) await askCode(phone);
+  expect(await outcome(askCode(phone))).toBe('sign-in/too-many-codes');
+  clock.advance(DAY);
+  expect(await outcome(askCode(phone))).toBe('ok');
+});
+
+test('replies are the same whether or not a number has an account', async () => {
+  for (const phone of [(await addMember(context)).phone, unusedPhone()]) {
+    expect(await outcome(verify(phone, '123456'))).toBe('sign-in/code-expired');
+    expect(await call(null, 'signIn.sendCode', { phone })).toEqual({ resendAt: expect.any(Number) });
+    expect(await outcome(verify(phone, otherThan(sent.sms.at(-1).variables.code)))).toBe(
+      'sign-in/code-incorrect',
+    );
+  }
+});
+
+describe('when no SMS can go', () => {
+  const capped = testBackend({ settings: { smsDailyTotal: 3 } });
+  const unset = testBackend({ sms: undefined });
+  const broken = testBackend({ sms: { send: () => Promise.reject(new Error('down')) }, log: { error() {} } });
+  const ask = (backend, phone = unusedPhone()) => outcome(backend.call(null, 'signIn.sendCode', { phone }));
+
+  test("the day's total holds under a rush", async () => {
+    const outcomes = await Promise.all(Array.from({ length: 8 }, () => ask(capped)));
+    expect(count(outcomes, 'sign-in/sms-used-up')).toBe(5);
+    expect(capped.sent.sms).toHaveLength(3);
+  });
+
+  test('a missing adapter never looks like success', async () => {
+    expect(await ask(unset)).toBe('sign-in/unavailable');
+  });
+
+  test('a failing gateway is reported each time, and uses up nothing', async () => {
+    const phone = unusedPhone();
+    expect([await ask(broken, phone), await ask(broken, phone)]).toEqual([
+      'sign-in/sms-failed',
+      'sign-in/sms-failed',
+    ]);
+    expect((await broken.context.db.doc(`signInCodes/${phone}`).get()).get('sendTimes')).toEqual([]);
+  });
+});
