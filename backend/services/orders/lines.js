@@ -18,6 +18,12 @@ export function lineOf(product, qty) {
   };
 }
 
+/** The lines of a map from product id to quantity, as a member's own documents hold them. */
+export const wantedLines = (quantities = {}) =>
+  Object.keys(quantities)
+    .sort()
+    .map((productId) => ({ productId, qty: quantities[productId] }));
+
 export const lineIn = (language) => (line) => ({ ...line, name: inLanguage(line.name, language) });
 
 /**

@@ -3,17 +3,14 @@ import { moveTo } from '@haatbaat/domain/orders/lifecycle.js';
 import { expireIfDue } from '@haatbaat/domain/orders/payment.js';
 import { readAll } from '../store/pages.js';
 import { complaintsAbout } from './complaints.js';
-import { lineIn, priceLines } from './lines.js';
+import { lineIn, priceLines, wantedLines } from './lines.js';
 import { newestPage } from './pages.js';
 import { changeOrder, orderOf, readOrder } from './store.js';
 
 export async function readCart(context, uid, { language }) {
   const [cart, buyer] = await readAll(context.db, [`carts/${uid}`, `buyers/${uid}`]);
-  const { quantities = {}, addedPaise } = cart.data() ?? {};
-  const wanted = Object.keys(quantities)
-    .sort()
-    .map((productId) => ({ productId, qty: quantities[productId] }));
-  const lines = await priceLines(context, wanted, language);
+  const { quantities, addedPaise } = cart.data() ?? {};
+  const lines = await priceLines(context, wantedLines(quantities), language);
   return {
     lines: lines.map((line) => ({ ...line, addedPaise: addedPaise[line.productId] })),
     address: buyer.get('address') ?? null,
@@ -21,12 +18,10 @@ export async function readCart(context, uid, { language }) {
 }
 
 // A refund that the gateway refused is tried again, so to the member it is still on its way.
-const refundView = ({ id, reason, amountPaise, state, paymentRef }) => ({
+const refundView = ({ id, amountPaise, state }) => ({
   id,
-  reason,
   amountPaise,
   state: state === 'done' ? state : 'pending',
-  inCash: !paymentRef,
 });
 
 /** An order as its member gets it: in one language, with its complaints, without the bookkeeping. */

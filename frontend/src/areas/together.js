@@ -1,1 +1,3 @@
-export default {};
+import { togetherSenders } from '../services/together/sharedOrders.js';
+
+export default { senders: togetherSenders };

@@ -1,29 +1,22 @@
-// The cart: the server's copy with the member's unsent changes laid over it. A line carries enough
-// of its product to be drawn offline, and `addedPaise`, the price at which it was put in.
-import { AppError } from '@haatbaat/domain/errors.js';
-import { MAX_CART_LINES, MAX_QTY } from '@haatbaat/domain/orders/limits.js';
-import { SECOND } from '@haatbaat/domain/time.js';
+// The cart: the server's copy with the member's unsent changes laid over it. A line also has
+// `addedPaise`, the price at which it was put in.
+import { checkedLines, lineFor, withChanges } from '@haatbaat/domain/orders/lines.js';
 import { deleteField, doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { createStore } from 'zustand/vanilla';
 
-const CART = 'cart';
+export const CART = 'cart';
 
-export const savedCart = { key: CART, route: 'orders.cart', keep: true, freshFor: 30 * SECOND };
+/** `{ lines, address }`, at today's prices. `address` is that of the last order. */
+export const savedCart = (language) => ({ key: CART, route: 'orders.cart', input: { language }, keep: true });
 
-/** `changes` holds the wanted line for each product. A quantity of 0 removes it. */
-function withChanges(lines, changes) {
-  const byProduct = new Map(lines.map((line) => [line.productId, line]));
-  for (const line of Object.values(changes ?? {})) byProduct.set(line.productId, line);
-  return [...byProduct.values()].filter(({ qty }) => qty > 0);
-}
-
-const savedLines = (session) => session.cache.peek(CART)?.value.lines ?? [];
+const linesWith = (session, changes = {}) =>
+  withChanges(session.cache.peek(CART)?.value.lines ?? [], Object.values(changes));
 
 const stores = new WeakMap();
 
 export function cartStore(session) {
   if (!stores.has(session)) {
-    const current = () => ({ lines: withChanges(savedLines(session), session.queue.find(CART)?.payload) });
+    const current = () => ({ lines: linesWith(session, session.queue.find(CART)?.payload) });
     const store = createStore(current);
     const follow = () => store.setState(current());
     const waitingIn = ({ items }) => items.find(({ id }) => id === CART);
@@ -42,34 +35,18 @@ async function changeCart(session, change) {
     id: CART,
     kind: CART,
     payload(waiting) {
-      const lines = withChanges(savedLines(session), waiting);
-      const changes = { ...waiting };
-      for (const line of change((id) => lines.find(({ productId }) => productId === id))) {
-        if (line.qty > MAX_QTY) throw new AppError('cart/too-many', { max: MAX_QTY });
-        changes[line.productId] = line;
-      }
-      const size = withChanges(lines, changes).length;
-      if (size > MAX_CART_LINES && size > lines.length)
-        throw new AppError('cart/full', { max: MAX_CART_LINES });
-      return changes;
+      const lines = linesWith(session, waiting);
+      const wanted = change((id) => lines.find(({ productId }) => productId === id));
+      checkedLines(lines, wanted);
+      return { ...waiting, ...Object.fromEntries(wanted.map((line) => [line.productId, line])) };
     },
   });
 }
 
-const lineFor = ({ id, name, packSize, pricePaise, mrpPaise, category, image }, qty) => ({
-  productId: id,
-  qty,
-  name,
-  packSize,
-  pricePaise,
-  addedPaise: pricePaise,
-  mrpPaise,
-  category,
-  image,
-});
-
 export const addToCart = (session, product, qty = 1) =>
-  changeCart(session, (lineOf) => [lineFor(product, (lineOf(product.id)?.qty ?? 0) + qty)]);
+  changeCart(session, (lineOf) => [
+    { ...lineFor(product, (lineOf(product.id)?.qty ?? 0) + qty), addedPaise: product.pricePaise },
+  ]);
 
 /** Moves quantities by `[{ productId, by }]`. A line that reaches 0 leaves the cart. */
 export const stepCart = (session, steps) =>
@@ -106,7 +83,7 @@ async function sendChanges(session, changes) {
   await session.firestore((db) => setDoc(doc(db, 'carts', session.uid), fields, { merge: true }));
 
   const saved = await session.cache.read(CART);
-  const cart = { ...saved?.value, lines: withChanges(savedLines(session), changes) };
+  const cart = { ...saved?.value, lines: linesWith(session, changes) };
   await session.cache.write(CART, cart, { keep: true, savedAt: saved?.savedAt });
 }
 
