@@ -8,7 +8,7 @@ import { FRESH_DAYS } from './limits.js';
 import { newestFirst } from './merge.js';
 import { marketId, seriesIdFinder } from './series.js';
 
-const HEADER_PLACES = 3;
+export const HEADER_PLACES = 3;
 const MAIN_COMMODITIES = new Set(CROPS.map(({ commodities }) => commodities[0]));
 
 const inOrder =
@@ -47,7 +47,7 @@ const leadingQuote = (quotes, chosenMarketId) =>
   )[0] ?? null;
 
 /** `{ crop, quote }` for each of the member's crops. The quote is null where the district has none. */
-export const cropPrices = (quotes, crops, chosenMarketId) =>
+const cropPrices = (quotes, crops, chosenMarketId) =>
   crops.map((crop) => ({
     crop,
     quote: leadingQuote(
@@ -66,17 +66,17 @@ const busiestFirst = (quotes, keyOf) =>
     ([a], [b]) => byId(a, b),
   );
 
-/** The header's three places: the member's crops, and then what the district trades most. */
-export function topPrices(quotes, crops, chosenMarketId) {
+/** A price for each of the member's crops. What the district trades most fills the header's spare places. */
+export function memberPrices(quotes, crops, chosenMarketId) {
   const own = sorted(
     cropPrices(quotes, crops, chosenMarketId),
     mostFirst(({ quote }) => crops.length > HEADER_PLACES && quote !== null),
   );
   const others = quotes.filter((quote) => !crops.includes(quote.crop));
   const spare = busiestFirst(others, (quote) => quote.crop ?? quote.commodityId)
-    .slice(0, HEADER_PLACES)
+    .slice(0, Math.max(HEADER_PLACES - own.length, 0))
     .map((list) => ({ crop: list[0].crop, quote: leadingQuote(list, chosenMarketId) }));
-  return [...own, ...spare].slice(0, HEADER_PLACES);
+  return [...own, ...spare];
 }
 
 /** The mandi table: a list of quotes for each commodity, with the member's crops on top. */

@@ -2,11 +2,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { STATES } from '../places/index.js';
 import { addDays } from '../time.js';
-import { commodityLists, identify, isOld, rankMarkets, topPrices } from './board.js';
+import { commodityLists, identify, isOld, rankMarkets, memberPrices } from './board.js';
 import { mergeLatest, splitDormant } from './merge.js';
 import { statesNear } from './nearby.js';
 import { packQuotes, unpackQuotes } from './packing.js';
 import { marketId } from './series.js';
+import { trendOf } from './trend.js';
 import { changeInUnit, inUnit, perQuintal } from './units.js';
 
 const DAY = '2025-09-23';
@@ -83,7 +84,7 @@ describe('what a member sees', () => {
     quote('Onion', 'Maur', 2500, { variety: 'White', ...daysAgo(9) }),
   ]);
   const top = (crops, market) =>
-    topPrices(quotes, crops, market).map(({ crop, quote }) => `${crop} ${quote?.market ?? 'none'}`);
+    memberPrices(quotes, crops, market).map(({ crop, quote }) => `${crop} ${quote?.market ?? 'none'}`);
 
   it('says that a crop has no quote, and repeats no commodity in the spare places', () => {
     expect(top(['wheat'])).toEqual(['wheat none', 'onion Maur', 'apple Bhagta']);
@@ -137,4 +138,17 @@ it('converts a price and its change between units', () => {
 it('knows the neighbours of every state', () => {
   for (const { id } of STATES) expect(statesNear(id)).toHaveLength(STATES.length - 1);
   expect(statesNear('33').slice(0, 4).sort()).toEqual(['28', '29', '32', '34']);
+});
+
+it('draws no line through a day with no price', () => {
+  const figures = [...Array(25).fill(null), 700000, 710000, null, 720000, 730000];
+  const { runs, from } = trendOf(figures, quote('Cotton', 'Gondal', 7400), DAY);
+  expect(from).toBe('2025-08-25');
+  expect(runs).toMatchObject([
+    [{ date: '2025-09-19', up: 0 }, { up: 0.25 }],
+    [
+      { date: '2025-09-22', up: 0.5 },
+      { paise: 740000, across: 1, up: 1 },
+    ],
+  ]);
 });

@@ -16,6 +16,11 @@ export const priceWithUnit = (t, quintalPaise, unit) =>
 export const kindOf = ({ commodity, variety, grade }) =>
   [variety, grade].filter((name) => !['', 'other', nameKey(commodity)].includes(nameKey(name))).join(' · ');
 
+export function rangeInWords(t, { minPaise, maxPaise }, { unit }) {
+  const figure = (paise) => (paise ? formatPrice(paise, unit) : t('prices.notReported'));
+  return `${t('prices.min')} ${figure(minPaise)} · ${t('prices.max')} ${figure(maxPaise)}`;
+}
+
 /** `Up ₹45 since 22 Sep`, or null for the first quote of a series. */
 export function changeInWords(t, quote, { unit, today }) {
   const change = changeInUnit(quote, unit);

@@ -1,22 +1,17 @@
 import { commodityName } from '@haatbaat/domain/crops/commodities.js';
-import { findLanguage } from '@haatbaat/domain/languages.js';
 import { isReached, watchKey } from '@haatbaat/domain/prices/alerts.js';
 import { unpackQuotes } from '@haatbaat/domain/prices/packing.js';
 import { seriesId } from '@haatbaat/domain/prices/series.js';
 import { unitOf } from '@haatbaat/domain/prices/units.js';
 import { priceWithUnit, quoteInWords } from '@haatbaat/domain/prices/words.js';
-import { remember } from '@haatbaat/domain/remember.js';
-import { loadTranslator } from '@haatbaat/domain/translator.js';
 import pMap from 'p-map';
-import { notifyMember } from '../notices/notify.js';
+import { notifyMember, translatorFor } from '../notices/notify.js';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
 import { pagesOf, readAll } from '../store/pages.js';
 import { plain } from '../store/plain.js';
 import { alertsPath } from './paths.js';
 
 const AT_ONCE = { concurrency: 10 };
-
-const translatorFor = remember((language) => loadTranslator(findLanguage(language)?.code ?? 'en'));
 
 export async function readAlerts({ db }, uid) {
   const { docs } = await db.collection(alertsPath(uid)).get();

@@ -1,1 +1,20 @@
-export default {};
+import { AlertsScreen } from '../screens/Prices/AlertsScreen.jsx';
+import { HomeStrip } from '../screens/Prices/HomeStrip.jsx';
+import { InfoScreen } from '../screens/Prices/InfoScreen.jsx';
+import { PriceScreen } from '../screens/Prices/PriceScreen.jsx';
+import { alertSenders } from '../services/prices/alerts.js';
+
+export default {
+  screens: {
+    Info: {
+      component: InfoScreen,
+      title: 'prices.title',
+      path: 'info/:section?',
+      options: { headerShown: false },
+    },
+    Price: { component: PriceScreen, title: 'prices.title', path: 'price/:districtId/:seriesId' },
+    PriceAlerts: { component: AlertsScreen, title: 'prices.alerts.title', path: 'price-alerts' },
+  },
+  HomeStrip,
+  senders: alertSenders,
+};

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { Card, CropPicture, Row, Stack, Text } from '../../components/index.js';
+import { space } from '../../constants/theme.js';
+
+/** A titled card of QuoteRows. */
+export function QuoteCard({ crop, title, hint, children }) {
+  return (
+    <Card gap="none" style={styles.card}>
+      <Row gap="md" style={styles.top}>
+        <CropPicture crop={crop} size={40} />
+        <Stack grow gap="none">
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {hint && (
+            <Text variant="caption" color="secondary">
+              {hint}
+            </Text>
+          )}
+        </Stack>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  top: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});
