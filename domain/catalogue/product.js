@@ -1,6 +1,6 @@
 import { array, boolean, object, string } from 'yup';
 import { CROP_IDS } from '../crops/index.js';
-import { choice, fault, text, wholeNumber } from '../fields.js';
+import { choice, documentId, fault, text, wholeNumber } from '../fields.js';
 import { LANGUAGE_CODES } from '../languages.js';
 import { parseQuantity, tidyQuantity } from './quantity.js';
 
@@ -10,8 +10,11 @@ export const CATEGORIES = ['fertiliser', 'seed', 'pesticide', 'other'];
 export const HAZARDS = ['red', 'yellow', 'blue', 'green'];
 
 export const MAX_PRODUCTS = 10_000;
+/** With texts in seven languages, this many products still fit one request and one commit. */
+export const MAX_STEP_PRODUCTS = 100;
 export const MAX_IMAGES = 5;
-export const MAX_STOCK = 1_000_000;
+const MAX_STOCK = 1_000_000;
+export const THUMBNAIL_EDGE = 240;
 export const LOW_STOCK = 10;
 const MAX_PRICE_PAISE = 10_00_000_00;
 
@@ -34,10 +37,17 @@ const quantity = ({ min }) =>
     .transform((value) => (typeof value === 'string' ? tidyQuantity(value) : value))
     .test('quantity', fault('product/quantity'), (value) => !value || parseQuantity(value) !== null);
 
-function sameMeasureAsPack(dose, { parent }) {
-  const [one, other] = [dose, parent.packSize].map((value) => parseQuantity(String(value))?.measure);
+/** A dose in litres says nothing about how many kilo bags to buy. */
+export function doseFitsPack({ dosePerAcre, packSize }) {
+  const [one, other] = [dosePerAcre, packSize].map((value) => parseQuantity(String(value))?.measure);
   return !one || !other || one === other;
 }
+
+const pictureAddress = ({ min }) =>
+  text({ min, max: 500 }).matches(/^https?:\/\/\S+$/i, {
+    message: fault('product/picture-address'),
+    excludeEmptyString: true,
+  });
 
 const paise = () => wholeNumber({ min: 1, max: MAX_PRICE_PAISE });
 
@@ -57,15 +67,17 @@ export const productSchema = object({
     fault('product/above-mrp'),
     (price, { parent }) => !(price > parent.mrpPaise),
   ),
-  images: array(
-    text({ min: 1, max: 500 }).matches(/^https?:\/\/\S+$/i, { message: fault('product/picture-address') }),
-  )
-    .max(MAX_IMAGES, fault('product/too-many-pictures', { max: MAX_IMAGES }))
+  images: array(pictureAddress({ min: 1 }))
+    .max(MAX_IMAGES, fault('field/too-many', { max: MAX_IMAGES }))
     .default([]),
+  /** A small copy of the first picture, for lists and for a slow link. */
+  thumbnail: pictureAddress({ min: 0 }),
   crops: array(choice(CROP_IDS)).max(CROP_IDS.length).default([]),
   description: inEveryLanguage({ max: 2000, multiline: true }),
   dosageNotes: inEveryLanguage({ max: 1000, multiline: true }),
-  dosePerAcre: quantity({ min: 0 }).test('measure', fault('product/dose-unit'), sameMeasureAsPack),
+  dosePerAcre: quantity({ min: 0 }).test('measure', fault('product/dose-unit'), (_, { parent }) =>
+    doseFitsPack(parent),
+  ),
   ingredient: text({ max: 120 }),
   hazard: string().oneOf(HAZARDS, fault('field/choose')).nullable().default(null),
   waitingDays: wholeNumber({ min: 0, max: 365 })
@@ -75,6 +87,18 @@ export const productSchema = object({
   manufacturer: text({ max: 120 }),
   registration: text({ max: 60 }),
   active: boolean().default(true),
+});
+
+export const newProductSchema = productSchema.shape({
+  stock: wholeNumber({ min: 0, max: MAX_STOCK }).default(0),
+});
+
+/** `id` is made by the client, so that an adjustment that is sent twice counts once. */
+export const adjustmentSchema = object({
+  id: documentId(),
+  productId: documentId(),
+  delta: wholeNumber({ min: -MAX_STOCK, max: MAX_STOCK }).notOneOf([0], fault('field/required')),
+  reason: text({ min: 3, max: 200 }),
 });
 
 export const TRANSLATED_FIELDS = ['name', 'description', 'dosageNotes'];

@@ -31,6 +31,9 @@ export function tidyQuantity(text) {
   return quantity ? `${quantity.amount} ${quantity.unit}` : text;
 }
 
+/** Weighed or measured out, rather than counted. */
+export const isPoured = (measure) => measure === 'weight' || measure === 'volume';
+
 /** The largest unit of a measure: what a price is quoted in. */
 export function mainUnit(measure) {
   const unit = Object.keys(UNITS).find((name) => UNITS[name].measure === measure);

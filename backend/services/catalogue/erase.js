@@ -1,0 +1,1 @@
+export const eraseMember = ({ db }, uid) => db.doc(`recommendations/${uid}`).delete();

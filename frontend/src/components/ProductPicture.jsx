@@ -1,0 +1,38 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CATEGORY_LOOKS } from '../constants/catalogue.js';
+import { radius } from '../constants/theme.js';
+import { useLightMode } from '../hooks/useNetwork.js';
+import { Icon } from './Icon.jsx';
+
+const UnlessLightMode = ({ children }) => (useLightMode() ? null : children);
+
+/**
+ * A pack on its category's tint, with the category's icon until the picture comes.
+ * A `large` picture is not fetched on a slow link or with data saver on.
+ */
+export function ProductPicture({ uri, category, size = 64, large = false, style }) {
+  const { icon, ink, ground } = CATEGORY_LOOKS[category] ?? CATEGORY_LOOKS.other;
+  const [loaded, setLoaded] = useState(null);
+  const picture = uri ? (
+    <Image
+      source={uri}
+      recyclingKey={uri}
+      alt=""
+      contentFit="contain"
+      onLoad={() => setLoaded(uri)}
+      style={StyleSheet.absoluteFill}
+    />
+  ) : null;
+  return (
+    <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor: ground }, style]}>
+      {(!uri || loaded !== uri) && <Icon name={icon} size={size * 0.4} color={ink} />}
+      {large && picture ? <UnlessLightMode>{picture}</UnlessLightMode> : picture}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.control },
+});

@@ -1,0 +1,46 @@
+import { cardsIn, EMPTY_COPY, searchIn } from '@haatbaat/domain/catalogue/copy.js';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useT } from '../i18n/language.js';
+import { catalogueCopy } from '../services/catalogue/resources.js';
+import { useOnline } from './useNetwork.js';
+import { useSaved } from './useSaved.js';
+
+/** useSaved for the catalogue, with its `cards` in the shop's order and in `cardsById`. */
+export function useCatalogue() {
+  const { language } = useT();
+  const online = useOnline();
+  const saved = useSaved(catalogueCopy(language));
+  const { data: copy, refreshing, error, refresh } = saved;
+
+  // A large catalogue comes in several replies, each of which is saved and shown as it arrives.
+  const unfinished = Boolean(copy) && (copy.more || copy.language !== language);
+  useEffect(() => {
+    if (unfinished && !refreshing && !error) refresh();
+  }, [unfinished, refreshing, error, refresh]);
+  useEffect(() => {
+    if (unfinished && online) refresh();
+  }, [unfinished, online, refresh]);
+
+  return { ...saved, ...cardsIn(copy ?? EMPTY_COPY) };
+}
+
+/** The cards of everything on sale, by id. */
+export const useProductCards = () => useCatalogue().cardsById;
+
+/** The `scores` of what matches a query, or null for an empty one. It is `waiting` until there is an index. */
+export function useProductSearch(catalogue, typed) {
+  const query = useDeferredValue(typed.trim());
+  const pages = catalogue.data?.pages;
+  const [search, setSearch] = useState(null);
+
+  useEffect(() => {
+    let current = true;
+    if (pages) searchIn(pages).then((built) => current && setSearch(() => built));
+    return () => {
+      current = false;
+    };
+  }, [pages]);
+
+  const scores = useMemo(() => (query && search ? search(query) : null), [query, search]);
+  return { scores, waiting: Boolean(query) && !search };
+}
