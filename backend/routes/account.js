@@ -1,1 +1,25 @@
-export default {};
+import { text, wholeNumber } from '@haatbaat/domain/fields.js';
+import { object } from 'yup';
+import { closeAccount } from '../services/account/deletion.js';
+import { countNoticesSince, listNotices } from '../services/notices/list.js';
+
+const time = () => wholeNumber({ min: 0, max: 1e14 });
+
+export default {
+  notices: {
+    access: 'signedIn',
+    input: object({
+      after: object({ id: text({ min: 1, max: 400 }).matches(/^[^/]+$/), createdAt: time() }).default(
+        undefined,
+      ),
+    }),
+    run: (context, { uid }, input) => listNotices(context, uid, input),
+  },
+  countNotices: {
+    access: 'signedIn',
+    input: object({ since: time() }),
+    run: (context, { uid }, input) => countNoticesSince(context, uid, input),
+  },
+  // Open to a suspended member too: the data is still theirs.
+  delete: { access: 'signedIn', run: (context, { uid }) => closeAccount(context, uid) },
+};

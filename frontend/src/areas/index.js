@@ -20,7 +20,7 @@ import together from './together.js';
  *   Overlay      drawn over every screen    Dock         drawn under every screen
  *   senders      for the queue; they also run while their account is not the open one
  *   start        `(session) => stop`, while the account is open
- *   erase        `(session)`, at sign-out, for whatever the area keeps outside the cache and kept files
+ *   erase        `(session, { deleted })`, at sign-out, for what the area keeps outside the cache
  */
 export const areas = [
   profile,

@@ -7,19 +7,20 @@ import { clearFeedback } from '../../stores/feedback.js';
 import { authPersistence } from '../device/authPersistence';
 import { keptFilesOf } from '../device/keptFiles';
 import { checkRoomFor, findInHousehold, joinHousehold, leaveHousehold } from '../family/household.js';
-import { presentPush } from '../family/presentPush.js';
 import { USUAL_TIMEOUT } from '../network/server.js';
 import { ownMember, saveProfile } from '../profile/member.js';
 import { accountsWithUnsent, eraseAccountData } from '../storage/accountData.js';
 import { openFirebase, throwAsAppError } from './firebase.js';
 import { openSession } from './openSession.js';
+import { createPushes } from './pushes.js';
 
-/** `areas` plug in their `senders`, a `start(session)` that gives its own stop, and an `erase(session)`. */
 export function createAccounts({ settings, server, database, mediaStore, notifier, areas }) {
   const store = createStore(() => ({ session: null, tappedPush: null }));
   const senders = Object.assign({}, ...areas.map((area) => area.senders));
+  const pushes = createPushes({ notifier, connection: server.connection, store });
   const sessions = new Map();
   let stops = [];
+  let beingDeleted = null;
 
   const firebaseOf = (uid) => openFirebase(uid, settings, authPersistence);
 
@@ -34,7 +35,8 @@ export function createAccounts({ settings, server, database, mediaStore, notifie
       files: keptFilesOf(uid),
     };
     // When the server ends a sign-in, unsent items stay for the member's return.
-    const onSignedOut = () => forget(session, { erase: session.queue.items().length === 0 });
+    const onSignedOut = () =>
+      session === beingDeleted || forget(session, { erase: session.queue.items().length === 0 });
     const session = await openSession({ uid, ...parts, onSignedOut });
     session.queue.start();
     return session;
@@ -44,18 +46,6 @@ export function createAccounts({ settings, server, database, mediaStore, notifie
     if (!sessions.has(uid)) sessions.set(uid, startSession(uid));
     return sessions.get(uid);
   }
-
-  // Without pushes everything still arrives in the app, so a failure here is let go.
-  const registerForPushes = ({ uid, getToken }) =>
-    notifier
-      ?.register({
-        userId: uid,
-        getToken,
-        present: (push) =>
-          presentPush(push, { ...useDevice.getState(), openUid: store.getState().session?.uid }),
-        onOpen: (tappedPush) => store.setState({ tappedPush }),
-      })
-      .catch(() => {});
 
   function leave() {
     stops.splice(0).forEach((stop) => stop?.());
@@ -70,10 +60,10 @@ export function createAccounts({ settings, server, database, mediaStore, notifie
     useDevice.setState({ openUid: uid });
     stops = areas.map((area) => area.start?.(session));
     store.setState({ session });
-    registerForPushes(session);
+    pushes.start(session);
   }
 
-  async function forget(session, { erase }) {
+  async function forget(session, { erase, deleted = false }) {
     const { uid } = session;
     if (!sessions.delete(uid)) return;
     leaveHousehold(uid);
@@ -84,7 +74,7 @@ export function createAccounts({ settings, server, database, mediaStore, notifie
       await Promise.all([
         eraseAccountData(database, uid),
         session.files.dropAll(),
-        ...areas.map((area) => area.erase?.(session)),
+        ...areas.map((area) => area.erase?.(session, { deleted })),
       ]);
     }
   }
@@ -117,12 +107,23 @@ export function createAccounts({ settings, server, database, mediaStore, notifie
     },
 
     async signOut(session) {
-      // Offline this fails, and presentPush then shows nothing for an account that has left.
-      const unregister = async () =>
-        notifier?.unregister({ userId: session.uid, getToken: session.getToken });
-      if (server.connection.isOnline())
-        await server.connection.attempt(USUAL_TIMEOUT / 3, unregister).catch(() => {});
+      await pushes.stop(session);
       await forget(session, { erase: true });
+    },
+
+    async deleteAccount(session) {
+      await pushes.stop(session);
+      // The server ends the sign-in too, and that must not be taken for an ordinary sign-out.
+      beingDeleted = session;
+      try {
+        await session.call('account.delete');
+        await forget(session, { erase: true, deleted: true });
+      } catch (error) {
+        pushes.start(session);
+        throw error;
+      } finally {
+        beingDeleted = null;
+      }
     },
   };
 }

@@ -1,0 +1,16 @@
+import { chooseLanguage } from '../../i18n/language.js';
+import { clearDownloads, downloadedBytes } from '../device/downloads';
+import { updateInHousehold } from '../family/household.js';
+import { saveProfile } from '../profile/member.js';
+
+export async function changeLanguage(session, language) {
+  await chooseLanguage(language);
+  updateInHousehold(session.uid, { language });
+  await saveProfile(session, { language });
+}
+
+/** What can be fetched again. Drafts, unsent items and keys are not counted, and never cleared. */
+export const clearableBytes = async (session) =>
+  (await session.cache.clearableBytes()) + (await downloadedBytes());
+
+export const clearStorage = (session) => Promise.all([session.cache.trim(0), clearDownloads()]);
