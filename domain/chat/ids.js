@@ -16,7 +16,7 @@ export function parseGroupKeyId(keyId) {
   return { epoch: Number(parts[0]), makerId: parts[1], makerKid: parts[2] };
 }
 
-/** A key's first grant answers no need, and is stored under the key's own id. */
+/** A key's first grant answers no need, and takes the key's own id as its `needId`. */
 export const grantId = (needId, granterId) => `${needId}_${granterId}`;
 
 const mark = (publicKey) => (publicKey || '------').slice(0, 6);

@@ -16,3 +16,6 @@ export const EARLIER_KEYS_SEALED = 10;
 export const LARGE_GROUP = 300;
 /** Up to this many members, a group shows when everybody has received and read a message. */
 export const RECEIPTS_GROUP = 32;
+/** A group has no cap. More members than this are added in several requests. */
+export const MEMBERS_PER_REQUEST = 500;
+export const PEOPLE_PER_REQUEST = 50;

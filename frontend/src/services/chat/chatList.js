@@ -1,0 +1,32 @@
+import { blankConversation } from './conversations.js';
+import { excerptOf } from './history.js';
+import { stateOf, unsentMessage } from './timeline.js';
+
+/** The conversations that have begun, newest first. An unsent message counts as the last one. */
+export function buildChatList({ uid, conversations, queued }) {
+  const unsent = new Map(queued.map((item) => [item.payload.conversationId, unsentMessage(item, uid)]));
+
+  function lastOf({ id, last, others }) {
+    if (unsent.has(id)) return { ...unsent.get(id), text: excerptOf(unsent.get(id).content) };
+    return last?.senderId === uid && last.status === 'open'
+      ? { ...last, state: stateOf(last, others) }
+      : last;
+  }
+
+  return [...new Set([...Object.keys(conversations), ...unsent.keys()])]
+    .map((id) => {
+      const conversation = conversations[id] ?? blankConversation(id);
+      const { head, membership } = conversation;
+      const last = lastOf(conversation);
+      return {
+        ...conversation,
+        last,
+        at: last?.sentAt ?? (head.name ? membership?.joinedAt : head.lastMessageAt),
+      };
+    })
+    .filter(({ at }) => at)
+    .sort((a, b) => b.at - a.at);
+}
+
+export const countUnreadChats = (conversations) =>
+  Object.values(conversations).filter(({ unread, muted }) => unread > 0 && !muted).length;

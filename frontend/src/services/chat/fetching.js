@@ -1,0 +1,127 @@
+// Bringing messages to the phone: only those that it lacks, the newest page first.
+import { isDirect } from '@haatbaat/domain/chat/ids.js';
+import { MINUTE, SECOND } from '@haatbaat/domain/time.js';
+import { dropAttachment } from './attachments.js';
+import { changeConversation, conversationOf, joinedAtOf, markHandled } from './conversations.js';
+import { pathIn } from './describeQuery.js';
+import { CURSOR_ID, findRow, MAX_UNREAD_COUNTED, PAGE_SIZE, reviseHistory } from './history.js';
+import { countOf, readMany } from './remote.js';
+
+/** A server time is taken just before its write is stored, so two writers' documents can land out of order. */
+export const OVERLAP = SECOND;
+
+export const messagesFrom = (conversationId, from) => ({
+  path: pathIn(conversationId, 'messages'),
+  filters: [['sentAt', '>=', new Date(from)]],
+  order: [
+    ['sentAt', 'desc'],
+    ['__name__', 'desc'],
+  ],
+  limit: PAGE_SIZE,
+});
+
+const messagesIn = (conversationId, { from, before }) => ({
+  ...messagesFrom(conversationId, from),
+  after: [new Date(before.sentAt), before.id],
+});
+
+const gapBefore = ({ id, sentAt }, from) => ({
+  id: `/gap/${from}`,
+  type: 'gap',
+  sentAt: sentAt - 0.5,
+  from,
+  before: { id, sentAt },
+});
+
+/** Every message before this time is on the phone, or inside a gap. */
+export async function cursorOf(chat, conversationId) {
+  const cursor = await findRow(chat, conversationId, CURSOR_ID);
+  return Math.max(cursor?.from ?? 0, joinedAtOf(conversationOf(chat, conversationId)));
+}
+
+export const tombstoneOf = ({ conversationId, id, senderId, type, sentAt }) => ({
+  conversationId,
+  id,
+  senderId,
+  type,
+  sentAt,
+  status: 'deleted',
+});
+
+/** The rows that these documents add or change. An own message only gains the server's time. */
+async function rowsFor(chat, messages) {
+  const rows = await Promise.all(
+    messages.map(async (message) => {
+      const held = await findRow(chat, message.conversationId, message.id);
+      if (message.deletedAt) return held?.status !== 'deleted' && tombstoneOf(message);
+      if (held?.provisional) return { ...held, sentAt: message.sentAt, provisional: false };
+      return !held && { ...message, status: 'sealed' };
+    }),
+  );
+  return rows.filter(Boolean);
+}
+
+/** Stores the newest messages, newest first. `skipsSome` says that older ones were left out on purpose. */
+export async function storeNewest(chat, conversationId, messages, { skipsSome = false, unread = 0 } = {}) {
+  if (messages.length === 0) return;
+  const [newest, oldest] = [messages[0], messages.at(-1)];
+  await reviseHistory(chat, conversationId, async () => {
+    const from = await cursorOf(chat, conversationId);
+    const leavesGap = (skipsSome || messages.length === PAGE_SIZE) && oldest.sentAt >= from;
+    const mayBeOvertaken = !isDirect(conversationId) && chat.session.now() - newest.sentAt < MINUTE;
+    const next = mayBeOvertaken ? newest.sentAt - OVERLAP : newest.sentAt + 1;
+    const cursor = { id: CURSOR_ID, sentAt: -1, from: Math.max(from, next) };
+    const gaps = leavesGap ? [{ ...gapBefore(oldest, from), unread }] : [];
+    return { put: [...(await rowsFor(chat, messages)), ...gaps, cursor] };
+  });
+  if (newest.sentAt > conversationOf(chat, conversationId).handled.lastMessageAt) {
+    await markHandled(chat, conversationId, { lastMessageAt: newest.sentAt });
+  }
+}
+
+/** For a conversation that is not open. What was read on another device waits until it is scrolled to. */
+export async function catchUp(chat, conversationId) {
+  const { head, handled, readAt } = conversationOf(chat, conversationId);
+  const cursor = await cursorOf(chat, conversationId);
+  const wasReadElsewhere = readAt > handled.lastMessageAt;
+  const from = Math.max(cursor, wasReadElsewhere ? Math.min(readAt + 1, head.lastMessageAt) : 0);
+  const messages = await readMany(chat.session, messagesFrom(conversationId, from));
+
+  const before = messages[PAGE_SIZE - 1];
+  const unread =
+    before &&
+    (await countOf(chat.session, {
+      ...messagesIn(conversationId, { from, before }),
+      limit: MAX_UNREAD_COUNTED,
+    }));
+  await storeNewest(chat, conversationId, messages, { skipsSome: from > cursor, unread });
+  if (messages.length === 0) await markHandled(chat, conversationId, { lastMessageAt: head.lastMessageAt });
+}
+
+export async function fillGap(chat, conversationId, gap) {
+  const from = Math.max(gap.from, joinedAtOf(conversationOf(chat, conversationId)));
+  const messages = await readMany(chat.session, messagesIn(conversationId, { ...gap, from }));
+  const oldest = messages[PAGE_SIZE - 1];
+  await reviseHistory(chat, conversationId, async () => {
+    const put = await rowsFor(chat, messages);
+    return oldest ? { put: [...put, gapBefore(oldest, gap.from)] } : { put, remove: [gap.id] };
+  });
+}
+
+/** A cursor on `sentAt` cannot see a deletion, so tombstones have a cursor of their own. */
+export async function fetchDeletions(chat, conversationId) {
+  const conversation = conversationOf(chat, conversationId);
+  const joinedAt = joinedAtOf(conversation);
+  const since = new Date(Math.max(conversation.deletionsFrom - OVERLAP, joinedAt));
+  const tombstones = await readMany(chat.session, {
+    path: pathIn(conversationId, 'messages'),
+    filters: [['deletedAt', '>=', since]],
+  });
+  const known = tombstones.filter(({ sentAt }) => sentAt >= joinedAt);
+  await reviseHistory(chat, conversationId, async () => ({ put: await rowsFor(chat, known) }));
+  await Promise.all(known.map((message) => dropAttachment(chat, message)));
+  await changeConversation(chat, conversationId, {
+    deletionsFrom: Math.max(conversation.deletionsFrom, ...tombstones.map(({ deletedAt }) => deletedAt)),
+  });
+  await markHandled(chat, conversationId, { lastDeletedAt: conversation.head.lastDeletedAt });
+}

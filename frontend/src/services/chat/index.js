@@ -1,0 +1,9 @@
+import { cipher } from './platform/cipher.js';
+import { keyStore } from './platform/keyStore';
+import { scratchFiles } from './platform/scratchFiles';
+import { createChats } from './createChat.js';
+
+export const { chatOf, senders, start } = createChats({ cipher, keyStore, scratchFiles });
+
+/** For a deleted account. Signing out keeps the key, so that signing in again is no key change. */
+export const forgetChatKey = (uid) => keyStore.remove(uid);

@@ -1,0 +1,56 @@
+// Opening stored messages. The result is kept in SQLite, so each is checked only once.
+import { openMessage } from '@haatbaat/domain/chat/open.js';
+import { inChunks } from '@haatbaat/domain/inChunks.js';
+import { findRow, isUnopened, reviseHistory } from './history.js';
+import { isWaitingForKey, waitForKey } from './keyWaits.js';
+import { findPublicKey, loadPeople } from './people.js';
+
+// About a screenful, which is drawn before the next is begun.
+const OPENED_AT_ONCE = 7;
+
+async function open(chat, row) {
+  const keys = {
+    publicKey: (uid, kid) => findPublicKey(chat, uid, kid),
+    groupKey: (conversationId, keyId) =>
+      !isWaitingForKey(chat, row) && chat.keyring.find(conversationId, keyId),
+  };
+  const result = await openMessage(chat.device, keys, row);
+  if (result.status !== 'waiting') return { ...row, ...result, cipherText: undefined };
+  waitForKey(chat, row);
+  return { ...row, ...result };
+}
+
+async function stillUnopened(chat, rows) {
+  const held = await Promise.all(rows.map((row) => findRow(chat, row.conversationId, row.id)));
+  return rows.filter((_, index) => held[index] && isUnopened(held[index]));
+}
+
+async function openInOrder(chat, conversationId, rows) {
+  await loadPeople(
+    chat,
+    rows.map(({ senderId }) => senderId),
+  );
+  for (const some of inChunks(rows, OPENED_AT_ONCE)) {
+    const changed = [];
+    for (const row of await stillUnopened(chat, some)) {
+      const opened = await open(chat, row);
+      if (opened.status !== row.status) changed.push(opened);
+    }
+    // One of them may have been deleted meanwhile.
+    if (changed.length > 0) {
+      await reviseHistory(chat, conversationId, async () => ({ put: await stillUnopened(chat, changed) }));
+    }
+  }
+}
+
+/** Opens those of `rows` that still need it, in the order given. */
+export function openRows(chat, conversationId, rows) {
+  const due = rows.filter(
+    (row) => row.status === 'sealed' || (isUnopened(row) && !isWaitingForKey(chat, row)),
+  );
+  if (due.length === 0) return Promise.resolve();
+  const work = () => openInOrder(chat, conversationId, due);
+  const turn = Promise.resolve(chat.openings.get(conversationId)).then(work, work);
+  chat.openings.set(conversationId, turn);
+  return turn;
+}

@@ -1,0 +1,118 @@
+// What a member does to messages. A new one is in the queue, and so in SQLite, before it is drawn.
+import { isContent } from '@haatbaat/domain/chat/content.js';
+import { DELETE_WINDOW, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '@haatbaat/domain/chat/limits.js';
+import { AppError } from '@haatbaat/domain/errors.js';
+import { cutText } from '@haatbaat/domain/text/length.js';
+import { deleteField, doc, serverTimestamp, updateDoc } from 'firebase/firestore/lite';
+import { dropFile, keepFile } from '../session/uploads.js';
+import { dropAttachment, fetchAttachment } from './attachments.js';
+import { changeConversation, conversationOf } from './conversations.js';
+import { pathIn } from './describeQuery.js';
+import { tombstoneOf } from './fetching.js';
+import { excerptOf, reviseHistory } from './history.js';
+import { readOne } from './remote.js';
+
+export const MESSAGE_KIND = 'chatMessage';
+
+export const unsentMessages = ({ session }) =>
+  session.queue.items().filter(({ kind }) => kind === MESSAGE_KIND);
+
+export const quoteOf = ({ id, senderId, type, content }) => ({
+  id,
+  senderId,
+  type,
+  text: excerptOf(content),
+});
+
+// Each kind of file has a lane of its own, so a video holds up neither text nor a voice note.
+async function enqueue({ session }, payload) {
+  const id = session.newId();
+  const lane = `chat/${payload.conversationId}/${payload.file ? payload.type : 'text'}`;
+  await session.queue.add({ id, kind: MESSAGE_KIND, lane, payload });
+  return id;
+}
+
+/** Here and below, `extras` may hold `replyTo` (from quoteOf) and `forwarded`. Each gives the message's id. */
+export async function sendText(chat, conversationId, typed, extras) {
+  const text = typed.trim();
+  if (text === '') throw new AppError('field/required');
+  if (text.length > MAX_TEXT_LENGTH) throw new AppError('field/too-long', { max: MAX_TEXT_LENGTH });
+  return enqueue(chat, { conversationId, type: 'text', content: { text, ...extras } });
+}
+
+export async function sendCard(chat, conversationId, { kind, id, title, pricePaise }, extras) {
+  const content = {
+    card: { kind, id, title: cutText(title ?? '', MAX_TITLE_LENGTH), pricePaise },
+    ...extras,
+  };
+  if (!isContent(kind, content)) throw new AppError('input/invalid');
+  return enqueue(chat, { conversationId, type: kind, content });
+}
+
+/** `file` is a kept file, which now belongs to the message. Only a document's own name is passed on. */
+export function sendFile(chat, conversationId, type, file, extras) {
+  const { sizeBytes, width, height, durationSec } = file;
+  const [name, mimeType] = [type === 'file' ? file.name : '', file.mimeType].map((text) =>
+    cutText(text, MAX_TITLE_LENGTH),
+  );
+  const attachment = { name, mimeType, sizeBytes, width, height, durationSec };
+  return enqueue(chat, { conversationId, type, file, content: { attachment, ...extras } });
+}
+
+/** A forwarded file is sealed and uploaded anew, so deleting the first message does not take it away. */
+export async function forwardMessage(chat, message, conversationId) {
+  const { text, card, attachment } = message.content;
+  const extras = { text, forwarded: true };
+  if (card) return sendCard(chat, conversationId, card, extras);
+  if (!attachment) return sendText(chat, conversationId, text, extras);
+
+  const { keptAs, ...file } = await fetchAttachment(chat, message);
+  const { width, height, durationSec } = attachment;
+  const uri = await chat.session.files.uriOf(keptAs);
+  const copy = await keepFile(chat.session, { ...file, width, height, durationSec, uri });
+  return sendFile(chat, conversationId, message.type, copy, extras);
+}
+
+export async function discardUnsent({ session }, id) {
+  const { file, upload } = session.queue.find(id)?.payload ?? {};
+  await session.queue.discard(id);
+  if (file) await dropFile(session, file);
+  if (upload)
+    await session.queue.add({ id: upload.mediaUrl, kind: 'removeUpload', payload: { url: upload.mediaUrl } });
+}
+
+export async function retryFailed(chat, code, conversationId) {
+  for (const { id, error, payload } of unsentMessages(chat)) {
+    const isWanted = !conversationId || payload.conversationId === conversationId;
+    if (isWanted && error?.code === code) await chat.session.queue.retry(id);
+  }
+}
+
+export const mayDeleteForEveryone = ({ session }, message) =>
+  message.senderId === session.uid &&
+  message.status !== 'deleted' &&
+  session.now() - message.sentAt < DELETE_WINDOW;
+
+export async function deleteForEveryone(chat, message) {
+  const { session } = chat;
+  const path = pathIn(message.conversationId, 'messages', message.id);
+  const gone = deleteField();
+  const tombstone = { cipherText: gone, mediaUrl: gone, sizeBytes: gone, deletedAt: serverTimestamp() };
+  try {
+    await session.firestore((db) => updateDoc(doc(db, path), tombstone));
+  } catch (error) {
+    if (error.code !== 'access/denied') throw error;
+    if (!(await readOne(session, path))?.deletedAt) throw new AppError('chat/too-late');
+  }
+  await reviseHistory(chat, message.conversationId, () => ({ put: [tombstoneOf(message)] }));
+  await dropAttachment(chat, message);
+}
+
+export async function deleteOnThisPhone(chat, message) {
+  const { conversationId, id } = message;
+  await changeConversation(chat, conversationId, {
+    hiddenIds: [...conversationOf(chat, conversationId).hiddenIds, id],
+  });
+  await reviseHistory(chat, conversationId, () => ({ put: [tombstoneOf(message)] }));
+  await dropAttachment(chat, message);
+}
