@@ -4,8 +4,7 @@ import { grantGroupKey, makeGroupKey } from '@haatbaat/domain/chat/groupKeys.js'
 import { directId } from '@haatbaat/domain/chat/ids.js';
 import { setMuted } from '@haatbaat/frontend/src/services/chat/cursors.js';
 import { addMembers, createGroup, removeMember } from '@haatbaat/frontend/src/services/chat/groups.js';
-import { publishKey } from '@haatbaat/frontend/src/services/chat/identity.js';
-import { deleteForEveryone, retryFailed, sendText } from '@haatbaat/frontend/src/services/chat/outbox.js';
+import { deleteForEveryone, sendText, takeChatBack } from '@haatbaat/frontend/src/services/chat/outbox.js';
 import { personOf } from '@haatbaat/frontend/src/services/chat/people.js';
 import { createThread } from '@haatbaat/frontend/src/services/chat/thread.js';
 import fc from 'fast-check';
@@ -184,8 +183,7 @@ describe('a direct chat', () => {
 
     await sendText(bala.chat, id, 'back again');
     await eventually(() => unsent(bala)).toEqual(['chat/replaced']);
-    await publishKey(bala.chat);
-    await retryFailed(bala.chat, 'chat/replaced');
+    await takeChatBack(bala.chat);
     await eventually(() => back.summary(id).last.text).toBe('back again');
   });
 

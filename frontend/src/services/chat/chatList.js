@@ -1,9 +1,10 @@
+import { peerOf } from '@haatbaat/domain/chat/ids.js';
 import { blankConversation } from './conversations.js';
 import { excerptOf } from './history.js';
 import { stateOf, unsentMessage } from './timeline.js';
 
 /** The conversations that have begun, newest first. An unsent message counts as the last one. */
-export function buildChatList({ uid, conversations, queued }) {
+export function buildChatList({ uid, conversations, people, queued }) {
   const unsent = new Map(queued.map((item) => [item.payload.conversationId, unsentMessage(item, uid)]));
 
   function lastOf({ id, last, others }) {
@@ -21,6 +22,8 @@ export function buildChatList({ uid, conversations, queued }) {
       return {
         ...conversation,
         last,
+        name: head.name ?? people[peerOf(id, uid)]?.name ?? '',
+        village: people[peerOf(id, uid)]?.village ?? '',
         at: last?.sentAt ?? (head.name ? membership?.joinedAt : head.lastMessageAt),
       };
     })

@@ -4,7 +4,7 @@ import { inChunks } from '@haatbaat/domain/inChunks.js';
 import { dropFile, uploadFile } from '../session/uploads.js';
 import { clearAttachments } from './attachments.js';
 import { changeConversation, conversationOf, dropConversation } from './conversations.js';
-import { clearHistory } from './history.js';
+import { clearHistory, markLeft } from './history.js';
 
 export const groupMembers = (conversationId) => ({
   key: `chat/members/${conversationId}`,
@@ -77,7 +77,7 @@ export async function joinGroup(chat, code, { conversationId, name, photoUrl }) 
 
 export async function leaveGroup(chat, conversationId) {
   await chat.session.call('chat.leave', { conversationId });
-  await changeConversation(chat, conversationId, { left: true });
+  await markLeft(chat, conversationId);
 }
 
 /** Takes a group that the member is no longer in off the phone. */

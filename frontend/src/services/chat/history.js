@@ -12,7 +12,11 @@ export const CURSOR_ID = '/cursor';
 export const isMessage = (row) => !row.id.startsWith('/');
 export const isUnopened = ({ status }) => status === 'sealed' || status === 'waiting';
 
-const listOf = ({ session }, conversationId) => session.cache.list(`chat/messages/${conversationId}`);
+// The messages of a group that the member has left cannot be fetched again.
+const listOf = (chat, conversationId) =>
+  chat.session.cache.list(`chat/messages/${conversationId}`, {
+    keep: conversationOf(chat, conversationId).left,
+  });
 
 export const findRow = async (chat, conversationId, id) =>
   (await listOf(chat, conversationId).get(id))?.value;
@@ -73,4 +77,13 @@ export function reviseHistory(chat, conversationId, revise = () => ({})) {
   });
   chat.lastRevision = revision.catch(() => {});
   return revision;
+}
+
+/** What the phone holds of a group stays for good, and its gaps will never be filled. */
+export async function markLeft(chat, conversationId) {
+  await changeConversation(chat, conversationId, { left: true, doubted: false });
+  await reviseHistory(chat, conversationId, async () => {
+    const rows = await readRows(chat, conversationId, { limit: -1 });
+    return { put: rows.filter(isMessage), remove: rows.filter((row) => !isMessage(row)).map(({ id }) => id) };
+  });
 }

@@ -1,5 +1,6 @@
 // This phone's chat key: made once for each account, kept through sign-out, and published on the profile.
-import { createDevice, createKeyPair } from '@haatbaat/domain/chat/device.js';
+import { createDevice, createKeyPair, publicKeysOf } from '@haatbaat/domain/chat/device.js';
+import { safetyNumber } from '@haatbaat/domain/chat/safetyNumber.js';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { doc, serverTimestamp, writeBatch } from 'firebase/firestore/lite';
 import { loadPeople, personOf, refreshPeople } from './people.js';
@@ -41,3 +42,15 @@ export async function ensurePublished(chat) {
   chat.publishing ??= publishKey(chat).finally(() => (chat.publishing = null));
   await chat.publishing;
 }
+
+/** A resource. This phone's half comes from its own key, not from what the server says that key is. */
+export const safetyNumberWith = (chat, peerId) => ({
+  key: `chat/safety/${peerId}`,
+  async load({ uid }) {
+    await Promise.all([chat.ready, refreshPeople(chat, [uid, peerId])]);
+    const [me, peer] = [personOf(chat, uid), personOf(chat, peerId)];
+    return publicKeysOf(peer).length > 0
+      ? safetyNumber({ ...me, publicKey: chat.device.publicKey }, peer)
+      : null;
+  },
+});

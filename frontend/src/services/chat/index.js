@@ -5,5 +5,5 @@ import { createChats } from './createChat.js';
 
 export const { chatOf, senders, start } = createChats({ cipher, keyStore, scratchFiles });
 
-/** For a deleted account. Signing out keeps the key, so that signing in again is no key change. */
-export const forgetChatKey = (uid) => keyStore.remove(uid);
+/** Signing out keeps the key, so that signing in again is no key change. */
+export const erase = ({ uid }, { deleted }) => deleted && keyStore.remove(uid);

@@ -9,7 +9,8 @@ import { dropAttachment, fetchAttachment } from './attachments.js';
 import { changeConversation, conversationOf } from './conversations.js';
 import { pathIn } from './describeQuery.js';
 import { tombstoneOf } from './fetching.js';
-import { excerptOf, reviseHistory } from './history.js';
+import { excerptOf, findRow, reviseHistory } from './history.js';
+import { publishKey } from './identity.js';
 import { readOne } from './remote.js';
 
 export const MESSAGE_KIND = 'chatMessage';
@@ -25,9 +26,11 @@ export const quoteOf = ({ id, senderId, type, content }) => ({
 });
 
 // Each kind of file has a lane of its own, so a video holds up neither text nor a voice note.
+const laneOf = (conversationId, kind = 'text') => `chat/${conversationId}/${kind}`;
+
 async function enqueue({ session }, payload) {
   const id = session.newId();
-  const lane = `chat/${payload.conversationId}/${payload.file ? payload.type : 'text'}`;
+  const lane = laneOf(payload.conversationId, payload.file && payload.type);
   await session.queue.add({ id, kind: MESSAGE_KIND, lane, payload });
   return id;
 }
@@ -46,6 +49,15 @@ export async function sendCard(chat, conversationId, { kind, id, title, pricePai
     ...extras,
   };
   if (!isContent(kind, content)) throw new AppError('input/invalid');
+  // Only those who were sent a shared order may open it, so the server is told first.
+  if (kind === 'together') {
+    const invite = {
+      kind: 'togetherInvite',
+      lane: laneOf(conversationId),
+      payload: { sharedId: id, conversationId },
+    };
+    await chat.session.queue.add({ id: `invite-${id}-${conversationId}`, ...invite });
+  }
   return enqueue(chat, { conversationId, type: kind, content });
 }
 
@@ -60,7 +72,9 @@ export function sendFile(chat, conversationId, type, file, extras) {
 }
 
 /** A forwarded file is sealed and uploaded anew, so deleting the first message does not take it away. */
-export async function forwardMessage(chat, message, conversationId) {
+export async function forwardMessage(chat, from, conversationId) {
+  const message = await findRow(chat, from.conversationId, from.messageId);
+  if (!message?.content) throw new AppError('item/gone');
   const { text, card, attachment } = message.content;
   const extras = { text, forwarded: true };
   if (card) return sendCard(chat, conversationId, card, extras);
@@ -86,6 +100,11 @@ export async function retryFailed(chat, code, conversationId) {
     const isWanted = !conversationId || payload.conversationId === conversationId;
     if (isWanted && error?.code === code) await chat.session.queue.retry(id);
   }
+}
+
+export async function takeChatBack(chat) {
+  await publishKey(chat);
+  await retryFailed(chat, 'chat/replaced');
 }
 
 export const mayDeleteForEveryone = ({ session }, message) =>

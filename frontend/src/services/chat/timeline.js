@@ -19,7 +19,7 @@ export function unsentMessage({ id, payload, state, error, createdAt }, uid) {
 function quoteIn(message, byId) {
   const quote = message.content?.replyTo;
   const original = byId.get(quote?.id);
-  if (!['open', 'deleted'].includes(original?.status)) return quote;
+  if (!['open', 'deleted'].includes(original?.status)) return quote && { ...quote, status: 'open' };
   const { id, senderId, type, status, content } = original;
   return { id, senderId, type, status, text: excerptOf(content) };
 }

@@ -12,7 +12,7 @@ import {
 import { isCursorAhead, reportCursor } from './cursors.js';
 import { catchUp, fetchDeletions } from './fetching.js';
 import { answerNeeds } from './granting.js';
-import { readRows } from './history.js';
+import { markLeft, readRows } from './history.js';
 import { openRows } from './opening.js';
 import { refreshPeople } from './people.js';
 import { letPass, readOne } from './remote.js';
@@ -23,7 +23,7 @@ const RETRY_AFTER = 15 * SECOND;
 
 async function checkMembership(chat, id) {
   const membership = await readOne(chat.session, `chatMembers/${id}_${chat.session.uid}`);
-  await changeConversation(chat, id, { doubted: false, left: !membership });
+  await (membership ? changeConversation(chat, id, { doubted: false }) : markLeft(chat, id));
 }
 
 async function tend(chat, id) {

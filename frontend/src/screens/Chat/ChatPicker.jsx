@@ -1,0 +1,144 @@
+import { directId, isDirect } from '@haatbaat/domain/chat/ids.js';
+import { placeOf } from '@haatbaat/domain/friends/place.js';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  ErrorNotice,
+  Icon,
+  LinkRow,
+  SavedView,
+  Screen,
+  screenContent,
+  SearchBox,
+  Stack,
+} from '../../components/index.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useFriends } from '../../hooks/useFriends.js';
+import { useOnline } from '../../hooks/useNetwork.js';
+import { usePeopleSearch } from '../../hooks/usePeopleSearch.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useT } from '../../i18n/language.js';
+import { toast } from '../../stores/feedback.js';
+import { useChatList } from './useChatList.js';
+
+/** Groups and friends, those written to most lately first. */
+function useDestinations(friends) {
+  const t = useT();
+  const { uid } = useSession();
+  const { chats } = useChatList();
+  return useMemo(() => {
+    const times = new Map(chats.map(({ id, at }) => [id, at]));
+    const groups = chats
+      .filter(({ id, left }) => !isDirect(id) && !left)
+      .map(({ id, head }) => ({
+        ...head,
+        id,
+        village: '',
+        icon: 'people',
+        hint: t('chat.memberCount', { count: head.memberCount ?? 1 }),
+      }));
+    const people = friends.map((friend) => ({
+      ...friend,
+      id: directId(uid, friend.uid),
+      hint: placeOf(t, friend),
+    }));
+    return [...groups, ...people].sort((a, b) => (times.get(b.id) ?? 0) - (times.get(a.id) ?? 0));
+  }, [t, uid, chats, friends]);
+}
+
+/** Picks chats, awaits `onSend(conversationId)` for each, and goes back. */
+export function ChatPicker({ header, onSend }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const saved = useFriends();
+  const { query, setQuery, found } = usePeopleSearch(useDestinations(saved.friends));
+  const [picked, setPicked] = useState([]);
+  const toggle = (id) =>
+    setPicked((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+
+  const sending = useAction(async () => {
+    for (const id of picked) {
+      await onSend(id);
+      // A second try after a failure must not send these again.
+      toggle(id);
+    }
+    navigation.goBack();
+    toast(t(online ? 'chat.onItsWay' : 'common.savedForLater'));
+  });
+
+  function drawDestination({ item: { id, name, photoUrl, icon, hint } }) {
+    const checked = picked.includes(id);
+    return (
+      <LinkRow
+        role="checkbox"
+        aria-checked={checked}
+        picture={<Avatar name={name} photoUrl={photoUrl} icon={icon} />}
+        title={name}
+        hint={hint}
+        after={
+          <Icon
+            name={checked ? 'checkbox' : 'square-outline'}
+            size={28}
+            color={checked ? 'green' : 'secondary'}
+          />
+        }
+        onPress={() => toggle(id)}
+      />
+    );
+  }
+  const addFriend = {
+    label: t('friends.add'),
+    icon: 'person-add-outline',
+    kind: 'secondary',
+    onPress: () => navigation.navigate('AddFriend'),
+  };
+
+  return (
+    <Screen
+      scroll={false}
+      footer={
+        <>
+          <ErrorNotice error={sending.error} />
+          <Button
+            icon="send"
+            label={t('common.send')}
+            disabled={picked.length === 0}
+            busy={sending.busy}
+            onPress={sending.run}
+          />
+        </>
+      }
+    >
+      <FlatList
+        data={found}
+        keyExtractor={({ id }) => id}
+        renderItem={drawDestination}
+        contentContainerStyle={screenContent}
+        keyboardShouldPersistTaps="handled"
+        windowSize={7}
+        ListHeaderComponent={
+          <Stack>
+            {header}
+            <SearchBox value={query} onChange={setQuery} />
+          </Stack>
+        }
+        ListEmptyComponent={
+          <SavedView saved={saved}>
+            {() => (
+              <EmptyState
+                icon="people-outline"
+                title={t(query ? 'common.noMatch' : 'friends.none')}
+                action={addFriend}
+              />
+            )}
+          </SavedView>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { isDirect } from '@haatbaat/domain/chat/ids.js';
+import { formatClock, formatDay } from '@haatbaat/domain/dates.js';
+import { indianDay } from '@haatbaat/domain/time.js';
+import { StyleSheet } from 'react-native';
+import { Avatar, Badge, Icon, Row, Stack, Text, Touchable } from '../../components/index.js';
+import { space } from '../../constants/theme.js';
+import { useT } from '../../i18n/language.js';
+import { wordsFor } from './messageWords.js';
+import { Ticks } from './Ticks.jsx';
+import { useAppearance, usePersonName } from './useChat.js';
+
+export function ChatRow({ conversation, today, isFromBlocked, onPress }) {
+  const t = useT();
+  const { id, last, at, unread, muted } = conversation;
+  const appearance = useAppearance(conversation);
+  const sender = usePersonName(last?.senderId);
+
+  const { icon, text } = last
+    ? wordsFor(t, isFromBlocked ? { status: 'blocked' } : last)
+    : { text: t('chat.noMessages') };
+  const preview = last && sender && !isDirect(id) ? `${sender.split(' ')[0]}: ${text}` : text;
+  const time = indianDay(at) === today ? formatClock(t, at) : formatDay(t, indianDay(at), today);
+  const spoken = [
+    appearance.name,
+    unread && t('chat.unread', { number: unread }),
+    preview,
+    time,
+    muted && t('chat.muted'),
+  ];
+
+  return (
+    <Touchable label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+      <Avatar size={52} {...appearance} />
+      <Stack grow gap="none">
+        <Row>
+          <Text variant="heading" numberOfLines={1} style={styles.fill}>
+            {appearance.name}
+          </Text>
+          <Text variant="small" bold={unread > 0} color={unread > 0 ? 'green' : 'secondary'}>
+            {time}
+          </Text>
+        </Row>
+        <Row gap="xs">
+          <Ticks state={last?.state} />
+          {icon && <Icon name={icon} size={16} color="secondary" />}
+          <Text
+            variant="caption"
+            color={unread > 0 ? 'text' : 'secondary'}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {preview}
+          </Text>
+          {muted && <Icon name="notifications-off" size={16} color="secondary" />}
+          <Badge count={unread} color={muted ? 'secondary' : 'green'} />
+        </Row>
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  fill: { flex: 1 },
+});

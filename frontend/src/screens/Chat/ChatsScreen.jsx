@@ -1,0 +1,76 @@
+import { indianDay } from '@haatbaat/domain/time.js';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button, EmptyState, SavedView, SearchBox, UpdatedLabel } from '../../components/index.js';
+import { colors, radius, shadows, space, TOUCH_TARGET } from '../../constants/theme.js';
+import { useNow } from '../../hooks/useNow.js';
+import { usePeopleSearch } from '../../hooks/usePeopleSearch.js';
+import { useT } from '../../i18n/language.js';
+import { ChatRow } from './ChatRow.jsx';
+import { ReplacedNotice, useIsReplaced } from './ReplacedNotice.jsx';
+import { useKnownFriends } from './useChat.js';
+import { useChatList } from './useChatList.js';
+
+const FEW_CHATS = 5;
+
+export function ChatsScreen({ navigation }) {
+  const t = useT();
+  const list = useChatList();
+  const { query, setQuery, found } = usePeopleSearch(list.chats);
+  const { statusOf } = useKnownFriends();
+  const replaced = useIsReplaced();
+  const today = indianDay(useNow());
+
+  const nothing = query ? (
+    <EmptyState icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
+  ) : (
+    <EmptyState icon="chatbubbles-outline" title={t('chat.none')} hint={t('chat.noneHint')} />
+  );
+  return (
+    <View style={styles.screen}>
+      <FlatList
+        data={found}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <ChatRow
+            conversation={item}
+            today={today}
+            isFromBlocked={item.membership && statusOf(item.last?.senderId) === 'blocked'}
+            onPress={() => navigation.navigate('Conversation', { conversationId: item.id })}
+          />
+        )}
+        contentContainerStyle={styles.list}
+        keyboardShouldPersistTaps="handled"
+        windowSize={7}
+        ListHeaderComponent={
+          <>
+            {replaced && <ReplacedNotice style={styles.above} />}
+            {list.chats.length > FEW_CHATS && (
+              <SearchBox label={t('chat.search')} value={query} onChange={setQuery} style={styles.above} />
+            )}
+            <UpdatedLabel onlyIfStale saved={list} style={styles.above} />
+          </>
+        }
+        ListEmptyComponent={<SavedView saved={list}>{() => nothing}</SavedView>}
+      />
+      <Button
+        icon="chatbubble-ellipses"
+        label={t('chat.newChat')}
+        onPress={() => navigation.navigate('NewChat')}
+        style={styles.start}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.card },
+  list: { flexGrow: 1, paddingTop: space.sm, paddingBottom: TOUCH_TARGET + 2 * space.lg },
+  above: { marginHorizontal: space.lg, marginVertical: space.xs },
+  start: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    borderRadius: radius.pill,
+    ...shadows.floating,
+  },
+});

@@ -1,0 +1,51 @@
+import { isDirect } from '@haatbaat/domain/chat/ids.js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Avatar, Header, IconButton, Stack, Text, Touchable } from '../../components/index.js';
+import { space, TOUCH_TARGET } from '../../constants/theme.js';
+import { useOnline } from '../../hooks/useNetwork.js';
+import { useT } from '../../i18n/language.js';
+
+export function ConversationHeader({
+  conversation: { id, head, left },
+  appearance: { name, photoUrl, icon },
+}) {
+  const t = useT();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const openInfo = () => navigation.navigate('ChatInfo', { conversationId: id });
+  const about =
+    head.memberCount && !left ? t('chat.memberCount', { count: head.memberCount }) : t('chat.tapForInfo');
+
+  return (
+    <Header
+      onBack={navigation.goBack}
+      actions={
+        !isDirect(id) && (
+          <IconButton
+            icon="information-circle-outline"
+            color="lime"
+            label={t('chat.info')}
+            onPress={openInfo}
+          />
+        )
+      }
+    >
+      <Touchable onPress={openInfo} style={styles.title}>
+        <Avatar size={38} name={name} photoUrl={photoUrl} icon={icon} />
+        <Stack grow gap="none">
+          <Text variant="heading" color="lime" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {name}
+          </Text>
+          <Text variant="small" color="onForestSoft" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {online ? about : t('common.offline')}
+          </Text>
+        </Stack>
+      </Touchable>
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TOUCH_TARGET },
+});

@@ -1,0 +1,73 @@
+import { linkTo } from '@haatbaat/domain/links.js';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ErrorNotice,
+  IconDisc,
+  Notice,
+  Row,
+  SavedView,
+  Screen,
+  Text,
+  UpdatedLabel,
+} from '../../components/index.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useSaved } from '../../hooks/useSaved.js';
+import { useT } from '../../i18n/language.js';
+import { groupInvite, setInviteActive } from '../../services/chat/groups.js';
+import { shareText } from '../../services/device/share';
+import { confirm, toastError } from '../../stores/feedback.js';
+import { useChat, useConversation } from './useChat.js';
+
+export function InviteScreen({ route }) {
+  const t = useT();
+  const chat = useChat();
+  const { id, head } = useConversation(route.params.conversationId);
+  const saved = useSaved(groupInvite(id));
+  const { run: setActive, busy, error } = useAction((active) => setInviteActive(chat, id, active));
+  const link = saved.data?.code && linkTo(chat.session.settings, `join/${saved.data.code}`);
+
+  const revoking = { label: t('chat.invite.revoke'), icon: 'close-circle-outline' };
+  const revoke = async () =>
+    (await confirm({
+      ...revoking,
+      title: revoking.label,
+      message: t('chat.invite.revokeHint'),
+      danger: true,
+    })) && setActive(false);
+  const share = () => shareText(t('chat.invite.text', { group: head.name, link })).catch(toastError);
+
+  const action = link ? (
+    <Button icon="share-social" label={t('chat.invite.share')} onPress={share} />
+  ) : (
+    <Button icon="link" label={t('chat.invite.make')} busy={busy} onPress={() => setActive(true)} />
+  );
+  return (
+    <Screen footer={saved.data && action}>
+      <UpdatedLabel onlyIfStale saved={saved} />
+      <ErrorNotice error={error} />
+      <SavedView saved={saved}>
+        {() =>
+          link ? (
+            <>
+              <Card>
+                <Row gap="md">
+                  <IconDisc name="link" />
+                  <Text variant="heading">{head.name}</Text>
+                </Row>
+                <Text selectable script="Latin" color="green">
+                  {link}
+                </Text>
+              </Card>
+              <Notice text={t('chat.invite.hint')} />
+              <Button kind="danger" busy={busy} onPress={revoke} {...revoking} />
+            </>
+          ) : (
+            <EmptyState icon="link" title={t('chat.invite.none')} hint={t('chat.invite.hint')} />
+          )
+        }
+      </SavedView>
+    </Screen>
+  );
+}

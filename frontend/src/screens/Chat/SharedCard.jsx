@@ -1,0 +1,64 @@
+import { formatRupees } from '@haatbaat/domain/money.js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Icon, IconDisc, Row, Stack, Text, Touchable } from '../../components/index.js';
+import { colors, radius, space } from '../../constants/theme.js';
+import { useT } from '../../i18n/language.js';
+import { TYPE_ICONS } from './messageWords.js';
+
+// Each of these screens says so itself when its item is gone.
+const SCREENS = {
+  product: ['Product', 'productId'],
+  post: ['Post', 'postId'],
+  question: ['Question', 'questionId'],
+  together: ['Together', 'sharedId'],
+};
+
+export function CardSummary({ card: { kind, title, pricePaise }, after }) {
+  const t = useT();
+  return (
+    <Row gap="md">
+      <IconDisc name={TYPE_ICONS[kind]} />
+      <Stack grow gap="none">
+        <Text variant="caption" color="secondary">
+          {t(`chat.types.${kind}`)}
+        </Text>
+        {title ? (
+          <Text bold numberOfLines={3}>
+            {title}
+          </Text>
+        ) : null}
+        {pricePaise > 0 && (
+          <Text variant="price" color="green">
+            {formatRupees(pricePaise)}
+          </Text>
+        )}
+      </Stack>
+      {after}
+    </Row>
+  );
+}
+
+export function SharedCard({ card, onLongPress }) {
+  const navigation = useNavigation();
+  const [screen, idName] = SCREENS[card.kind];
+  return (
+    <Touchable
+      onPress={() => navigation.navigate(screen, { [idName]: card.id })}
+      onLongPress={onLongPress}
+      style={styles.card}
+    >
+      <CardSummary card={card} after={<Icon name="chevron-forward" size={20} color="green" />} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: 264,
+    maxWidth: '100%',
+    padding: space.md,
+    borderRadius: radius.control - space.xs,
+    backgroundColor: colors.wash,
+  },
+});

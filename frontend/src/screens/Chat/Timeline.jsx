@@ -1,0 +1,93 @@
+import { useCallback, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { IconButton, Loading } from '../../components/index.js';
+import { colors, shadows, space } from '../../constants/theme.js';
+import { useLatest } from '../../hooks/useLatest.js';
+import { useOnline } from '../../hooks/useNetwork.js';
+import { useT } from '../../i18n/language.js';
+import { MessageRow } from './MessageRow.jsx';
+import { DayLine, GapLine, KeyChangeLine, Line, UnreadLine } from './TimelineLines.jsx';
+
+const FAR_FROM_NEWEST = 400;
+
+/** The conversation, from the bottom up. `ref` is the list's. */
+export function Timeline({ ref, conversation, thread, onOptions }) {
+  const t = useT();
+  const online = useOnline();
+  const [scrolledUp, setScrolledUp] = useState(false);
+  const latestEntries = useLatest(thread.entries);
+
+  const showMessage = useCallback(
+    (id) => {
+      const index = latestEntries.current.findIndex(({ key }) => key === id);
+      if (index >= 0) ref.current.scrollToIndex({ index, viewPosition: 0.5 });
+    },
+    [latestEntries, ref],
+  );
+
+  const drawers = {
+    message: ({ message, state, quote, startsRun }) => (
+      <MessageRow
+        message={message}
+        state={state}
+        quote={quote}
+        startsRun={startsRun}
+        onOptions={onOptions}
+        onQuote={showMessage}
+      />
+    ),
+    day: ({ day }) => <DayLine day={day} />,
+    gap: ({ gap }) => <GapLine gap={gap} fill={thread.fill} />,
+    keyChange: ({ uid }) => <KeyChangeLine uid={uid} />,
+    otherDevice: () => <Line icon="phone-portrait-outline" text={t('chat.otherDevice')} />,
+    unread: () => <UnreadLine />,
+  };
+  const isAwaited =
+    thread.entries.length === 0 && conversation.head.lastMessageAt && !thread.heard && !conversation.left;
+  const beginning =
+    isAwaited && online ? <Loading /> : <Line icon="lock-closed" text={t('chat.encrypted')} />;
+
+  return (
+    <View style={styles.fill}>
+      <FlatList
+        inverted
+        ref={ref}
+        data={thread.entries}
+        renderItem={({ item }) => drawers[item.kind](item)}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={12}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        onEndReached={thread.loadEarlier}
+        onEndReachedThreshold={0.5}
+        onScroll={({ nativeEvent }) => setScrolledUp(nativeEvent.contentOffset.y > FAR_FROM_NEWEST)}
+        scrollEventThrottle={100}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          ref.current.scrollToOffset({ offset: index * averageItemLength })
+        }
+        ListFooterComponent={thread.loaded && !thread.hasEarlier ? beginning : null}
+      />
+      {scrolledUp && (
+        <IconButton
+          icon="chevron-down"
+          label={t('chat.toNewest')}
+          onPress={() => ref.current.scrollToOffset({ offset: 0 })}
+          style={styles.toNewest}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  toNewest: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    backgroundColor: colors.card,
+    ...shadows.floating,
+  },
+});

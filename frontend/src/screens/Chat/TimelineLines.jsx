@@ -1,0 +1,77 @@
+// The lines between messages.
+import { formatDay } from '@haatbaat/domain/dates.js';
+import { indianDay } from '@haatbaat/domain/time.js';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Icon, Row, Text, Touchable } from '../../components/index.js';
+import { colors, radius, shadows, space, TOUCH_TARGET } from '../../constants/theme.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useLatest } from '../../hooks/useLatest.js';
+import { useOnline } from '../../hooks/useNetwork.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useT } from '../../i18n/language.js';
+import { usePersonName } from './useChat.js';
+
+export function Line({ icon, text, color = 'body' }) {
+  return (
+    <Row style={styles.line}>
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="caption" color={color}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+export function DayLine({ day }) {
+  return <Line text={formatDay(useT(), day, indianDay(useNow()))} />;
+}
+
+export function UnreadLine() {
+  return (
+    <Text bold center variant="caption" color="greenDeep" style={styles.unread}>
+      {useT()('chat.newMessages')}
+    </Text>
+  );
+}
+
+export function KeyChangeLine({ uid }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const name = usePersonName(uid);
+  return (
+    <Touchable onPress={() => navigation.navigate('SafetyNumber', { uid })} style={styles.tappable}>
+      <Line icon="key" color="warn" text={t('chat.keyChanged', { name })} />
+    </Touchable>
+  );
+}
+
+/** Messages that are not on the phone yet. They are fetched as soon as this line is drawn. */
+export function GapLine({ gap, fill }) {
+  const t = useT();
+  const online = useOnline();
+  const { run, error } = useAction(() => fill(gap));
+  const latestRun = useLatest(run);
+  useEffect(() => {
+    if (online) latestRun.current();
+  }, [online, latestRun]);
+
+  if (!online) return <Line icon="cloud-offline-outline" text={t('chat.earlierOffline')} />;
+  return <Button kind="plain" icon="refresh" label={t('chat.earlier')} busy={!error} onPress={run} />;
+}
+
+const styles = StyleSheet.create({
+  line: {
+    alignSelf: 'center',
+    maxWidth: '92%',
+    marginTop: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.chip,
+    backgroundColor: colors.card,
+    ...shadows.card,
+  },
+  tappable: { minHeight: TOUCH_TARGET },
+  unread: { marginTop: space.md, padding: space.xs, borderRadius: radius.chip, backgroundColor: colors.tint },
+});
