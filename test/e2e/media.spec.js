@@ -1,5 +1,6 @@
 import { seedMedia } from '../../dev/seed/media.js';
 import { seedNews } from '../../dev/seed/news.js';
+import { reportTwoG } from '../support/calls.js';
 import { button, expect, openTab, relaunchOffline, shown, test } from '../support/e2e.js';
 
 /** Audio elements are never put in the page, so they are noted as they start. */
@@ -101,12 +102,7 @@ test('media: on 2G a channel fetches nothing until it is tapped', async ({ newMe
   const { page } = await newMember();
   const streams = [];
   page.on('request', (request) => request.url().includes('/streams/') && streams.push(request.url()));
-  await page.addInitScript(() =>
-    Object.defineProperties(navigator.connection, {
-      type: { value: 'cellular' },
-      effectiveType: { value: '2g' },
-    }),
-  );
+  await page.addInitScript(reportTwoG);
   await page.goto('/watch/tv-en');
   await watchPlayback(page);
   await expect(shown(page, 'plays only when you tap it')).toBeVisible();

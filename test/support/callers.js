@@ -13,7 +13,7 @@ export function callersOn({ context, call }) {
     /** The first is a friend of each of the others. */
     async friends(count) {
       const [first, ...others] = await Promise.all(Array.from({ length: count }, addCaller));
-      await makeFriends(context, first, others);
+      await makeFriends(context, first, ...others);
       return [first, ...others];
     },
     ring: (uid, peerId, input) =>

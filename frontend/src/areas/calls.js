@@ -1,1 +1,9 @@
-export default {};
+import { CallDock } from '../screens/Calls/CallDock.jsx';
+import { CallOverlay } from '../screens/Calls/CallOverlay.jsx';
+import { switchboardOf } from '../services/calls/switchboard.js';
+
+export default {
+  Dock: CallDock,
+  Overlay: CallOverlay,
+  start: (session) => switchboardOf(session).start(),
+};

@@ -2,6 +2,7 @@
 import { createStore } from 'zustand/vanilla';
 import { openAudio } from '../playback/audioOutput.js';
 import { createPlayer } from '../playback/player.js';
+import { perSession } from '../session/perSession.js';
 
 /** A list of `{ id, position, duration, finished }`, latest first. */
 export const BOOKMARKS = 'media/bookmarks';
@@ -54,9 +55,4 @@ function createListening({ cache }) {
   return { store, toggle, close };
 }
 
-const bySession = new WeakMap();
-
-export function listeningOf(session) {
-  if (!bySession.has(session)) bySession.set(session, createListening(session));
-  return bySession.get(session);
-}
+export const listeningOf = perSession(createListening);

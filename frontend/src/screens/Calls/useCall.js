@@ -1,0 +1,39 @@
+import { formatDuration } from '@haatbaat/domain/dates.js';
+import { SECOND } from '@haatbaat/domain/time.js';
+import { useStore } from 'zustand';
+import { useNow } from '../../hooks/useNow.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useT } from '../../i18n/language.js';
+import { switchboardOf } from '../../services/calls/switchboard.js';
+import { chatOf } from '../../services/chat/index.js';
+import { explainError } from '../../services/device/explainError.js';
+
+/** `{ call, minimised }`, with the switchboard's actions. */
+export function useSwitchboard() {
+  const switchboard = switchboardOf(useSession());
+  return { ...switchboard, ...useStore(switchboard.store) };
+}
+
+/** `dial({ peerId, video })`, which explains itself when no call can start. */
+export function useDial() {
+  const switchboard = switchboardOf(useSession());
+  return (details) => switchboard.dial(details).catch(explainError);
+}
+
+export const outcomeText = (t, outcome, outgoing) =>
+  t(`calls.status.${outgoing && outcome === 'missed' ? 'unanswered' : outcome}`);
+
+/** The other person as chat knows them, or undefined until it does. */
+export const usePeer = (peerId) => useStore(chatOf(useSession()).store, ({ people }) => people[peerId]);
+
+/** "Ringing…", "3:07" or how it ended. */
+export function useStatusText(call) {
+  const t = useT();
+  const now = useNow(SECOND);
+  const { phase, outcome, outgoing, connectedAt, talkedSec } = useStore(call.store);
+  if (phase === 'connected') return formatDuration((now - connectedAt) / SECOND);
+  if (phase !== 'over') return t(`calls.status.${phase === 'answering' ? 'connecting' : phase}`);
+  return [outcomeText(t, outcome, outgoing), talkedSec && formatDuration(talkedSec)]
+    .filter(Boolean)
+    .join(' · ');
+}

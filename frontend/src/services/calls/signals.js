@@ -1,0 +1,73 @@
+// A call's messages, sealed with the chat keys and delivered in order through Firestore.
+import { openSignal, sealSignal } from '@haatbaat/domain/chat/signal.js';
+import { AppError } from '@haatbaat/domain/errors.js';
+import { DAY, SECOND } from '@haatbaat/domain/time.js';
+import { loadPeople, personOf, refreshPeople } from '../chat/people.js';
+import { listen } from '../chat/remote.js';
+import { createDocument } from '../session/createDocument.js';
+import { insist, pause } from './insist.js';
+
+/** Lets an offer and its first candidates share one write. */
+const GATHER_FOR = 150;
+const WRITE_TIMEOUT = 15 * SECOND;
+
+/** The key comes from chat, not from the call, so that one swapped for a call shows as "Security key changed". */
+async function keyOf(chat, uid, keyOnCall) {
+  await loadPeople(chat, [uid]);
+  if (personOf(chat, uid).publicKey !== keyOnCall) await refreshPeople(chat, [uid]);
+  return personOf(chat, uid).publicKey;
+}
+
+export function openSignals(chat, call, { onMessage, onError }) {
+  const { session, device } = chat;
+  const { uid } = session;
+  const [peerId, keyOnCall] =
+    call.callerId === uid ? [call.calleeId, call.calleeKey] : [call.callerId, call.callerKey];
+  const peerKey = keyOf(chat, peerId, keyOnCall);
+  const placeOf = (from, number) => ({ callId: call.id, id: `${from}_${number}`, from });
+  const outbox = [];
+  const inbox = new Map();
+  const counts = { sent: 0, read: 0 };
+  let sending = Promise.resolve();
+  let reading = peerKey.catch(onError);
+  let closed = false;
+
+  async function flush() {
+    await pause(GATHER_FOR);
+    const place = placeOf(uid, counts.sent++);
+    const cipherText = await sealSignal(device, place, await peerKey, outbox.splice(0));
+    if (!cipherText) throw new AppError('call/not-private');
+    const fields = { from: uid, cipherText, deleteAt: new Date(call.startedAt + DAY) };
+    const write = () =>
+      createDocument(session, `calls/${call.id}/signals/${place.id}`, fields, { timeoutMs: WRITE_TIMEOUT });
+    await insist(session, write, () => !closed);
+  }
+
+  async function readInOrder() {
+    while (inbox.has(placeOf(peerId, counts.read).id)) {
+      const place = placeOf(peerId, counts.read++);
+      const messages = await openSignal(device, place, await peerKey, inbox.get(place.id));
+      if (!Array.isArray(messages)) throw new AppError('call/not-private');
+      if (!closed) messages.forEach((message) => onMessage(message));
+    }
+  }
+
+  const stopWatching = listen(
+    session,
+    { path: `calls/${call.id}/signals`, filters: [['from', '==', peerId]] },
+    (signals) => {
+      signals.forEach(({ id, cipherText }) => inbox.set(id, cipherText));
+      reading = reading.then(readInOrder).catch(onError);
+    },
+  );
+
+  return {
+    send(message) {
+      if (outbox.push(message) === 1) sending = sending.then(flush).catch(onError);
+    },
+    close() {
+      closed = true;
+      stopWatching();
+    },
+  };
+}

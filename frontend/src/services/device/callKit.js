@@ -1,0 +1,32 @@
+// What a call needs from the phone. It is reached only through loadCallKit.
+import InCallManager from 'react-native-incall-manager';
+
+export { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
+
+const BUZZ_AND_REST = Array.from({ length: 23 }, () => [1200, 800]).flat();
+
+/** Stopping a track only mutes it here. */
+export const releaseStream = (stream) => stream.release();
+
+export const sound = {
+  hasSpeakerSwitch: true,
+  ring: () => InCallManager.startRingtone('_DEFAULT_', BUZZ_AND_REST),
+
+  /** Routes sound for talking, and darkens the screen at the ear. */
+  begin({ video }) {
+    InCallManager.stopRingtone();
+    InCallManager.start({ media: video ? 'video' : 'audio' });
+  },
+
+  setRingback: (on) => (on ? InCallManager.startRingback('_DTMF_') : InCallManager.stopRingback()),
+  setSpeaker: (on) => InCallManager.setForceSpeakerphoneOn(on),
+
+  // A phone plays the other side's track by itself.
+  hear() {},
+
+  end() {
+    InCallManager.stopRingtone();
+    InCallManager.stopRingback();
+    InCallManager.stop();
+  },
+};
