@@ -1,6 +1,6 @@
 // Every route is served from one address. On 2G that means one warm instance, one connection and,
 // in a browser, one preflight. Replies are compressed, which a callable Function's are not.
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { SPEED_SAMPLE_BYTES } from '@haatbaat/domain/network.js';
 import compression from 'compression';
@@ -8,6 +8,7 @@ import cors from 'cors';
 import express from 'express';
 import { identify } from './middleware/identity.js';
 import { runRoute } from './runRoute.js';
+import { tagOf } from './services/store/tagOf.js';
 
 const STATUS_OF = {
   'access/signed-out': 401,
@@ -18,9 +19,6 @@ const STATUS_OF = {
   'server/failed': 500,
   'server/busy': 503,
 };
-
-const tagOf = (result) =>
-  createHash('sha256').update(JSON.stringify(result)).digest('base64url').slice(0, 16);
 
 export function createApi(context) {
   const api = express().disable('x-powered-by').disable('etag');
