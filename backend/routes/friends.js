@@ -1,4 +1,5 @@
-import { documentId, phone } from '@haatbaat/domain/fields.js';
+import { documentId } from '@haatbaat/domain/fields.js';
+import { findFriendSchema } from '@haatbaat/domain/friends/schema.js';
 import { reportSchema } from '@haatbaat/domain/reports/schema.js';
 import { DAY, HOUR } from '@haatbaat/domain/time.js';
 import { number, object } from 'yup';
@@ -29,7 +30,7 @@ export default {
   },
   find: {
     access: 'member',
-    input: object({ phone: phone() }),
+    input: findFriendSchema,
     // Enough for a village's numbers, and too few to list members by trying numbers in turn.
     limit: { max: 50, per: DAY },
     run: (context, { uid }, input) => findMemberByPhone(context, uid, input.phone),

@@ -1,5 +1,6 @@
 import { doc, increment, serverTimestamp, writeBatch } from 'firebase/firestore';
 import { storeSides } from '../../dev/seed/friends.js';
+import { addMember } from './members.js';
 
 export { makeFriends } from '../../dev/seed/friends.js';
 
@@ -16,3 +17,7 @@ export const postWithTurn = (db, uid, path, fields, turn) =>
       { merge: true },
     )
     .commit();
+
+/** The ids of `count` new members. */
+export const addMembers = (context, count) =>
+  Promise.all(Array.from({ length: count }, async () => (await addMember(context)).uid));

@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { tellAbout } from '../friends/notices.js';
+import { notifyMember } from '../notices/notify.js';
 import { commitOnce } from '../store/commitOnce.js';
 import { isStanding } from './audience.js';
 
@@ -31,8 +31,10 @@ export async function countComment(context, { id, params, before, after }) {
   const { postId, authorId } = after ?? before;
   const postAuthorId = (await count(context, id, postId, 'commentCount', step))?.get('authorId');
   if (before || !postAuthorId || postAuthorId === authorId) return;
-  await tellAbout(context, postAuthorId, authorId, {
+  await notifyMember(context, postAuthorId, {
     id: `comment-${params.commentId}`,
+    kind: 'friends',
+    from: authorId,
     text: 'feed.commentNotice',
     link: `/post/${postId}`,
   });

@@ -1,8 +1,8 @@
 import { AppError } from '@haatbaat/domain/errors.js';
 import { MAX_FRIENDS, sidesAfter } from '@haatbaat/domain/friends/friendship.js';
 import { alignReader } from '../feed/readers.js';
+import { notifyMember } from '../notices/notify.js';
 import { readMemberCards } from '../profile/members.js';
-import { tellAbout } from './notices.js';
 import { sidePath, sidesOf, statusOf, writeSide } from './sides.js';
 
 const NOTICES = { received: 'friends.requestNotice', accepted: 'friends.acceptedNotice' };
@@ -47,8 +47,10 @@ export async function changeFriendship(context, uid, otherId, step) {
     await Promise.all(pairs.map((pair) => alignReader(context, ...pair)));
   }
   if (theirs !== before[1] && NOTICES[theirs]) {
-    await tellAbout(context, otherId, uid, {
+    await notifyMember(context, otherId, {
       id: `friend-${theirs}-${uid}`,
+      kind: 'friends',
+      from: uid,
       text: NOTICES[theirs],
       link: `/member/${uid}`,
     });

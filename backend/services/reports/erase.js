@@ -7,5 +7,6 @@ export async function eraseMember({ db }, uid) {
   await writeEach(db.collection('reports').where('authorId', '==', uid), (batch, { ref }) =>
     batch.update(ref, { authorId: null }),
   );
-  await deleteAll(db.collection('reporters').where('userId', '==', uid));
+  for (const field of ['userId', 'targetId'])
+    await deleteAll(db.collection('reporters').where(field, '==', uid));
 }

@@ -28,6 +28,7 @@ export async function fileReport({ db, now }, uid, { reason, ...target }) {
       .batch()
       .create(db.doc(`reporters/${reportId(target)}_${uid}`), {
         userId: uid,
+        targetId: target.targetId,
         deleteAt: new Date(now() + COUNTED_ONCE_IN),
       })
       .set(db.doc(reportPath(target)), report, { merge: true })

@@ -1,9 +1,11 @@
 // What staff can do about a report. Each takes a target and is safe to repeat.
 import { AppError } from '@haatbaat/domain/errors.js';
 import { isStanding } from '../feed/audience.js';
+import { setAnswerHidden, setQuestionHidden } from '../forums/moderation.js';
 import { reportPath, targetPath } from './targets.js';
 
-const HIDERS = {};
+// These also change counts, search and the experts' queues.
+const HIDERS = { question: setQuestionHidden, answer: setAnswerHidden };
 
 async function setHidden(context, { kind, targetId }, hidden) {
   if (kind === 'member') throw new AppError('input/invalid');

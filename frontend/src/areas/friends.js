@@ -1,3 +1,13 @@
+import { AddFriendScreen } from '../screens/Friends/AddFriendScreen.jsx';
+import { FriendsScreen } from '../screens/Friends/FriendsScreen.jsx';
+import { MemberScreen } from '../screens/Friends/MemberScreen.jsx';
 import { reportSenders } from '../services/friends/reports.js';
 
-export default { senders: reportSenders };
+export default {
+  screens: {
+    Friends: { component: FriendsScreen, title: 'friends.title', path: 'friends' },
+    AddFriend: { component: AddFriendScreen, title: 'friends.add', path: 'add-friend' },
+    Member: { component: MemberScreen, path: 'member/:uid' },
+  },
+  senders: reportSenders,
+};

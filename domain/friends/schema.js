@@ -1,0 +1,4 @@
+import { object } from 'yup';
+import { phone } from '../fields.js';
+
+export const findFriendSchema = object({ phone: phone() });

@@ -1,0 +1,84 @@
+// The app's own queue and senders, against the running stack and its rules.
+import { AppError } from '@haatbaat/domain/errors.js';
+import { POSTING_LIMIT } from '@haatbaat/domain/posting.js';
+import { HOUR } from '@haatbaat/domain/time.js';
+import { postSenders, publishPost } from '@haatbaat/frontend/src/services/feed/posts.js';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { emulatorContext } from '../../dev/emulatorContext.js';
+import { addMember } from '../support/members.js';
+import { openTestSession } from '../support/session.js';
+
+const context = emulatorContext();
+const TEXT_POST = { text: 'Rain at last', photos: [], video: null, groupId: null, repostOf: null };
+afterAll(() => context.db.terminate());
+
+async function openAuthor(parts) {
+  const session = await openTestSession(context, (await addMember(context)).uid, {
+    senders: postSenders,
+    ...parts,
+  });
+  onTestFinished(() => session.close());
+  return session;
+}
+
+/** What is left in the queue once it has nothing more to try. */
+const failuresOf = ({ queue }) =>
+  vi.waitUntil(() => queue.items().every(({ state }) => state === 'failed') && queue.items(), 30_000);
+
+const postsOf = async ({ uid }) =>
+  (await context.db.collection('posts').where('authorId', '==', uid).get()).docs.map((post) => post.data());
+
+test('a post that is sent again after a lost reply is stored once, and takes one turn', async () => {
+  const session = await openAuthor();
+  const item = { id: session.newId(), kind: 'post', payload: TEXT_POST };
+  await session.queue.add(item);
+  await failuresOf(session);
+  await session.queue.add(item);
+
+  expect(await failuresOf(session)).toEqual([]);
+  expect(await postsOf(session)).toHaveLength(1);
+  expect((await context.db.doc(`postingTurns/${session.uid}`).get()).get('used')).toBe(1);
+});
+
+test('past the limit a post stays in the queue with the time to wait, and goes after it', async () => {
+  const session = await openAuthor();
+  const turns = context.db.doc(`postingTurns/${session.uid}`);
+  await turns.set({ used: POSTING_LIMIT.max, startedAt: new Date(Date.now() - HOUR / 2) });
+  await publishPost(session, TEXT_POST);
+  const [failed] = await failuresOf(session);
+  expect(failed).toMatchObject({
+    payload: TEXT_POST,
+    error: { code: 'posting/too-fast', values: { minutes: 31 } },
+  });
+
+  await turns.update({ startedAt: new Date(Date.now() - 2 * HOUR) });
+  await session.queue.retry(failed.id);
+  expect(await failuresOf(session)).toEqual([]);
+  expect(await postsOf(session)).toMatchObject([{ text: TEXT_POST.text }]);
+});
+
+test('after a failed upload the photo is kept, and a retry sends only what is missing', async () => {
+  const upload = vi
+    .fn()
+    .mockResolvedValueOnce('https://files.example/small.jpg')
+    .mockRejectedValueOnce(new AppError('file/upload-failed'))
+    .mockResolvedValueOnce('https://files.example/full.jpg');
+  const drop = vi.fn();
+  const session = await openAuthor({ mediaStore: { upload }, files: { uriOf: (name) => name, drop } });
+  const photo = {
+    keptAs: 'full.jpg',
+    sizeBytes: 90_000,
+    thumbnail: { keptAs: 'small.jpg', sizeBytes: 9000 },
+  };
+  await publishPost(session, { ...TEXT_POST, photos: [photo] });
+  const [failed] = await failuresOf(session);
+  expect(drop).not.toHaveBeenCalled();
+
+  await session.queue.retry(failed.id);
+  expect(await failuresOf(session)).toEqual([]);
+  expect(upload.mock.calls.map(([file]) => file.uri)).toEqual(['small.jpg', 'full.jpg', 'full.jpg']);
+  expect((await postsOf(session))[0].photos).toEqual([
+    { url: 'https://files.example/full.jpg', thumbUrl: 'https://files.example/small.jpg' },
+  ]);
+  expect(drop).toHaveBeenCalledTimes(2);
+});
