@@ -1,10 +1,9 @@
 // A question with its answers, their authors and their products, in one reply.
 import { AppError } from '@haatbaat/domain/errors.js';
 import { NO_CONTENT } from '@haatbaat/domain/forums/writing.js';
-import { inLanguage } from '@haatbaat/domain/languages.js';
+import { readShelf } from '../catalogue/shelf.js';
 import { blockedEitherWay } from '../friends/sides.js';
 import { readMemberCards } from '../profile/members.js';
-import { readAll } from '../store/pages.js';
 import { answersTo, followUpsTo, notBy, replyOf } from './documents.js';
 import { readPage } from './paging.js';
 import { readOwnVotes } from './votes.js';
@@ -26,20 +25,10 @@ const QUESTION_FIELDS = [
 
 const EXPERTS_THEN_VOTES = { ranks: ['isExpert', 'score'], time: 'createdAt', direction: 'asc' };
 
-async function readProducts({ db }, answers, language) {
-  const ids = new Set(answers.map((answer) => answer.get('productId')).filter(Boolean));
-  const products = await readAll(
-    db,
-    [...ids].map((id) => `products/${id}`),
-  );
-  return new Map(
-    products
-      .filter((product) => product.get('active'))
-      .map((product) => {
-        const { name, packSize, pricePaise } = product.data();
-        return [product.id, { id: product.id, name: inLanguage(name, language), packSize, pricePaise }];
-      }),
-  );
+async function readProducts(context, answers, language) {
+  const ids = answers.map((answer) => answer.get('productId')).filter(Boolean);
+  const cards = ids.length > 0 ? (await readShelf(context)).cards(language) : [];
+  return new Map(cards.filter(({ id }) => ids.includes(id)).map((card) => [card.id, card]));
 }
 
 /** A page of answers as `items`. The first page also has the `question` and its `followUps`. */

@@ -1,3 +1,28 @@
-import { sendMembership } from '../services/forums/groups.js';
+import { AskScreen } from '../screens/Forums/AskScreen.jsx';
+import { ExpertQueueScreen } from '../screens/Forums/ExpertQueueScreen.jsx';
+import { ForumsScreen } from '../screens/Forums/ForumsScreen.jsx';
+import { GroupScreen } from '../screens/Forums/GroupScreen.jsx';
+import { MyQuestionsScreen } from '../screens/Forums/MyQuestionsScreen.jsx';
+import { QuestionScreen } from '../screens/Forums/QuestionScreen.jsx';
+import { QueueQuestionScreen } from '../screens/Forums/QueueQuestionScreen.jsx';
+import { useUnreadAnswerCount } from '../screens/Forums/useOwnQuestions.js';
+import { markSenders, undoRefusedMarks } from '../services/forums/marks.js';
+import { writingSenders } from '../services/forums/writing.js';
 
-export default { senders: { membership: sendMembership } };
+export default {
+  tabs: { Forums: { component: ForumsScreen, useBadge: useUnreadAnswerCount } },
+  screens: {
+    Group: { component: GroupScreen, path: 'forum/:groupId' },
+    AskQuestion: { component: AskScreen, title: 'forums.ask', path: 'ask' },
+    Question: { component: QuestionScreen, title: 'forums.question', path: 'question/:questionId' },
+    MyQuestions: { component: MyQuestionsScreen, title: 'forums.mine', path: 'my-questions' },
+    ExpertQueue: { component: ExpertQueueScreen, title: 'forums.queue.title', path: 'queue' },
+    QueueQuestion: {
+      component: QueueQuestionScreen,
+      title: 'forums.question',
+      path: 'queue/:queue/:questionId',
+    },
+  },
+  senders: { ...writingSenders, ...markSenders },
+  start: undoRefusedMarks,
+};

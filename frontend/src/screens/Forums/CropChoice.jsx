@@ -1,0 +1,44 @@
+import { CROP_IDS, cropName, cropWords } from '@haatbaat/domain/crops/index.js';
+import { useState } from 'react';
+import { Chip, CropPicture, Field, Row, SelectSheet } from '../../components/index.js';
+import { useMember } from '../../hooks/useMember.js';
+import { useT } from '../../i18n/language.js';
+
+const MAX_CHIPS = 5;
+
+/** The member's own crops at one tap, and every other in a sheet. A second tap takes the choice back. */
+export function CropChoice({ value, onChange }) {
+  const t = useT();
+  const { crops } = useMember().profile;
+  const [choosing, setChoosing] = useState(false);
+  const near = [...new Set([...crops.slice(0, MAX_CHIPS), value].filter(Boolean))];
+  return (
+    <Field label={t('forums.whichCrop')} icon="leaf-outline">
+      <Row wrap>
+        {near.map((id) => (
+          <Chip
+            key={id}
+            label={cropName(t, id)}
+            picture={<CropPicture crop={id} size={28} />}
+            selected={id === value}
+            onPress={() => onChange(id === value ? null : id)}
+          />
+        ))}
+        <Chip role="button" icon="search" label={t('forums.otherCrop')} onPress={() => setChoosing(true)} />
+      </Row>
+      <SelectSheet
+        visible={choosing}
+        title={t('forums.whichCrop')}
+        onClose={() => setChoosing(false)}
+        value={value}
+        onChange={onChange}
+        options={[...new Set([...crops, ...CROP_IDS])].map((id) => ({
+          value: id,
+          label: cropName(t, id),
+          words: cropWords(id),
+          picture: <CropPicture crop={id} />,
+        }))}
+      />
+    </Field>
+  );
+}

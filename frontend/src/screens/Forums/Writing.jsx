@@ -1,0 +1,73 @@
+// The parts that a question, a follow-up and an answer share. One that is `queued` has its files on the phone.
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton, PendingWrite, Text, Touchable } from '../../components/index.js';
+import { PhotoViewer } from '../../components/PhotoViewer.jsx';
+import { VoicePlayer } from '../../components/VoicePlayer.jsx';
+import { colors, radius, space } from '../../constants/theme.js';
+import { useKeptUri } from '../../hooks/useKeptUri.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useT } from '../../i18n/language.js';
+import { discardWriting } from '../../services/forums/writing.js';
+import { confirm } from '../../stores/feedback.js';
+
+function Photo({ url, thumbUrl }) {
+  const t = useT();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable label={t('forums.openPhoto')} onPress={() => setOpen(true)}>
+        <Image source={thumbUrl ?? url} alt="" style={styles.photo} />
+      </Touchable>
+      <PhotoViewer photos={[{ url, thumbUrl }]} index={open ? 0 : null} onClose={() => setOpen(false)} />
+    </>
+  );
+}
+
+export function WritingContent({ writing }) {
+  const t = useT();
+  const session = useSession();
+  const { body, photo, voice, thumbUrl, voiceSec, queued } = writing;
+  const [keptPhoto, keptVoice] = [useKeptUri(photo), useKeptUri(voice)];
+  const photoUrl = queued ? keptPhoto : writing.photoUrl;
+  const voiceUrl = queued ? keptVoice : writing.voiceUrl;
+
+  async function discard() {
+    const question = {
+      title: t('forums.deleteTitle'),
+      label: t('common.discard'),
+      icon: 'trash-outline',
+      danger: true,
+    };
+    if (await confirm(question)) await discardWriting(session, queued);
+  }
+  return (
+    <>
+      {voiceUrl && <VoicePlayer key={voiceUrl} uri={voiceUrl} durationSec={voice?.durationSec ?? voiceSec} />}
+      {body ? <Text selectable>{body}</Text> : null}
+      {photoUrl && <Photo url={photoUrl} thumbUrl={queued ? undefined : thumbUrl} />}
+      <PendingWrite item={queued} onDiscard={discard} />
+    </>
+  );
+}
+
+export function MenuButton({ writing, onPress }) {
+  const t = useT();
+  if (writing.queued) return null;
+  return (
+    <IconButton
+      icon="ellipsis-vertical"
+      size={20}
+      color="secondary"
+      label={t('common.options')}
+      onPress={onPress}
+      style={styles.menu}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: 16 / 9, borderRadius: radius.control, backgroundColor: colors.hairline },
+  menu: { marginRight: -space.md },
+});
