@@ -10,14 +10,16 @@ const UnlessLightMode = ({ children }) => (useLightMode() ? null : children);
 
 /**
  * A pack on its category's tint, with the category's icon until the picture comes.
- * A `large` picture is not fetched on a slow link or with data saver on.
+ * A `large` picture is not fetched on a slow link or with data saver on. `sharpUri` replaces `uri` once it has come.
  */
-export function ProductPicture({ uri, category, size = 64, large = false, style }) {
+export function ProductPicture({ uri, sharpUri, category, size = 64, large = false, style }) {
   const { icon, ink, ground } = CATEGORY_LOOKS[category] ?? CATEGORY_LOOKS.other;
   const [loaded, setLoaded] = useState(null);
   const picture = uri ? (
     <Image
-      source={uri}
+      source={sharpUri || uri}
+      placeholder={sharpUri ? { uri } : null}
+      placeholderContentFit="contain"
       recyclingKey={uri}
       alt=""
       contentFit="contain"
@@ -27,7 +29,7 @@ export function ProductPicture({ uri, category, size = 64, large = false, style 
   ) : null;
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor: ground }, style]}>
-      {(!uri || loaded !== uri) && <Icon name={icon} size={size * 0.4} color={ink} />}
+      {(!uri || (loaded !== uri && !sharpUri)) && <Icon name={icon} size={size * 0.4} color={ink} />}
       {large && picture ? <UnlessLightMode>{picture}</UnlessLightMode> : picture}
     </View>
   );

@@ -1,0 +1,95 @@
+import { formatPack } from '@haatbaat/domain/catalogue/quantity.js';
+import { describeCard, describeReason } from '@haatbaat/domain/catalogue/wording.js';
+import { useNavigation } from '@react-navigation/native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card, CropPicture, Icon, Row, Stack, Text } from '../../components/index.js';
+import { ProductPicture } from '../../components/ProductPicture.jsx';
+import { DiscountTag, ProductPrice } from '../../components/ProductPrice.jsx';
+import { colors, radius, space } from '../../constants/theme.js';
+import { useMember } from '../../hooks/useMember.js';
+import { useT } from '../../i18n/language.js';
+
+const REASON_ICONS = { bought: 'repeat', district: 'people', season: 'sunny', discount: 'pricetag' };
+const PICTURE = 104;
+const TEXT_WIDTH = 156;
+
+function Pick({ pick }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  const { card, crop, reason } = pick;
+  const why = describeReason(t, pick, useMember().profile.districtId);
+  return (
+    <Card
+      gap="sm"
+      label={`${why}: ${describeCard(t, card)}`}
+      onPress={() => navigation.navigate('Product', { productId: card.id })}
+      style={[styles.pick, { width: PICTURE + TEXT_WIDTH * fontScale + 3 * space.sm }]}
+    >
+      <Row align="flex-start" style={styles.product}>
+        <View>
+          <ProductPicture uri={card.image} large={card.largeImage} category={card.category} size={PICTURE} />
+          <DiscountTag card={card} />
+        </View>
+        <Stack grow gap="none">
+          <Text bold variant="caption">
+            {card.name}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {formatPack(t, card.packSize)}
+          </Text>
+          <ProductPrice card={card} />
+        </Stack>
+      </Row>
+      <Row style={styles.why}>
+        {crop ? (
+          <CropPicture crop={crop} size={22} />
+        ) : (
+          <Icon name={REASON_ICONS[reason]} size={18} color="green" />
+        )}
+        <Text bold variant="caption" color="greenDeep">
+          {why}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+export function Recommended({ picks }) {
+  const t = useT();
+  if (picks.length === 0) return null;
+  return (
+    <Stack gap="xs" role="group" aria-label={t('catalogue.recommended')}>
+      <Row>
+        <Icon name="sparkles" size={18} color="green" />
+        <Text role="heading" variant="heading">
+          {t('catalogue.recommended')}
+        </Text>
+      </Row>
+      <FlatList
+        horizontal
+        data={picks}
+        keyExtractor={({ productId }) => productId}
+        renderItem={({ item }) => <Pick pick={item} />}
+        initialNumToRender={2}
+        maxToRenderPerBatch={2}
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.picks}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -space.lg },
+  picks: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  pick: { flexGrow: 1, padding: space.sm },
+  product: { flexGrow: 1 },
+  why: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.chip,
+    backgroundColor: colors.wash,
+  },
+});
