@@ -47,6 +47,8 @@ export async function startEmulators({ host, signal }) {
       env: {
         ...stackEnvironment,
         CI: 'true',
+        // The optimising compiler costs a short-lived emulator more than it saves.
+        JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
         FUNCTIONS_DISCOVERY_TIMEOUT: '180',
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       },

@@ -10,6 +10,7 @@ export const colors = {
   tint: '#DCFCE7',
   wash: '#F0FDF4',
   chatGround: '#F1F8E9',
+  readTick: '#7DD3FC',
   page: '#F8FAFC',
   card: '#FFFFFF',
   white: '#FFFFFF',
