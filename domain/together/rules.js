@@ -12,6 +12,9 @@ export const OPEN_HOURS = [3, 24, 72, 168];
 /** How long the host still has to place the order once it has closed. */
 export const TIME_TO_PLACE = DAY;
 
+/** What the host ticks off for each person. */
+export const TICKS = ['paid', 'collected'];
+
 export const openHours = () => wholeNumber({ min: 1, max: Math.max(...OPEN_HOURS) });
 
 export const startSchema = object({ address: addressSchema, hours: openHours() });

@@ -45,7 +45,7 @@ export const readOwnOrder = async (context, uid, { orderId, language }) =>
 function cardOf(order, language) {
   const { id, number, status, payMethod, holdUntil, totalPaise, createdAt, arrivesOn, lines, refunds } =
     order;
-  const { name, packSize, qty, category, image } = lineIn(language)(lines[0]);
+  const { name, category, image } = lineIn(language)(lines[0]);
   return {
     id,
     number,
@@ -55,7 +55,7 @@ function cardOf(order, language) {
     totalPaise,
     createdAt,
     arrivesOn,
-    firstLine: { name, packSize, qty, category, image },
+    firstLine: { name, category, image },
     otherLines: lines.length - 1,
     refunds: refunds.map(refundView),
   };

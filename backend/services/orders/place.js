@@ -10,6 +10,7 @@ import { admitOrder } from './openOrders.js';
 import { readShop } from './shop.js';
 import { productPaths, takeStock } from './stock.js';
 import { orderOf, writeOrder } from './store.js';
+import { inTurn } from './turns.js';
 
 // Random, because a counter would be one document that every order waits for. A number that is
 // taken fails the batch, and the next try draws another.
@@ -29,7 +30,7 @@ export async function addOrder(
   ]);
   if (stored.exists) {
     if (stored.get('userId') !== uid) throw new AppError('access/denied');
-    return orderOf(stored);
+    return { ...orderOf(stored), repeated: true };
   }
 
   const delivery = deliveryTo(shop, address.districtId);
@@ -63,10 +64,13 @@ export async function addOrder(
   return order;
 }
 
-export const placeOrder = (context, uid, request) =>
-  retryOnConflict(async () => {
+export function placeOrder(context, uid, request) {
+  async function attempt() {
     const batch = context.db.batch();
     const order = await addOrder(context, batch, uid, request);
-    await batch.commit();
+    if (!order.repeated) await batch.commit();
     return order;
-  });
+  }
+  const productIds = request.lines.map(({ productId }) => productId);
+  return retryOnConflict(() => inTurn(context, productIds, attempt));
+}

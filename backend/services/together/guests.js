@@ -2,12 +2,13 @@
 import { directMembers, isDirect } from '@haatbaat/domain/chat/ids.js';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { MAX_CHATS, MAX_PEOPLE, phaseOf } from '@haatbaat/domain/together/rules.js';
+import { membershipPath } from '../chat/documents.js';
 import { changeAsHost, changeShared } from './store.js';
 
 /** Somebody who joined a group later was not sent what is older than that. */
 async function wasInChat({ db }, uid, { conversationId, at }) {
   if (isDirect(conversationId)) return directMembers(conversationId).includes(uid);
-  const membership = await db.doc(`memberships/${conversationId}_${uid}`).get();
+  const membership = await db.doc(membershipPath(conversationId, uid)).get();
   return membership.exists && membership.get('joinedAt').toMillis() <= at;
 }
 

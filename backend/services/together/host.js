@@ -4,6 +4,7 @@ import { deliveryTo } from '@haatbaat/domain/orders/shop.js';
 import { DAY, HOUR } from '@haatbaat/domain/time.js';
 import { readShop } from '../orders/shop.js';
 import { createdFirst } from '../store/conflicts.js';
+import { tell } from './notices.js';
 import { changeAsHost, checkNotOver, sharedPath, sharePath } from './store.js';
 
 const KEPT_UNPLACED = 30 * DAY;
@@ -39,12 +40,16 @@ export const extendShared = (context, uid, { sharedId, hours }) =>
     return closingIn(context, hours);
   });
 
-export const cancelShared = (context, uid, { sharedId }) =>
-  changeAsHost(context, uid, sharedId, (shared) => {
+export async function cancelShared(context, uid, { sharedId }) {
+  const cancelled = await changeAsHost(context, uid, sharedId, (shared) => {
     if (shared.status === 'cancelled') return null;
     checkNotOver(context, shared);
     return { status: 'cancelled', remindAt: null };
   });
+  const others = cancelled.peopleIds.filter((id) => id !== uid);
+  await Promise.all(others.map((id) => tell(context, id, sharedId, 'off', { from: uid })));
+  return cancelled;
+}
 
 export const removePerson = (context, uid, { sharedId, personId }) =>
   changeAsHost(context, uid, sharedId, (shared, batch) => {

@@ -3,6 +3,7 @@ import { priceShares } from '@haatbaat/domain/together/shares.js';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 
 export const OWN_SHARE = 'togetherShare';
+export const TICK = 'togetherTick';
 
 const keyOf = (sharedId) => `together/${sharedId}`;
 
@@ -21,14 +22,38 @@ export async function actOnShared(session, action, input) {
   return shared;
 }
 
-export const linesOf = ({ shares }, uid) => shares.find((share) => share.uid === uid)?.lines ?? [];
+const linesOf = ({ shares }, uid) => shares.find((share) => share.uid === uid)?.lines ?? [];
 
 /** The shared order with these as the member's lines. Once it is placed, nothing changes it. */
-export function withOwnLines(shared, uid, lines) {
+function withOwnLines(shared, uid, lines) {
   if (shared.order) return shared;
   const shares = new Map(shared.shares.map((share) => [share.uid, share])).set(uid, { uid, lines });
   return { ...shared, shares: priceShares([...shares.values()]) };
 }
+
+const withTick = (shared, { index, tick, done }) => ({
+  ...shared,
+  shares: shared.shares.map((share, place) => (place === index ? { ...share, [tick]: done } : share)),
+});
+
+/** The shared order as it will be once these queued items have gone. */
+export const withUnsent = (shared, uid, items) =>
+  items
+    .filter(({ state }) => state === 'pending')
+    .reduce(
+      (soFar, { kind, payload }) =>
+        kind === TICK ? withTick(soFar, payload) : withOwnLines(soFar, uid, payload.lines),
+      shared,
+    );
+
+/** Queued, because goods are often handed out where there is no signal. */
+export const tickShare = (session, payload) =>
+  session.queue.add({
+    id: `${keyOf(payload.sharedId)}/${payload.index}/${payload.tick}`,
+    kind: TICK,
+    lane: keyOf(payload.sharedId),
+    payload,
+  });
 
 /** Adds each line's `qty`, which may be negative, to the member's own share. */
 export async function addToShare(session, sharedId, additions) {
@@ -63,7 +88,13 @@ async function sendShare(session, { sharedId, lines }) {
   await cache.update(keyOf(sharedId), (shared) => ({ ...withOwnLines(shared, uid, lines), joined: true }));
 }
 
+async function sendTick(session, payload) {
+  await session.call('together.tick', payload);
+  await session.cache.update(keyOf(payload.sharedId), (shared) => withTick(shared, payload));
+}
+
 export const togetherSenders = {
+  [TICK]: sendTick,
   [OWN_SHARE]: sendShare,
   togetherInvite: (session, sending) => session.call('together.sentTo', sending),
 };

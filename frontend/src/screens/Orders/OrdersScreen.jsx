@@ -1,0 +1,69 @@
+import { formatDay } from '@haatbaat/domain/dates.js';
+import { formatRupees } from '@haatbaat/domain/money.js';
+import { awaitsPayment, formatOrderNumber } from '@haatbaat/domain/orders/status.js';
+import { indianDay } from '@haatbaat/domain/time.js';
+import { Button, Card, PagedList, Row, Screen, Stack, Text } from '../../components/index.js';
+import { ProductPicture } from '../../components/ProductPicture.jsx';
+import { usePaged } from '../../hooks/usePaged.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useT } from '../../i18n/language.js';
+import { orderList } from '../../services/orders/orders.js';
+import { Arrival } from './Arrival.jsx';
+import { NothingYet } from './NothingYet.jsx';
+import { Refunds } from './OrderNotices.jsx';
+import { StatusPill, Stepper } from './Progress.jsx';
+
+function OrderCard({ order, onOpen }) {
+  const t = useT();
+  const { now } = useSession();
+  const { firstLine, otherLines } = order;
+  const numbered = t('orders.numbered', { number: formatOrderNumber(order.number) });
+  const total = formatRupees(order.totalPaise);
+  const action = awaitsPayment(order)
+    ? { icon: 'wallet-outline', label: t('orders.pay.now', { total }) }
+    : { kind: 'secondary', icon: 'receipt-outline', label: t('orders.view') };
+  return (
+    <Card>
+      <Row spread wrap>
+        <StatusPill order={order} />
+        <Text variant="price" color="green">
+          {total}
+        </Text>
+      </Row>
+      <Row gap="md">
+        <ProductPicture uri={firstLine.image} category={firstLine.category} size={56} />
+        <Stack grow gap="none">
+          <Text bold>
+            {otherLines > 0
+              ? `${firstLine.name}, ${t('orders.otherLines', { more: otherLines })}`
+              : firstLine.name}
+          </Text>
+          <Text
+            variant="caption"
+            color="secondary"
+          >{`${numbered} · ${formatDay(t, indianDay(order.createdAt), indianDay(now()))}`}</Text>
+        </Stack>
+      </Row>
+      <Stepper order={order} />
+      <Arrival order={order} />
+      <Refunds order={order} />
+      <Button {...action} spokenLabel={`${action.label}: ${numbered}`} onPress={onOpen} />
+    </Card>
+  );
+}
+
+export function OrdersScreen({ navigation }) {
+  const t = useT();
+  const orders = usePaged(orderList(t.language));
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        paged={orders}
+        renderItem={(order) => (
+          <OrderCard order={order} onOpen={() => navigation.navigate('Order', { orderId: order.id })} />
+        )}
+        empty={<NothingYet icon="receipt-outline" title={t('orders.none')} hint={t('orders.noneHint')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { Card, Icon, LinkRow, Row, Stack, Text } from '../../components/index.js';
+
+/** A card under a pictured heading. */
+export function Section({ icon, title, children }) {
+  return (
+    <Card>
+      <Row>
+        <Icon name={icon} color="green" />
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+/** Pick one of `{ value, icon, title, hint? }`, a row each. */
+export function Choices({ label, options, value, onChange }) {
+  return (
+    <Stack gap="none" role="radiogroup" aria-label={label}>
+      {options.map(({ value: option, ...row }) => {
+        const chosen = option === value;
+        const mark = (
+          <Icon
+            name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+            size={26}
+            color={chosen ? 'green' : 'secondary'}
+          />
+        );
+        return (
+          <LinkRow
+            key={option}
+            role="radio"
+            aria-checked={chosen}
+            tone={chosen ? 'good' : 'neutral'}
+            after={mark}
+            onPress={() => onChange(option)}
+            {...row}
+          />
+        );
+      })}
+    </Stack>
+  );
+}

@@ -1,0 +1,11 @@
+import { createURL } from 'expo-linking';
+import { openPaymentPage } from './paymentPage';
+
+export async function payOnline(session, { orderId, language }) {
+  const { url } = await session.call('orders.pay', {
+    orderId,
+    language,
+    returnUrl: createURL(`orders/${orderId}`),
+  });
+  await openPaymentPage(url);
+}
