@@ -21,7 +21,8 @@ const CAPTIONS = { loading: 'common.loading', reconnecting: 'media.reconnecting'
 function AutoPlay({ player }) {
   const { speed } = usePhone().server;
   useEffect(() => {
-    if (useDevice.getState().dataSaver) return undefined;
+    // A browser refuses to play on a page that has not been touched, as when it was opened by a link.
+    if (useDevice.getState().dataSaver || navigator.userActivation?.hasBeenActive === false) return undefined;
     let stillWanted = true;
     speed.check().then((slow) => stillWanted && !slow && player.play());
     return () => {

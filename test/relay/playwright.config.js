@@ -1,0 +1,3 @@
+import journeys from '../../playwright.config.js';
+
+export default { ...journeys, testDir: '.', globalSetup: '../support/e2eSetup.js' };
