@@ -1,10 +1,12 @@
-import { isDirect } from '@haatbaat/domain/chat/ids.js';
+import { isDirect, peerOf } from '@haatbaat/domain/chat/ids.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Avatar, Header, IconButton, Stack, Text, Touchable } from '../../components/index.js';
 import { space, TOUCH_TARGET } from '../../constants/theme.js';
 import { useOnline } from '../../hooks/useNetwork.js';
+import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
+import { CallButtons } from '../Calls/CallButtons.jsx';
 
 export function ConversationHeader({
   conversation: { id, head, left },
@@ -12,6 +14,7 @@ export function ConversationHeader({
 }) {
   const t = useT();
   const navigation = useNavigation();
+  const { uid } = useSession();
   const online = useOnline();
   const openInfo = () => navigation.navigate('ChatInfo', { conversationId: id });
   const about =
@@ -21,7 +24,9 @@ export function ConversationHeader({
     <Header
       onBack={navigation.goBack}
       actions={
-        !isDirect(id) && (
+        isDirect(id) ? (
+          <CallButtons peerId={peerOf(id, uid)} />
+        ) : (
           <IconButton
             icon="information-circle-outline"
             color="lime"

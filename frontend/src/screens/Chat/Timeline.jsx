@@ -5,6 +5,7 @@ import { colors, shadows, space } from '../../constants/theme.js';
 import { useLatest } from '../../hooks/useLatest.js';
 import { useOnline } from '../../hooks/useNetwork.js';
 import { useT } from '../../i18n/language.js';
+import { CallRow } from '../Calls/CallRow.jsx';
 import { MessageRow } from './MessageRow.jsx';
 import { DayLine, GapLine, KeyChangeLine, Line, UnreadLine } from './TimelineLines.jsx';
 
@@ -35,6 +36,11 @@ export function Timeline({ ref, conversation, thread, onOptions }) {
         onOptions={onOptions}
         onQuote={showMessage}
       />
+    ),
+    call: ({ call }) => (
+      <View style={styles.call}>
+        <CallRow call={call} />
+      </View>
     ),
     day: ({ day }) => <DayLine day={day} />,
     gap: ({ gap }) => <GapLine gap={gap} fill={thread.fill} />,
@@ -83,6 +89,7 @@ export function Timeline({ ref, conversation, thread, onOptions }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  call: { paddingTop: space.md },
   toNewest: {
     position: 'absolute',
     right: space.sm,

@@ -6,6 +6,7 @@ import { useQueued } from '../../hooks/useQueued.js';
 import { MESSAGE_KIND } from '../../services/chat/outbox.js';
 import { createThread } from '../../services/chat/thread.js';
 import { buildTimeline, unsentMessage } from '../../services/chat/timeline.js';
+import { useCallHistory } from '../Calls/useCallHistory.js';
 import { useChat, useChatState } from './useChat.js';
 
 /** An open conversation's `entries`, newest first. In a group, what `blocked` people wrote is covered. */
@@ -17,6 +18,7 @@ export function useThread(conversation, blocked) {
   const { rows, loaded, heard, hasEarlier } = useStore(thread.store);
   const known = useChatState(({ people }) => people);
   const queued = useQueued(MESSAGE_KIND);
+  const calls = useCallHistory(id);
   const [unreadAfter] = useState(conversation.unread > 0 ? conversation.readAt : Infinity);
 
   const inForeground = useStore(connection.store, (state) => state.inForeground);
@@ -32,13 +34,14 @@ export function useThread(conversation, blocked) {
       conversation,
       hasEarlier,
       unreadAfter,
+      calls,
       rows: rows.map((row) => (isCovered(row) ? { ...row, status: 'blocked', content: undefined } : row)),
       unsent: queued
         .filter(({ payload }) => payload.conversationId === id)
         .map((item) => unsentMessage(item, uid)),
       people: [...takingPart].filter((one) => one !== uid && known[one]).map((one) => known[one]),
     });
-  }, [uid, id, conversation, rows, hasEarlier, queued, known, blocked, unreadAfter]);
+  }, [uid, id, conversation, rows, hasEarlier, queued, known, blocked, unreadAfter, calls]);
 
   return { entries, loaded, heard, hasEarlier, loadEarlier: thread.loadEarlier, fill: thread.fill };
 }
