@@ -3,6 +3,7 @@ import { formatSize } from '@haatbaat/domain/files.js';
 import { bytesOf } from '@haatbaat/domain/media/catalogue.js';
 
 const SECONDS_PER_HOUR = 3600;
+const NO_BREAK_SPACE = '\u00a0';
 
 export const KIND_LOOKS = {
   podcast: { icon: 'mic', tone: 'good' },
@@ -14,8 +15,8 @@ export const KIND_LOOKS = {
 /** What it takes from the data pack, or nothing if the operator gave no bitrate. */
 export function dataCost(t, { kbps, durationSec }) {
   if (!kbps) return null;
-  if (durationSec) return formatSize(bytesOf(kbps, durationSec));
-  return t('media.perHour', { size: formatSize(bytesOf(kbps, SECONDS_PER_HOUR)) });
+  const size = formatSize(bytesOf(kbps, durationSec ?? SECONDS_PER_HOUR)).replace(' ', NO_BREAK_SPACE);
+  return durationSec ? size : t('media.perHour', { size });
 }
 
 export const factLine = (...facts) => facts.filter(Boolean).join(' · ');

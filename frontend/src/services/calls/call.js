@@ -10,6 +10,7 @@ import { createCallMedia } from './callMedia.js';
 
 const GIVE_UP_AFTER = 45 * SECOND;
 const RESTART_ICE_EVERY = 12 * SECOND;
+const FETCH_SIGNALS_EVERY = 3 * SECOND;
 
 const AT_FIRST = {
   phase: 'preparing',
@@ -33,7 +34,7 @@ export function createCall({ session, line, loadKit }, { peerId, video }) {
   function enter(phase, changes) {
     if (isOver()) return;
     clearTimeout(timers.deadline);
-    clearInterval(timers.restart);
+    timers.mending?.forEach((timer) => clearInterval(timer));
     set({ phase, callId, ...changes });
     if (phase === 'connecting' || phase === 'reconnecting') {
       timers.deadline = setTimeout(() => fail(new AppError('call/lost')), GIVE_UP_AFTER);
@@ -81,7 +82,12 @@ export function createCall({ session, line, loadKit }, { peerId, video }) {
     } else if (state().phase === 'connected' && (link === 'disconnected' || link === 'failed')) {
       enter('reconnecting');
       media.restartIce();
-      timers.restart = setInterval(media.restartIce, RESTART_ICE_EVERY);
+      timers.mending = [
+        setInterval(media.restartIce, RESTART_ICE_EVERY),
+        setInterval(signals.fetchNext, FETCH_SIGNALS_EVERY),
+      ];
+    } else if (link === 'failed') {
+      media.restartIce();
     }
   }
 

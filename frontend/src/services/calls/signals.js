@@ -3,7 +3,7 @@ import { openSignal, sealSignal } from '@haatbaat/domain/chat/signal.js';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { DAY, SECOND } from '@haatbaat/domain/time.js';
 import { loadPeople, personOf, refreshPeople } from '../chat/people.js';
-import { listen } from '../chat/remote.js';
+import { letPass, listen, readOne } from '../chat/remote.js';
 import { createDocument } from '../session/createDocument.js';
 import { insist, pause } from './insist.js';
 
@@ -24,6 +24,7 @@ export function openSignals(chat, call, { onMessage, onError }) {
   const [peerId, keyOnCall] =
     call.callerId === uid ? [call.calleeId, call.calleeKey] : [call.callerId, call.callerKey];
   const peerKey = keyOf(chat, peerId, keyOnCall);
+  const path = `calls/${call.id}/signals`;
   const placeOf = (from, number) => ({ callId: call.id, id: `${from}_${number}`, from });
   const outbox = [];
   const inbox = new Map();
@@ -38,8 +39,7 @@ export function openSignals(chat, call, { onMessage, onError }) {
     const cipherText = await sealSignal(device, place, await peerKey, outbox.splice(0));
     if (!cipherText) throw new AppError('call/not-private');
     const fields = { from: uid, cipherText, deleteAt: new Date(call.startedAt + DAY) };
-    const write = () =>
-      createDocument(session, `calls/${call.id}/signals/${place.id}`, fields, { timeoutMs: WRITE_TIMEOUT });
+    const write = () => createDocument(session, `${path}/${place.id}`, fields, { timeoutMs: WRITE_TIMEOUT });
     await insist(session, write, () => !closed);
   }
 
@@ -52,22 +52,25 @@ export function openSignals(chat, call, { onMessage, onError }) {
     }
   }
 
-  const stopWatching = listen(
-    session,
-    { path: `calls/${call.id}/signals`, filters: [['from', '==', peerId]] },
-    (signals) => {
-      signals.forEach(({ id, cipherText }) => inbox.set(id, cipherText));
-      reading = reading.then(readInOrder).catch(onError);
-    },
-  );
+  function receive(signals) {
+    signals.forEach(({ id, cipherText }) => inbox.set(id, cipherText));
+    reading = reading.then(readInOrder).catch(onError);
+  }
+  const stopListening = listen(session, { path, filters: [['from', '==', peerId]] }, receive);
 
   return {
     send(message) {
       if (outbox.push(message) === 1) sending = sending.then(flush).catch(onError);
     },
+    /** For a break in the link, which can leave the listener dead without a word. */
+    fetchNext: () =>
+      readOne(session, `${path}/${placeOf(peerId, counts.read).id}`).then(
+        (signal) => signal && receive([signal]),
+        letPass,
+      ),
     close() {
       closed = true;
-      stopWatching();
+      stopListening();
     },
   };
 }

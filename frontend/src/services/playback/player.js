@@ -114,6 +114,7 @@ export function createPlayer({ openOutput, locate, position = 0, duration = 0, r
   }
 
   function onError() {
+    if (state().phase === 'paused') return stop();
     const pause = run.live && run.heard ? RECONNECT_PAUSES[run.reconnects++] : undefined;
     if (pause === undefined) return fail(new AppError(run.live ? 'media/off-air' : 'media/unplayable'));
     set({ phase: 'reconnecting' });

@@ -92,6 +92,14 @@ test('a live stream that falls silent reconnects, and gives up in the end', asyn
   for (const output of outputs) expect(output.close).toHaveBeenCalledOnce();
 });
 
+test('a live stream that breaks while paused does not start again by itself', async () => {
+  const { outputs, hear, state } = await start({ live: true });
+  hear(5);
+  outputs[0].onPlayingChange(false);
+  outputs[0].onError();
+  expect(state()).toMatchObject({ phase: 'paused', output: null });
+});
+
 test('pausing a live stream ends its download', async () => {
   const { player, outputs, hear } = await start({ live: true });
   hear(5);
