@@ -1,3 +1,5 @@
+import { AppError } from '../errors.js';
+import { formatRupees } from '../money.js';
 import { DELIVERY_PAISE, FREE_DELIVERY_FROM_PAISE } from './limits.js';
 
 export const sumOf = (items, amountOf) => items.reduce((sum, item) => sum + amountOf(item), 0);
@@ -15,3 +17,6 @@ export function totalsOf(lines) {
 /** What the lines cost below their printed price. */
 export const savingsOf = (lines) =>
   sumOf(lines, ({ qty, mrpPaise, pricePaise }) => qty * (mrpPaise - pricePaise));
+
+export const priceChanged = (totalPaise) =>
+  new AppError('order/price-changed', { totalPaise, total: formatRupees(totalPaise) });

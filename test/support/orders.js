@@ -28,3 +28,15 @@ export const addOrder = async (context, uid, items, details) =>
   placeOrder(context, uid, await orderRequest(context, items, details));
 
 export const stockOf = async ({ db }, product) => (await db.doc(`products/${product.id}`).get()).get('stock');
+
+/** Stores a member's cart as their phone would have, and an address as an earlier order would have. */
+export function storeCart({ db }, uid, items) {
+  const mapOf = (valueOf) =>
+    Object.fromEntries(items.map(([product, qty = 1]) => [product.id, valueOf(product, qty)]));
+  const cart = { quantities: mapOf((_, qty) => qty), addedPaise: mapOf(({ pricePaise }) => pricePaise) };
+  return db
+    .batch()
+    .set(db.doc(`carts/${uid}`), cart)
+    .set(db.doc(`buyers/${uid}`), { address: ADDRESS })
+    .commit();
+}

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { AppError } from '@haatbaat/domain/errors.js';
-import { formatRupees } from '@haatbaat/domain/money.js';
 import { newOrder } from '@haatbaat/domain/orders/lifecycle.js';
 import { arrivalDay, deliveryTo } from '@haatbaat/domain/orders/shop.js';
+import { priceChanged } from '@haatbaat/domain/orders/totals.js';
 import { retryOnConflict } from '../store/conflicts.js';
 import { readAll } from '../store/pages.js';
 import { lineOf } from './lines.js';
@@ -51,12 +51,7 @@ export async function addOrder(
     sharedId,
   };
   const order = newOrder(sale, now);
-  if (order.totalPaise !== totalPaise) {
-    throw new AppError('order/price-changed', {
-      totalPaise: order.totalPaise,
-      total: formatRupees(order.totalPaise),
-    });
-  }
+  if (order.totalPaise !== totalPaise) throw priceChanged(order.totalPaise);
 
   await admitOrder(context, batch, { buyer, shop, order });
   batch.create(db.doc(`orderNumbers/${order.number}`), { orderId });

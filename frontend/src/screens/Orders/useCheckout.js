@@ -2,7 +2,7 @@ import { isPassing } from '@haatbaat/domain/errors.js';
 import { formatRupees } from '@haatbaat/domain/money.js';
 import { placeOrderSchema } from '@haatbaat/domain/orders/schemas.js';
 import { awaitsPayment } from '@haatbaat/domain/orders/status.js';
-import { totalsOf } from '@haatbaat/domain/orders/totals.js';
+import { priceChanged, totalsOf } from '@haatbaat/domain/orders/totals.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from '../../hooks/useForm.js';
@@ -33,9 +33,9 @@ export function useCheckout({ cart, address, draft }) {
     });
   }
 
-  /** Gives the order, or null if the member turned down a new total. */
   async function orderAt(request, agreedPaise, totalPaise) {
-    if (totalPaise !== agreedPaise && !(await acceptsNewTotal(agreedPaise, totalPaise))) return null;
+    if (totalPaise !== agreedPaise && !(await acceptsNewTotal(agreedPaise, totalPaise)))
+      throw priceChanged(totalPaise);
     try {
       return await orderCart(session, { ...request, totalPaise });
     } catch (error) {
@@ -48,7 +48,6 @@ export function useCheckout({ cart, address, draft }) {
   async function onSubmit(values) {
     const request = { ...values, lines: cart.lines, payMethod, language: t.language };
     const order = await orderAt(request, totalWhenAdded(cart.lines), cart.totalPaise);
-    if (!order) return;
     if (order.repeated) toast(t('orders.checkout.earlier'), { tone: 'info' });
     const params = { orderId: order.id, ...(awaitsPayment(order) && { payNow: true }) };
     navigation.reset({ index: 1, routes: [navigation.getState().routes[0], { name: 'Order', params }] });
