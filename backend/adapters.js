@@ -1,5 +1,2 @@
-/**
- * The deployer's own `sms`, `notifier`, `payments` and `mediaStore` go here.
- * docs/deploying.md has a worked example of each.
- */
-export const adapters = {};
+// Export your own `sms`, `notifier`, `payments` and `mediaStore` from here. See docs/adapters.md.
+export {};

@@ -1,4 +1,4 @@
-import { adapters } from './adapters.js';
+import * as adapters from './adapters.js';
 import { createFunctions } from './createFunctions.js';
 import { createSmtpMailer } from './services/mail/smtpMailer.js';
 import { readSettings } from './settings.js';

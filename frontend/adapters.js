@@ -1,2 +1,2 @@
-/** The deployer's own `mediaStore` and `notifier` go here. docs/deploying.md has a worked example of each. */
-export const adapters = {};
+// Export your own `mediaStore` and `notifier` from here. See docs/adapters.md.
+export {};

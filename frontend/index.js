@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
-import { adapters } from './adapters.js';
+import * as adapters from './adapters.js';
 import { createApp } from './App.jsx';
 import { settings } from './settings.js';
+import { createCrashReporter } from './src/services/device/crashReporter.js';
 
-registerRootComponent(createApp({ settings, ...adapters }));
+registerRootComponent(createApp({ settings, crashReporter: createCrashReporter(settings), ...adapters }));

@@ -17,6 +17,8 @@ registerRootComponent(
       process.env.EXPO_PUBLIC_MEDIA_STORE === 'device'
         ? createDeviceMediaStore()
         : createFolderMediaStore(addresses.devPageUrl),
+    // In a browser a crashed screen becomes an uncaught error, which fails a test.
+    crashReporter: { report: (error) => globalThis.reportError?.(error) },
     notifier: createRecordingNotifier(addresses.devPageUrl),
   }),
 );

@@ -1,17 +1,18 @@
 import { createWriteStream } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { execa } from 'execa';
 import which from 'which';
 import { LOOPBACK, PROJECT_ID } from '../frontend/addresses.js';
 import { addresses, inProject, shift, stackEnvironment } from '../environment.js';
 
-function firebaseConfig(host) {
+function firebaseConfig(host, source) {
   const { ports } = addresses;
   const open = (name) => [name, { host, port: ports[name] }];
   const inner = (name) => [name, { host: LOOPBACK, port: ports[name] }];
   return {
     firestore: { rules: 'firestore.rules' },
-    functions: { source: 'dev/backend', runtime: 'nodejs22' },
+    functions: { source, runtime: 'nodejs22' },
     emulators: {
       ...Object.fromEntries([
         ...['auth', 'functions'].map(open),
@@ -26,16 +27,21 @@ function firebaseConfig(host) {
 }
 
 /** Starts the Auth, Firestore and Functions emulators, and gives the function that stops them. */
-export async function startEmulators({ host, signal }) {
+export async function startEmulators({
+  signal,
+  host = LOOPBACK,
+  root = inProject(),
+  source = 'dev/backend',
+}) {
   for (const program of ['firebase', 'java']) {
     if (!(await which(program, { nothrow: true })))
       throw new Error(`\`${program}\` is not on PATH. The README lists what to have first.`);
   }
   // The CLI reads nothing outside its config's folder, so the config sits in the project's root.
-  const configFile = inProject(`.firebase-dev-${shift}.json`);
+  const configFile = join(root, `.firebase-dev-${shift}.json`);
   const logFile = inProject(`.cache/emulators-${shift}.log`);
   await mkdir(inProject('.cache'), { recursive: true });
-  await writeFile(configFile, JSON.stringify(firebaseConfig(host)));
+  await writeFile(configFile, JSON.stringify(firebaseConfig(host, source)));
 
   const options = ['--config', configFile, '--project', PROJECT_ID, '--only', 'auth,firestore,functions'];
   // With an inspector all Functions share one process; without, each call in flight takes 130 MB.

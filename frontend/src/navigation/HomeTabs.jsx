@@ -5,6 +5,7 @@ import { useMember } from '../hooks/useMember.js';
 import { useT } from '../i18n/language.js';
 import { AreaParts } from './AreaParts.jsx';
 import { TABS } from './routes.js';
+import { screenLayout } from './stack.jsx';
 import { TabBar } from './TabBar.jsx';
 
 const Tabs = createBottomTabNavigator();
@@ -27,6 +28,7 @@ export function HomeTabs() {
       {!typing && <AreaParts name="HomeStrip" />}
       {account.suspended && <ErrorNotice error={{ code: 'access/suspended' }} />}
       <Tabs.Navigator
+        screenLayout={screenLayout}
         screenOptions={{ headerShown: false }}
         tabBar={(props) => !typing && <TabBar {...props} />}
       >

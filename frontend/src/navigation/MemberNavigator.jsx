@@ -8,7 +8,7 @@ import { useT } from '../i18n/language.js';
 import { AreaParts } from './AreaParts.jsx';
 import { HomeTabs } from './HomeTabs.jsx';
 import { linksFor, SCREENS } from './routes.js';
-import { documentTitle, screenOptions, theme } from './stack.jsx';
+import { documentTitle, screenLayout, screenOptions, theme } from './stack.jsx';
 
 const Stack = createNativeStackNavigator();
 const AT_HOME = { routes: [{ name: 'Home' }] };
@@ -48,7 +48,7 @@ export function MemberNavigator() {
       initialState={initialState}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={screenOptions}>
         <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
         {SCREENS.map(({ name, component, title, options }) => (
           <Stack.Screen

@@ -8,7 +8,7 @@ export const TABS = [
   { name: 'Forums', path: 'forums', icon: 'people' },
   { name: 'Chats', path: 'chats', icon: 'chatbubbles' },
   { name: 'Media', path: 'media', icon: 'play-circle' },
-].map((tab) => ({ ...tab, label: `common.tabs.${tab.path}`, component: () => null, ...tabParts[tab.name] }));
+].map((tab) => ({ ...tab, label: `common.tabs.${tab.path}`, ...tabParts[tab.name] }));
 
 export const SCREENS = Object.entries(Object.assign({}, ...partsNamed('screens'))).map(([name, screen]) => ({
   name,

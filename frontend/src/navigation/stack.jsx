@@ -1,4 +1,5 @@
 import { DefaultTheme } from '@react-navigation/native';
+import { CrashGuard } from '../components/CrashGuard.jsx';
 import { Header } from '../components/index.js';
 import { colors } from '../constants/theme.js';
 
@@ -10,6 +11,10 @@ export const theme = {
 export const documentTitle = {
   formatter: (options) => [options?.title, 'Haatbaat'].filter(Boolean).join(' · '),
 };
+
+export const screenLayout = ({ navigation, children }) => (
+  <CrashGuard onBack={navigation.canGoBack() && navigation.goBack}>{children}</CrashGuard>
+);
 
 export const screenOptions = {
   header: ({ navigation, options, back }) => (
