@@ -105,7 +105,8 @@ function quoteOn(date, market, marketIndex, good) {
   const [commodity, variety, usual] = good.split('/');
   const dayNumber = Date.parse(date) / DAY;
   const swing =
-    0.05 * Math.sin(dayNumber / 6 + Number(usual)) + 0.012 * Math.sin(dayNumber * 1.9 + marketIndex * 2);
+    0.05 * Math.sin(dayNumber / 6 + Number(usual)) +
+    0.012 * Math.sin(dayNumber * 1.9 + marketIndex * 2 + good.length);
   const paise = (share) => Math.round((usual * (1 + swing - marketIndex * 0.015) * share) / 5) * 500;
   return {
     market,

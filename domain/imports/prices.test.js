@@ -88,7 +88,12 @@ describe('dates', () => {
 describe('prices', () => {
   it('reads any amount as it is printed', () => {
     const property = fc.property(fc.integer({ min: 1, max: 1e9 }), (paise) => {
-      for (const modal of [formatRupees(paise), String(paise / 100), `${paise / 100} Rs./Quintal`]) {
+      for (const modal of [
+        formatRupees(paise),
+        formatRupees(paise).replaceAll(',', ' '),
+        String(paise / 100),
+        `${paise / 100} Rs./Quintal`,
+      ]) {
         expect(typed({ modal }).quotes[0].modalPaise).toBe(paise);
       }
     });

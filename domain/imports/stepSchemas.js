@@ -1,8 +1,9 @@
 // What a Function accepts as one step from the console, which reads and checks the file in the browser.
-import { array, number, object } from 'yup';
-import { text } from '../fields.js';
+import { array, number } from 'yup';
+import { parse, text } from '../fields.js';
 import { calendarDay, knownDistrict, pricePaise } from '../prices/fields.js';
 import { MAX_NAME_LENGTH } from '../prices/limits.js';
+import { remember } from '../remember.js';
 import { COLDEST_C, HOTTEST_C, MAX_RAIN_MM, MAX_SUMMARY_LENGTH } from '../weather/limits.js';
 import { districtDay, MAX_STEP_DAYS, MAX_STEP_ROWS } from './steps.js';
 
@@ -10,11 +11,25 @@ const name = (min) => text({ min, max: MAX_NAME_LENGTH });
 const orNull = (field) => field.nullable().default(null);
 const degrees = () => number().required().min(COLDEST_C).max(HOTTEST_C);
 
+/** Checks each distinct value of a column once, which is several times faster than a schema for each row. */
+function cleanRows(rows, fields) {
+  const columns = Object.entries(fields).map(([key, field]) => [
+    key,
+    remember((value) => parse(field, value)),
+  ]);
+  return rows.map((row) => Object.fromEntries(columns.map(([key, clean]) => [key, clean(row?.[key])])));
+}
+
 const stepOf = (fields) =>
-  array(object({ districtId: knownDistrict(), date: calendarDay(), ...fields }))
+  array()
+    .transform((rows) =>
+      Array.isArray(rows)
+        ? cleanRows(rows, { districtId: knownDistrict(), date: calendarDay(), ...fields })
+        : rows,
+    )
     .required()
     .max(MAX_STEP_ROWS)
-    .test('days', (rows) => new Set(rows?.filter(Boolean).map(districtDay)).size <= MAX_STEP_DAYS);
+    .test('days', (rows) => new Set(rows?.map(districtDay)).size <= MAX_STEP_DAYS);
 
 export const priceStep = stepOf({
   market: name(1),

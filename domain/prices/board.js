@@ -10,6 +10,7 @@ import { marketId, seriesIdFinder } from './series.js';
 
 export const HEADER_PLACES = 3;
 const MAIN_COMMODITIES = new Set(CROPS.map(({ commodities }) => commodities[0]));
+const CROPS_LAST_TO_FIRST = CROPS.map(({ id }) => id).reverse();
 
 const inOrder =
   (...comparisons) =>
@@ -35,54 +36,52 @@ export function identify(quotes) {
   }));
 }
 
-/** The chosen market's quote, or else the newest. Ties go the same way every day. */
-const leadingQuote = (quotes, chosenMarketId) =>
-  sorted(
-    quotes,
-    mostFirst((quote) => quote.marketId === chosenMarketId),
-    newestFirst,
-    mostFirst((quote) => MAIN_COMMODITIES.has(quote.commodityId)),
-    mostFirst((quote) => quote.grade.toUpperCase() === 'FAQ'),
-    byId,
-  )[0] ?? null;
+/** Picks the chosen market's quote, or else the newest. A tie goes to the main yard, which quotes the most. */
+function leadingQuotePicker(allQuotes, chosenMarketId) {
+  const markets = groupBy(allQuotes, (quote) => quote.marketId);
+  return (quotes) =>
+    sorted(
+      quotes,
+      mostFirst((quote) => quote.marketId === chosenMarketId),
+      newestFirst,
+      mostFirst((quote) => MAIN_COMMODITIES.has(quote.commodityId)),
+      mostFirst((quote) => quote.grade.toUpperCase() === 'FAQ'),
+      mostFirst((quote) => markets.get(quote.marketId).length),
+      byId,
+    )[0] ?? null;
+}
 
-/** `{ crop, quote }` for each of the member's crops. The quote is null where the district has none. */
-const cropPrices = (quotes, crops, chosenMarketId) =>
-  crops.map((crop) => ({
-    crop,
-    quote: leadingQuote(
-      quotes.filter((quote) => quote.crop === crop),
-      chosenMarketId,
-    ),
-  }));
-
-/** Quotes in lists by `keyOf`: the newest first, then what is grown before what is milled, then the most quoted. */
-const busiestFirst = (quotes, keyOf) =>
+/** Quotes in lists by `keyOf`: the newest first, and of those field crops, vegetables, fruit and then the rest. */
+const listsBy = (quotes, keyOf) =>
   sorted(
     groupBy(sorted(quotes, newestFirst, dearestFirst, byId), keyOf).values(),
     ([a], [b]) => newestFirst(a, b),
-    mostFirst(([quote]) => quote.crop !== null),
+    mostFirst(([quote]) => CROPS_LAST_TO_FIRST.indexOf(quote.crop)),
     mostFirst((list) => list.length),
     ([a], [b]) => byId(a, b),
   );
 
-/** A price for each of the member's crops. What the district trades most fills the header's spare places. */
+/**
+ * `{ crop, quote }` for each of the member's crops, with a null quote where the district has none.
+ * What the district trades most fills the header's spare places.
+ */
 export function memberPrices(quotes, crops, chosenMarketId) {
+  const leadingQuote = leadingQuotePicker(quotes, chosenMarketId);
   const own = sorted(
-    cropPrices(quotes, crops, chosenMarketId),
+    crops.map((crop) => ({ crop, quote: leadingQuote(quotes.filter((quote) => quote.crop === crop)) })),
     mostFirst(({ quote }) => crops.length > HEADER_PLACES && quote !== null),
   );
   const others = quotes.filter((quote) => !crops.includes(quote.crop));
-  const spare = busiestFirst(others, (quote) => quote.crop ?? quote.commodityId)
+  const spare = listsBy(others, (quote) => quote.crop ?? quote.commodityId)
     .slice(0, Math.max(HEADER_PLACES - own.length, 0))
-    .map((list) => ({ crop: list[0].crop, quote: leadingQuote(list, chosenMarketId) }));
+    .map((list) => ({ crop: list[0].crop, quote: leadingQuote(list) }));
   return [...own, ...spare];
 }
 
 /** The mandi table: a list of quotes for each commodity, with the member's crops on top. */
 export const commodityLists = (quotes, crops) =>
   sorted(
-    busiestFirst(quotes, (quote) => quote.commodityId),
+    listsBy(quotes, (quote) => quote.commodityId),
     mostFirst(([quote]) => crops.includes(quote.crop)),
   );
 

@@ -37,6 +37,9 @@ function datesOf(items) {
   return ends.length > 0 ? ` for ${ends.map((day) => formatDate(englishTranslator, day)).join(' to ')}` : '';
 }
 
+const countsInWords = ({ added, changed, unchanged }) =>
+  `Published: ${groupDigits(added)} new, ${groupDigits(changed)} changed, ${groupDigits(unchanged)} unchanged.`;
+
 export function printResult({ kind, json }, { items, ready, problems, unrecognised, published }) {
   if (!json || items.length === 0) printProblems(problems);
   if (json) {
@@ -46,10 +49,6 @@ export function printResult({ kind, json }, { items, ready, problems, unrecognis
   if (unrecognised.length > 0) console.log(`Columns not used: ${unrecognised.join(', ')}`);
   const [read, fit, faults] = [items, ready, problems].map(({ length }) => groupDigits(length));
   console.log(`Read ${read} ${kind.list}${datesOf(items)}. Fit to publish: ${fit}. Problems: ${faults}.`);
-  const [added, changed, unchanged] = Object.values(published ?? {}).map(groupDigits);
-  console.log(
-    published
-      ? `Published: ${added} new, ${changed} changed, ${unchanged} unchanged.`
-      : 'Nothing was published.',
-  );
+  if (kind.note) console.log(kind.note);
+  console.log(published ? countsInWords(published) : 'Nothing was published.');
 }

@@ -30,6 +30,7 @@ export function publishWeather(context, forecasts) {
     for (const { digest, kept, days } of districts) {
       if (packForecast(days) === packForecast(kept)) continue;
       setIfUnchanged(batch, digest, {
+        forecastUntil: days.at(-1).date,
         forecast: packForecast(days.filter(({ date }) => date >= today)),
         pastForecast: packForecast(days.filter(({ date }) => date < today)),
       });

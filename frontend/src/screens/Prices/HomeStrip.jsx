@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Row } from '../../components/index.js';
+import { Row, Stack, UpdatedLabel } from '../../components/index.js';
 import { colors, space } from '../../constants/theme.js';
 import { StripPrices } from './StripPrices.jsx';
 import { StripWeather } from './StripWeather.jsx';
@@ -10,22 +10,21 @@ import { useDistrict } from './useDistrict.js';
 export function HomeStrip() {
   const navigation = useNavigation();
   const district = useDistrict();
+  const { data, savedAt, error } = district.saved;
   return (
-    <Row align="stretch" style={styles.strip}>
-      {district.saved.data && (
-        <StripWeather {...district} onPress={() => navigation.navigate('Info', { section: 'weather' })} />
-      )}
-      <StripPrices {...district} onPress={() => navigation.navigate('Info', { section: 'prices' })} />
-    </Row>
+    <Stack gap="xs" style={styles.strip}>
+      <Row align="stretch" style={styles.cards}>
+        {data && (
+          <StripWeather {...district} onPress={() => navigation.navigate('Info', { section: 'weather' })} />
+        )}
+        <StripPrices {...district} onPress={() => navigation.navigate('Info', { section: 'prices' })} />
+      </Row>
+      {error && <UpdatedLabel saved={{ savedAt }} color="onForestSoft" />}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    gap: 6,
-    minHeight: 134,
-    paddingHorizontal: space.sm,
-    paddingBottom: space.sm,
-    backgroundColor: colors.forest,
-  },
+  strip: { paddingHorizontal: space.sm, paddingBottom: space.sm, backgroundColor: colors.forest },
+  cards: { gap: 6, minHeight: 126 },
 });

@@ -3,8 +3,7 @@ import { CROP_IDS, cropName, cropWords } from '@haatbaat/domain/crops/index.js';
 import { commodityLists } from '@haatbaat/domain/prices/board.js';
 import { PRICE_UNITS } from '@haatbaat/domain/prices/units.js';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Chip, CropPicture, Row, SelectSheet } from '../../components/index.js';
+import { Chip, ChipRow, CropPicture, SelectSheet } from '../../components/index.js';
 import { useMember } from '../../hooks/useMember.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
@@ -56,7 +55,6 @@ function FilterChip({ title, chosen, value = '', listOptions, onChange }) {
         aria-label={`${title}: ${chosen ?? t('common.all')}`}
         after="chevron-down"
         selected={Boolean(chosen)}
-        style={styles.chip}
         onPress={show}
       />
       <SelectSheet
@@ -87,7 +85,7 @@ export function PriceFilters({ quotes, unit, filter: { crop, commodity, market }
     if (priceUnit) await savePreferences(session, { priceUnit });
   }
   return (
-    <Row wrap>
+    <ChipRow options={[]}>
       <FilterChip
         title={t('prices.commodity')}
         chosen={crop ? cropName(t, crop) : quoted && commodityName(t, quoted.commodity)}
@@ -104,13 +102,11 @@ export function PriceFilters({ quotes, unit, filter: { crop, commodity, market }
       />
       <Chip
         role="button"
-        label={t(`prices.units.${unit}`)}
+        label={`₹${t(`prices.per.${unit}`)}`}
         aria-label={`${t('prices.unit')}: ${t(`prices.units.${unit}`)}`}
         after="chevron-down"
         onPress={chooseUnit}
       />
-    </Row>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({ chip: { maxWidth: '100%' } });

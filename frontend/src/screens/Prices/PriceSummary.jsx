@@ -25,12 +25,14 @@ export function PriceSummary({ districtId, quote, view }) {
             {[quote.market, kindOf(quote)].filter(Boolean).join(' · ')}
           </Text>
         </Stack>
+      </Row>
+      <Row spread>
+        <Text variant="display" color={isOld(quote, view.today) ? 'body' : 'green'}>
+          {formatPrice(quote.modalPaise, view.unit)}
+          <Text color="secondary">{` ${t(`prices.per.${view.unit}`)}`}</Text>
+        </Text>
         <IconButton icon="share-social" color="green" label={t('common.share')} onPress={share} />
       </Row>
-      <Text variant="display" color={isOld(quote, view.today) ? 'body' : 'green'}>
-        {formatPrice(quote.modalPaise, view.unit)}
-        <Text color="secondary">{` ${t(`prices.per.${view.unit}`)}`}</Text>
-      </Text>
       <Text variant="caption" color="body">
         {rangeInWords(t, quote, view)}
       </Text>

@@ -44,7 +44,7 @@ export function QuoteRow({ quote, view, rank, selected, onPress }) {
       style={[styles.row, selected && styles.selected]}
     >
       <Stack grow gap="none">
-        <Row wrap spread align="baseline" style={styles.line}>
+        <Row wrap spread gap="none" align="baseline" style={styles.line}>
           <Text bold>{rank ? `${rank}. ${quote.market}` : quote.market}</Text>
           <Text variant="price" color={old ? 'body' : 'green'} style={styles.end}>
             {formatPrice(quote.modalPaise, view.unit)}
@@ -54,14 +54,14 @@ export function QuoteRow({ quote, view, rank, selected, onPress }) {
           </Text>
         </Row>
         <Row spread>
+          <QuoteDate quote={quote} view={view} />
+          <ChangeAmount quote={quote} view={view} />
+        </Row>
+        <Row wrap spread gap="none" style={styles.line}>
           <Text variant="caption" color="body">
             {range}
           </Text>
-          <ChangeAmount quote={quote} view={view} />
-        </Row>
-        <Row wrap style={styles.line}>
-          <QuoteDate quote={quote} view={view} />
-          <Text variant="caption" color="secondary" style={styles.end}>
+          <Text variant="caption" color="secondary">
             {kindOf(quote)}
           </Text>
         </Row>
@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.rule,
   },
   selected: { backgroundColor: colors.wash },
-  line: { rowGap: 0 },
+  line: { columnGap: space.sm },
   end: { marginLeft: 'auto' },
 });

@@ -4,25 +4,34 @@ import { formatDay } from '@haatbaat/domain/dates.js';
 import { HEADER_PLACES, isOld } from '@haatbaat/domain/prices/board.js';
 import { cropPriceInWords, formatPrice } from '@haatbaat/domain/prices/words.js';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { CropPicture, Icon, Row, Stack, Touchable } from '../../components/index.js';
+import { CropPicture, Icon, IconDisc, Row, Stack, Touchable } from '../../components/index.js';
 import { colors, radius, space } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
 import { ChangeArrow } from './Change.jsx';
 import { StripText } from './StripText.jsx';
 
-const Name = (props) => <StripText bold variant="caption" style={styles.fills} {...props} />;
+const Name = (props) => <StripText bold variant="caption" {...props} />;
 
 function QuoteLines({ quote, view }) {
   const t = useT();
   const old = isOld(quote, view.today);
+  // An old date is long, so the unit moves up beside the price and leaves the room to the market.
+  const unit = (
+    <StripText color="secondary" style={styles.end}>
+      {t(`prices.per.${view.unit}`)}
+    </StripText>
+  );
   return (
     <>
-      <Row gap="none">
+      <Row wrap gap="none">
         <Name>{commodityName(t, quote.commodity)}</Name>
-        {!old && <ChangeArrow quote={quote} view={view} />}
-        <StripText bold variant="body" color={old ? 'secondary' : 'green'} style={styles.price}>
-          {formatPrice(quote.modalPaise, view.unit)}
-        </StripText>
+        <Row gap="none" style={styles.end}>
+          {!old && <ChangeArrow quote={quote} view={view} />}
+          <StripText bold variant="body" color={old ? 'secondary' : 'green'} style={styles.price}>
+            {formatPrice(quote.modalPaise, view.unit)}
+          </StripText>
+          {old && unit}
+        </Row>
       </Row>
       <Row gap="xs">
         <StripText color="body" numberOfLines={1}>
@@ -33,12 +42,10 @@ function QuoteLines({ quote, view }) {
           size={old ? 12 : 3}
           color={old ? 'warn' : 'secondary'}
         />
-        <StripText color={old ? 'warn' : 'secondary'} style={[styles.fills, styles.whole]}>
+        <StripText color={old ? 'warn' : 'secondary'} style={styles.whole}>
           {formatDay(t, quote.date, view.today)}
         </StripText>
-        <StripText color="secondary" style={styles.whole}>
-          {t(`prices.per.${view.unit}`)}
-        </StripText>
+        {!old && unit}
       </Row>
     </>
   );
@@ -88,6 +95,12 @@ export function StripPrices({ saved, prices, view, onPress }) {
           </Stack>
         </Row>
       ))}
+      {top.length < HEADER_PLACES && top.some(({ quote }) => !quote) && (
+        <Row style={[styles.row, styles.ruled]}>
+          <IconDisc name="location" size={28} />
+          <Name color="green">{t('prices.seeElsewhere')}</Name>
+        </Row>
+      )}
     </Touchable>
   );
 }
@@ -105,7 +118,7 @@ const styles = StyleSheet.create({
   blank: { alignItems: 'center', gap: space.xs, backgroundColor: colors.forestRaised },
   row: { flexGrow: 1, gap: 6 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.hairline },
-  fills: { flexGrow: 1 },
+  end: { flexShrink: 0, marginLeft: 'auto' },
   whole: { flexShrink: 0 },
-  price: { flexShrink: 0, lineHeight: 21 },
+  price: { lineHeight: 21 },
 });

@@ -1,10 +1,10 @@
 import { formatDate, formatDay } from '@haatbaat/domain/dates.js';
 import { formatPrice, priceWithUnit } from '@haatbaat/domain/prices/words.js';
 import { useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { IconButton, Row, Stack, Text } from '../../components/index.js';
-import { colors, radius, type } from '../../constants/theme.js';
+import { colors, radius, space, type } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
 
 const HEIGHT = 150;
@@ -25,9 +25,10 @@ function Plot({ trend: { points, runs }, shown, onPick }) {
     onPick(points.reduce((nearest, point) => (distance(point) < distance(nearest) ? point : nearest)));
   }
   return (
-    <Pressable
-      tabIndex={-1}
-      onPressIn={pickNearest}
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={pickNearest}
+      onResponderMove={pickNearest}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <Svg width={width} height={HEIGHT} style={styles.drawing}>
@@ -50,11 +51,11 @@ function Plot({ trend: { points, runs }, shown, onPick }) {
         ))}
         <Circle cx={x(shown)} cy={y(shown)} r={6} fill={colors.card} stroke={colors.green} strokeWidth={3} />
       </Svg>
-    </Pressable>
+    </View>
   );
 }
 
-/** A `trendOf` result. A tap, or the two arrows, shows any day's figure. */
+/** A `trendOf` result. A finger on it, or the two arrows, shows any day's figure. */
 export function TrendChart({ trend, view: { unit, today } }) {
   const t = useT();
   const { points, from, until, lowPaise, highPaise } = trend;
@@ -108,7 +109,7 @@ export function TrendChart({ trend, view: { unit, today } }) {
 }
 
 const styles = StyleSheet.create({
-  readout: { borderRadius: radius.control, backgroundColor: colors.wash },
+  readout: { paddingVertical: space.xs, borderRadius: radius.control, backgroundColor: colors.wash },
   levels: { height: HEIGHT, justifyContent: 'space-between' },
   flat: { justifyContent: 'center' },
   drawing: { pointerEvents: 'none' },
