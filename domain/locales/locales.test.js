@@ -1,23 +1,13 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
+import { readTexts } from '../../scripts/localeFiles.js';
 import { inLanguage, LANGUAGES } from '../languages.js';
 import { createTranslator } from '../translator.js';
-import { flattenTexts, translationFault } from './check.js';
+import { translationFault } from './check.js';
 
-function textsOf(code) {
-  const folder = new URL(`${code}/`, import.meta.url);
-  const files = readdirSync(folder).filter((name) => name.endsWith('.json'));
-  return flattenTexts(
-    Object.fromEntries(
-      files.map((name) => [name.slice(0, -5), JSON.parse(readFileSync(new URL(name, folder)))]),
-    ),
-  );
-}
-
-const english = textsOf('en');
+const english = readTexts('en');
 
 describe.each(LANGUAGES)('$code', ({ code, script }) => {
-  const texts = textsOf(code);
+  const texts = readTexts(code);
 
   test('has no key that English lacks', () => {
     expect(Object.keys(texts).filter((key) => !(key in english))).toEqual([]);
