@@ -2,6 +2,7 @@
 import { toBase64 } from '@haatbaat/domain/chat/bytes.js';
 import { grantGroupKey, makeGroupKey } from '@haatbaat/domain/chat/groupKeys.js';
 import { directId } from '@haatbaat/domain/chat/ids.js';
+import { changeConversation } from '@haatbaat/frontend/src/services/chat/conversations.js';
 import { setMuted } from '@haatbaat/frontend/src/services/chat/cursors.js';
 import { addMembers, createGroup, removeMember } from '@haatbaat/frontend/src/services/chat/groups.js';
 import { deleteForEveryone, sendText, takeChatBack } from '@haatbaat/frontend/src/services/chat/outbox.js';
@@ -10,9 +11,12 @@ import { createThread } from '@haatbaat/frontend/src/services/chat/thread.js';
 import fc from 'fast-check';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 import { emulatorContext } from '../../dev/emulatorContext.js';
+import { addresses } from '../../dev/environment.js';
+import { appSettingsFor } from '../../dev/frontend/addresses.js';
 import { openChatPhone } from '../support/chat.js';
 import { makeFriends, storeBlock } from '../support/friends.js';
 import { addMember } from '../support/members.js';
+import { startLink } from '../support/slowLink.js';
 
 const context = emulatorContext();
 const { db } = context;
@@ -118,15 +122,15 @@ describe('a direct chat', () => {
       met.add(fault);
       if (fault === 'lost' || fault === 'restartAfter') await fetch(url, request);
       if (fault.startsWith('restart')) {
-        setOnline(bala, !bala.session.connection.isOnline());
-        asha = await track(asha.reopen());
+        setOnline(bala, unsent(asha).length < 100);
+        asha = await track(asha.reopen({ isOpen: false }));
       } else {
         setTimeout(() => phones.at(-1).session.connection.report({ answering: true }), 10);
       }
       throw new TypeError('fetch failed');
     });
 
-    setOnline(asha, false);
+    [asha, bala].forEach((phone) => setOnline(phone, false));
     for (const text of texts) await sendText(asha.chat, id, text);
     setOnline(asha, true);
     await expect.poll(() => unsent(asha), { timeout: 200_000 }).toEqual([]);
@@ -142,6 +146,7 @@ describe('a direct chat', () => {
         return phone.texts(id);
       }).toEqual(texts);
     }
+    await eventually(() => bala.summary(id).head.lastMessageAt).toBe(bala.summary(id).last.sentAt);
   });
 
   test('counts what was missed without fetching it, and then fetches only what is new', async () => {
@@ -221,6 +226,27 @@ describe('a direct chat', () => {
 });
 
 describe('a group', () => {
+  test('takes 100 Hindi letters in one request of under 4 KB', async () => {
+    const [uid] = await newFriends(1);
+    const link = await startLink({ profile: 'open', routes: { 0: addresses.ports.firestore } });
+    const settings = appSettingsFor({
+      ...addresses,
+      ports: { ...addresses.ports, firestore: link.ports[0] },
+    });
+    const asha = await track(openChatPhone(context, uid, { settings, isOpen: false }));
+    asha.session.onClose(link.close);
+    const id = await newGroup(asha);
+    await changeConversation(asha.chat, id, { head: { epoch: 1 } });
+    await say(asha, id, 'first');
+
+    const bytes = () => link.stats().bytesUp + link.stats().bytesDown;
+    const [before, requests] = [bytes(), vi.spyOn(globalThis, 'fetch')];
+    await say(asha, id, 'किसान'.repeat(20));
+    console.log('BYTES', bytes() - before);
+    expect(bytes() - before).toBeLessThan(4000);
+    expect(requests.mock.calls.map(([, { body }]) => JSON.parse(body).writes.length)).toEqual([1]);
+  });
+
   test('gives a newcomer the key but not the past, and a removed member nothing more', async () => {
     const [asha, bala, chetan] = await newPhones(3);
     const id = await newGroup(asha, bala);

@@ -1,5 +1,5 @@
 // The app's real chat engine in Node, and lighter members who only hold a key and read.
-import { createHash, randomUUID, webcrypto } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { createDevice, createKeyPair } from '@haatbaat/domain/chat/device.js';
 import { createKeyring } from '@haatbaat/domain/chat/keyring.js';
 import { openMessage } from '@haatbaat/domain/chat/open.js';
@@ -16,39 +16,31 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 import { addresses } from '../../dev/environment.js';
 import { PROJECT_ID } from '../../dev/frontend/addresses.js';
+import { nodeCipher } from './nodeCipher.js';
 import { openTestSession } from './session.js';
 import { openTestDatabase } from './sqlite.js';
 
-const getRandomValues = (bytes) => webcrypto.getRandomValues(bytes);
-
-const aes = (operation) => async (key, iv, additionalData, bytes) => {
-  const imported = await webcrypto.subtle.importKey('raw', key, 'AES-GCM', false, [operation]);
-  return new Uint8Array(
-    await webcrypto.subtle[operation]({ name: 'AES-GCM', iv, additionalData }, imported, bytes),
-  );
-};
-
-export const nodeCipher = {
-  getRandomValues,
-  sha256: async (bytes) => createHash('sha256').update(bytes).digest(),
-  encrypt: aes('encrypt'),
-  decrypt: aes('decrypt'),
-};
+const { getRandomValues } = nodeCipher;
 
 export const newDevice = (uid) =>
   createDevice({ uid, keyPair: createKeyPair(getRandomValues), getRandomValues, pause() {} });
 
 /**
  * A member's phone on the running stack, with chat started and its key published. `reopen()` is a
- * restart, and `reopen({ database: undefined })` a sign-out and sign-in. Close it when done.
+ * restart, and `reopen({ database: undefined })` a sign-out and sign-in. Without `isOpen` it only sends, as
+ * an account does while another is open. Close it when done.
  */
-export async function openChatPhone(context, uid, { keys = new Map(), database, ...options } = {}) {
+export async function openChatPhone(
+  context,
+  uid,
+  { keys = new Map(), database, isOpen = true, ...options } = {},
+) {
   const keyStore = { read: async (id) => keys.get(id), write: async (id, keyPair) => keys.set(id, keyPair) };
   const { chatOf, senders, start } = createChats({ keyStore, cipher: nodeCipher });
   const kept = { ...options, database: database ?? (await openTestDatabase()) };
   const session = await openTestSession(context, uid, { ...kept, senders });
   if (!(await session.cache.read(ownMember.key))) await session.refresh(ownMember);
-  session.onClose(start(session));
+  if (isOpen) session.onClose(start(session));
   const chat = chatOf(session);
   await ensurePublished(chat).catch(letPass);
 

@@ -5,7 +5,7 @@ import { arrayRemove, arrayUnion, doc, setDoc } from 'firebase/firestore/lite';
 import { changeConversation, conversationOf } from './conversations.js';
 import { pathIn } from './describeQuery.js';
 import { reviseHistory } from './history.js';
-import { listen, readMany, readOne } from './remote.js';
+import { acceptRefusal, listen, readMany, readOne } from './remote.js';
 
 const MARKS = ['deliveredAt', 'readAt'];
 
@@ -14,11 +14,11 @@ const further = (cursor, other) => eachMark((mark) => Math.max(cursor[mark], oth
 
 export const hasReceipts = ({ id, head }) => isDirect(id) || head.memberCount <= RECEIPTS_GROUP;
 
-/** In a large group nobody sees delivery, so only reading is worth a write. */
-export const isCursorAhead = (conversation) =>
-  (hasReceipts(conversation) ? MARKS : ['readAt']).some(
-    (mark) => conversation[mark] > conversation.reported[mark],
-  );
+/** In a larger group nobody sees the cursor, so it is written only once the member has finished reading. */
+export function isCursorDue(conversation, isOpen) {
+  const isAhead = (mark) => conversation[mark] > conversation.reported[mark];
+  return hasReceipts(conversation) ? MARKS.some(isAhead) : isAhead('readAt') && !isOpen;
+}
 
 export async function reportCursor(chat, conversationId) {
   const { uid } = chat.session;
@@ -26,7 +26,7 @@ export async function reportCursor(chat, conversationId) {
   // A suspended member may read but not write.
   await chat.session
     .firestore((db) => setDoc(doc(db, pathIn(conversationId, 'reads', uid)), { uid, ...reported }))
-    .catch((error) => error.code === 'access/denied' || Promise.reject(error));
+    .catch(acceptRefusal);
   await changeConversation(chat, conversationId, { reported });
 }
 

@@ -8,7 +8,7 @@ import { ownMember } from '../profile/member.js';
 import { keepAttachment, uploadAttachment } from './attachments.js';
 import { pathIn } from './describeQuery.js';
 import { findRow, readRows, reviseHistory } from './history.js';
-import { readOne } from './remote.js';
+import { acceptRefusal, readOne } from './remote.js';
 import { seal } from './sealing.js';
 
 // A dead socket says nothing, so the first tries give up early. GPRS carries two bytes a millisecond up.
@@ -83,5 +83,5 @@ export async function deliverMessage(chat, payload, { id, attempt, signal, saveP
   if (file) await keepAttachment(chat, draft, file);
   await noteSent(chat, { ...draft, ...media, senderId: chat.session.uid, status: 'open' });
   // A key that this phone has just made counts as held once it is seen stored.
-  if (keyId && !isDirect(conversationId)) await chat.keyring.find(conversationId, keyId);
+  if (keyId && !isDirect(conversationId)) await chat.keyring.find(conversationId, keyId).catch(acceptRefusal);
 }

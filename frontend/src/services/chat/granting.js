@@ -7,7 +7,7 @@ import { MINUTE, SECOND } from '@haatbaat/domain/time.js';
 import { doc, setDoc } from 'firebase/firestore/lite';
 import { conversationOf, isBehind, markHandled } from './conversations.js';
 import { pathIn } from './describeQuery.js';
-import { readMany } from './remote.js';
+import { acceptRefusal, readMany } from './remote.js';
 
 const KEYS_SERVED = 10;
 const NEEDS_PER_READ = 2;
@@ -23,7 +23,7 @@ async function answer(chat, need) {
   // A refusal means that another holder was quicker.
   await chat.session
     .firestore((db) => setDoc(doc(db, grantPath(need.conversationId, grant)), grant))
-    .catch((error) => error.code === 'access/denied' || Promise.reject(error));
+    .catch(acceptRefusal);
 }
 
 /** Answers needs whose ids lie after `from` and before `until`, and gives what is left of `share`. */

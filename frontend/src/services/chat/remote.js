@@ -1,5 +1,5 @@
 // Chat's reads from Firestore: once over plain HTTP, or for as long as a listener stands.
-import { AppError } from '@haatbaat/domain/errors.js';
+import { AppError, isPassing } from '@haatbaat/domain/errors.js';
 import { SECOND } from '@haatbaat/domain/time.js';
 import {
   collection,
@@ -22,6 +22,12 @@ const RELOAD_AFTER = 5 * SECOND;
 /** For work in the background, which is tried again later. Anything but a refusal or a lost link is a bug. */
 export function letPass(error) {
   if (!(error instanceof AppError)) throw error;
+}
+
+/** For a step whose refusal settles it, but which must be tried again after a lost link. */
+export function acceptRefusal(error) {
+  if (isPassing(error)) throw error;
+  letPass(error);
 }
 
 export async function readOne(session, path) {

@@ -1,10 +1,9 @@
-import { isPassing } from '@haatbaat/domain/errors.js';
 import { SECOND } from '@haatbaat/domain/time.js';
 import { ownMember } from '../profile/member.js';
 import { restoreCursorsAndMutes } from './cursors.js';
 import { ensurePublished } from './identity.js';
 import { personOf, refreshPeople } from './people.js';
-import { letPass } from './remote.js';
+import { acceptRefusal, letPass } from './remote.js';
 import { startUpkeep } from './upkeep.js';
 import { LIST_HEARD, startWatching } from './watching.js';
 
@@ -15,7 +14,7 @@ async function checkOwnKeys(chat, profile) {
   const me = personOf(chat, chat.session.uid);
   const differs = (slot) => profile[slot] && profile[slot] !== me[slot];
   if (me && ['publicKey', 'litePublicKey'].some(differs)) await refreshPeople(chat, [me.uid]);
-  await ensurePublished(chat).catch((error) => (isPassing(error) ? Promise.reject(error) : letPass(error)));
+  await ensurePublished(chat).catch(acceptRefusal);
 }
 
 /** Listens and fetches while the account is open, from the moment that it has a profile. Gives its own stop. */

@@ -9,7 +9,7 @@ import {
   isBehind,
   markHandled,
 } from './conversations.js';
-import { isCursorAhead, reportCursor } from './cursors.js';
+import { isCursorDue, reportCursor } from './cursors.js';
 import { catchUp, fetchDeletions } from './fetching.js';
 import { answerNeeds } from './granting.js';
 import { markLeft, readRows } from './history.js';
@@ -28,6 +28,7 @@ async function checkMembership(chat, id) {
 
 async function tend(chat, id) {
   const now = () => conversationOf(chat, id);
+  const isOpen = () => chat.store.getState().openIds.includes(id);
   if (now().doubted) await checkMembership(chat, id);
   if (now().left || !now().head.kind) return;
 
@@ -36,11 +37,10 @@ async function tend(chat, id) {
     await refreshPeople(chat, directMembers(id));
     await markHandled(chat, id, { peopleChangedAt });
   }
-  if (isBehind(now(), 'lastMessageAt') && !chat.store.getState().openIds.includes(id))
-    await catchUp(chat, id);
+  if (isBehind(now(), 'lastMessageAt') && !isOpen()) await catchUp(chat, id);
   if (isBehind(now(), 'lastDeletedAt')) await fetchDeletions(chat, id);
   if (now().hasUnopened) await openRows(chat, id, await readRows(chat, id));
-  if (isCursorAhead(now())) await reportCursor(chat, id);
+  if (isCursorDue(now(), isOpen())) await reportCursor(chat, id);
 }
 
 /** Runs `work` for each conversation that changes, never twice at once for the same one. */
