@@ -1,7 +1,9 @@
 import { button, expect, field, openTab, shown, test } from '../support/e2e.js';
 import { attach, cardWith, commentOn, drawPhoto, goBack, startPost } from '../support/feedSteps.js';
+import { answerFromQueue, askByVoice, expertIn } from '../support/forums.js';
 
-const POST = 'प्याज़ की पहली खुदाई';
+const POST = 'तिल में फूल आ गए';
+const ANSWER = 'पत्तों के नीचे इल्ली देखें';
 const COMMENT = 'நல்ல விளைச்சல்';
 
 const widthOf = (page, url) =>
@@ -12,14 +14,8 @@ test('community: befriend, post a photo, like, comment, ask by voice and get an 
   backend,
 }) => {
   const [farmer, expert] = await Promise.all([
-    newMember({ name: 'रमेश यादव', language: 'hi' }, { permissions: ['microphone'] }),
-    newMember({
-      name: 'செல்வி குமார்',
-      language: 'ta',
-      role: 'expert',
-      expertTags: ['onion'],
-      expertLanguages: ['hi', 'ta'],
-    }),
+    newMember({ name: 'रमेश यादव', language: 'hi', crops: ['sesame'] }),
+    newMember({ ...expertIn(['sesame'], ['hi', 'ta']), language: 'ta' }),
   ]);
 
   await test.step('befriend', async () => {
@@ -75,5 +71,12 @@ test('community: befriend, post a photo, like, comment, ask by voice and get an 
     await button(farmer.page, `${farmer.t('feed.comment')} 1`).click();
     await expect(cardWith(farmer, COMMENT)).toContainText(expert.name);
     await goBack(farmer);
+  });
+
+  await test.step('ask by voice and get an answer', async () => {
+    const title = await askByVoice(farmer, { cropTag: 'sesame', problem: 'pest' });
+    await answerFromQueue(expert, title, ANSWER);
+    await farmer.page.reload();
+    await expect(cardWith(farmer, ANSWER)).toContainText(farmer.t('common.expert'));
   });
 });

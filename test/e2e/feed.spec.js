@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { MAX_FILE_BYTES } from '@haatbaat/domain/files.js';
 import { inProject } from '../../dev/environment.js';
-import { button, expect, field, relaunchOffline, select, shown, test } from '../support/e2e.js';
+import { button, expect, field, relaunchOffline, select, shown, signIn, test } from '../support/e2e.js';
 import { attach, cardWith, commentOn, drawPhoto, goBack, startPost } from '../support/feedSteps.js';
 import { makeFriends } from '../support/friends.js';
 import { addMember } from '../support/members.js';
@@ -56,8 +56,9 @@ test('feed: a draft, a post with photos, a like and a comment outlive restarts o
   await expect.poll(() => storedIn(backend, 'posts', 'authorId', uid)).toEqual([]);
 });
 
-test('feed: a member reads on, reposts, sends a video to a group, reports, blocks and follows an invite', async ({
+test('feed: a member reads on, reposts, sends a video to a group, reports, blocks and invites', async ({
   newMember,
+  newPhone,
   backend,
 }, testInfo) => {
   const [member, other] = await Promise.all([
@@ -126,6 +127,13 @@ test('feed: a member reads on, reposts, sends a video to a group, reports, block
   await page.goto('/add-friend');
   await page.getByRole('button', { name: 'Send an invite link' }).click();
   await expect(page.getByRole('status')).toBeVisible();
-  await page.goto((await page.evaluate(() => navigator.clipboard.readText())).match(/http\S+/)[0]);
-  await expect(page.getByRole('heading', { name: member.name })).toBeVisible();
+  const [link] = (await page.evaluate(() => navigator.clipboard.readText())).match(/http\S+/);
+  const [guest, guestPage] = await Promise.all([addMember(backend, { name: 'Meena Kale' }), newPhone()]);
+  await guestPage.goto(link);
+  await signIn(guestPage, guest);
+  await button(guestPage, 'Send friend request').click();
+  await expect(shown(guestPage, 'Request sent')).toBeVisible();
+  expect(await storedIn(backend, 'friendships', 'friendId', guest.uid)).toMatchObject([
+    { userId: uid, status: 'received' },
+  ]);
 });

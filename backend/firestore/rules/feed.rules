@@ -3,8 +3,13 @@ function isOwnOrMissingWriting() {
   return signedIn() && (resource == null || resource.data.authorId == request.auth.uid);
 }
 
+// With no underscore, which parts the two halves of a like's id.
+function isWritingId(id) {
+  return id.matches('[A-Za-z0-9-]{1,64}');
+}
+
 function isNewWriting(id) {
-  return id.matches('[A-Za-z0-9-]{1,64}')
+  return isWritingId(id)
     && mayWriteAs(incoming().authorId) && incoming().createdAt == request.time && tookPostingTurn();
 }
 
@@ -12,7 +17,7 @@ function isNewWriting(id) {
 function isInAudienceOf(postId) {
   let post = get(/databases/$(database)/documents/posts/$(postId)).data;
   let uid = request.auth.uid;
-  return !post.get('deleted', false) && !post.get('hidden', false)
+  return isWritingId(postId) && !post.get('deleted', false) && !post.get('hidden', false)
     && (post.authorId == uid
       || (post.groupId == null
         ? (post.authorId == null ? uid in post.readers : areFriends(post.authorId, uid))
@@ -46,7 +51,7 @@ match /posts/{postId} {
       && (post.video == null || (isPostVideo(post.video) && post.photos.size() == 0))
       && (post.repostOf == null
         ? post.text.size() > 0 || post.photos.size() > 0 || post.video != null
-        : post.repostOf.matches('[A-Za-z0-9-]{1,64}') && post.photos.size() == 0 && post.video == null);
+        : isWritingId(post.repostOf) && post.photos.size() == 0 && post.video == null);
   }
 
   function hasOneAudience(post) {

@@ -1,5 +1,6 @@
-import { formatMoment } from '@haatbaat/domain/dates.js';
+import { formatClock, formatDay } from '@haatbaat/domain/dates.js';
 import { placeOf } from '@haatbaat/domain/friends/place.js';
+import { indianDay } from '@haatbaat/domain/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { space, TOUCH_TARGET } from '../constants/theme.js';
@@ -10,6 +11,11 @@ import { Pill } from './Badge.jsx';
 import { Row, Stack } from './Layout.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
+
+function formatWhen(t, time, now) {
+  const [day, today] = [indianDay(time), indianDay(now)];
+  return day === today ? formatClock(t, time) : formatDay(t, day, today);
+}
 
 export function ExpertBadge({ style }) {
   const t = useT();
@@ -22,26 +28,36 @@ export function AuthorLine({ uid, member, time, compact, after }) {
   const navigation = useNavigation();
   const { now } = useSession();
   const name = member?.name ?? t('common.formerMember');
-  const details = [member && placeOf(t, member), time && formatMoment(t, time, now())].filter(Boolean);
+  const place = member && placeOf(t, member);
+  const when = time && formatWhen(t, time, now());
   return (
     <Row gap="none" align="flex-start">
       <Touchable
-        label={[name, member?.expert && t('common.expert'), ...details].filter(Boolean).join(', ')}
+        label={[name, member?.expert && t('common.expert'), place, when].filter(Boolean).join(', ')}
         disabled={!member}
         onPress={() => navigation.navigate('Member', { uid })}
         style={styles.author}
       >
         <Avatar name={member?.name} photoUrl={member?.photoUrl} size={compact ? 36 : 44} />
         <Stack grow gap="none">
-          <Row wrap gap="none" style={styles.name}>
+          <Row wrap gap="none" style={styles.line}>
             <Text bold color={member ? 'text' : 'secondary'}>
               {name}
             </Text>
             {member?.expert && <ExpertBadge style={styles.badge} />}
           </Row>
-          <Text variant={compact ? 'small' : 'caption'} color="secondary">
-            {details.join(' · ')}
-          </Text>
+          <Row wrap gap="none" align="baseline" style={styles.line}>
+            {place ? (
+              <Text variant="caption" color="secondary">
+                {place}
+              </Text>
+            ) : null}
+            {when ? (
+              <Text variant="small" color="secondary">
+                {when}
+              </Text>
+            ) : null}
+          </Row>
         </Stack>
       </Touchable>
       {after}
@@ -51,6 +67,6 @@ export function AuthorLine({ uid, member, time, compact, after }) {
 
 const styles = StyleSheet.create({
   author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET },
-  name: { columnGap: space.sm },
+  line: { columnGap: space.sm },
   badge: { paddingVertical: 1 },
 });

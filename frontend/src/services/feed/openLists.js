@@ -31,13 +31,19 @@ export const addToLists = (session, post) =>
     ({ key, belongs }) => belongs(post) && session.cache.update(key, (page) => withNewest(page, post)),
   );
 
-export const changeInLists = (session, postId, change) =>
-  inEachList(session, (list) =>
-    list.changeItems((posts) => posts.map((post) => (post.id === postId ? change(post) : post))),
+// A list that would stay the same is left alone, so that it keeps the tag that spares its next download.
+const changeLists = (session, change) =>
+  inEachList(
+    session,
+    ({ items, changeItems }) =>
+      JSON.stringify(change(items)) !== JSON.stringify(items) && changeItems(change),
   );
 
+export const changeInLists = (session, postId, change) =>
+  changeLists(session, (posts) => posts.map((post) => (post.id === postId ? change(post) : post)));
+
 export const dropFromLists = (session, isDropped) =>
-  inEachList(session, (list) => list.changeItems((posts) => posts.filter((post) => !isDropped(post))));
+  changeLists(session, (posts) => posts.filter((post) => !isDropped(post)));
 
 /** Saves a post's card from a list as its own page, so that this opens at once, and offline. */
 export async function savePreview(session, postId) {

@@ -15,7 +15,6 @@ export function withUnsent(post, queued) {
   if (deletion && isPending(deletion)) return null;
   return {
     ...(like && isPending(like) ? withLike(post, like.payload.liked) : post),
-    comments: post.comments + comments.filter(isPending).length,
     commentFailed: !comments.every(isPending),
     failedWrite: [deletion, like].find((item) => item && !isPending(item)),
   };
