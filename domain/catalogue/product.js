@@ -14,7 +14,6 @@ export const MAX_PRODUCTS = 10_000;
 export const MAX_STEP_PRODUCTS = 100;
 export const MAX_IMAGES = 5;
 const MAX_STOCK = 1_000_000;
-export const THUMBNAIL_EDGE = 240;
 export const LOW_STOCK = 10;
 const MAX_PRICE_PAISE = 10_00_000_00;
 
@@ -102,9 +101,3 @@ export const adjustmentSchema = object({
 });
 
 export const TRANSLATED_FIELDS = ['name', 'description', 'dosageNotes'];
-
-/** The languages in which a member would see some of this product in English. */
-export const missingLanguages = (product) =>
-  LANGUAGE_CODES.filter((code) =>
-    TRANSLATED_FIELDS.some((field) => product[field].en && !product[field][code]),
-  );

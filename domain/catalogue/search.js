@@ -3,7 +3,7 @@ import { CROP_IDS, cropsForWord, cropWords } from '../crops/index.js';
 import { remember } from '../remember.js';
 import { searchWords } from '../text/fold.js';
 import { nameKey } from '../text/nameKey.js';
-import { CATEGORY_WORDS, queryWords, slipsAllowed, spellingsOf } from './spelling.js';
+import { CATEGORY_WORDS, productWords, queryWords, slipsAllowed, spellingsOf } from './spelling.js';
 
 export const MAX_QUERY_LENGTH = 80;
 
@@ -13,14 +13,14 @@ const CROPS_A_SLICE = 12;
 
 const BOOST = { name: 4, namedCrops: 4, brand: 2, ingredient: 2, crops: 1, category: 1, packSize: 1 };
 const TEXT_FIELDS = ['name', 'brand', 'ingredient', 'packSize'];
-const AS_BEGUN = { prefix: true };
-const MISSPELT = { fuzzy: slipsAllowed };
+const AS_BEGUN = { prefix: true, processTerm: (word) => word };
+const MISSPELT = { fuzzy: slipsAllowed, processTerm: spellingsOf };
 
 const cropTag = (id) => ({ queries: [id], fields: ['namedCrops', 'crops'] });
 const categoryTag = (id) => ({ queries: [id], fields: ['category'] });
 
 async function indexCards(cards) {
-  const tokenize = remember(searchWords);
+  const tokenize = remember(productWords);
   const cropsNamed = remember(cropsForWord);
   const names = ({ name, englishName }) => (name === englishName ? name : `${name} ${englishName}`);
   const derived = {
@@ -33,7 +33,7 @@ async function indexCards(cards) {
     extractField: (card, field) => derived[field]?.(card) ?? card[field],
     tokenize,
     processTerm: remember(spellingsOf),
-    searchOptions: { boost: BOOST, tokenize: searchWords, processTerm: spellingsOf },
+    searchOptions: { boost: BOOST, tokenize: productWords },
   });
   await index.addAllAsync(cards, { chunkSize: CARDS_A_SLICE });
   return index;
@@ -82,7 +82,7 @@ export async function buildSearch(cards) {
     }
     const asText = (options) => [
       { queries: [word], fields: TEXT_FIELDS, ...options },
-      ...findCategories(word, { ...options, prefix: word.length > 2 }).map(categoryTag),
+      ...(word.length > 2 ? findCategories(word, options) : []).map(categoryTag),
     ];
     yield asText(AS_BEGUN);
     yield findCrops(word, AS_BEGUN).map(cropTag);

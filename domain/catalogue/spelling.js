@@ -14,9 +14,12 @@ const FILLERS = new Set(
   searchWords('for of the and ka ki ke liye का की के लिए નું ની નો ના માટે ਦਾ ਦੀ ਦੇ ਲਈ కోసం'),
 );
 
-/** The words of a query that say something: "kapas ke liye dawai" has two. */
+/** Figures stand apart from letters, so that `45kg` is `45 kg` and `NPK19` is `NPK 19`. */
+export const productWords = (text) => searchWords(text).flatMap((word) => word.match(/\d+|\D+/g));
+
+/** The words of a query that say something: "kapas ke liye dawai" has two, and a lone letter says nothing yet. */
 export function queryWords(query) {
-  const words = searchWords(query);
+  const words = productWords(query).filter((word) => !/^\D$/.test(word));
   const telling = words.filter((word) => !FILLERS.has(word));
   return telling.length > 0 ? telling : words;
 }

@@ -2,24 +2,17 @@ import { cardsIn, EMPTY_COPY, searchIn } from '@haatbaat/domain/catalogue/copy.j
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useT } from '../i18n/language.js';
 import { catalogueCopy } from '../services/catalogue/resources.js';
-import { useOnline } from './useNetwork.js';
+import { useRefreshWhile } from './useRefreshWhile.js';
 import { useSaved } from './useSaved.js';
 
 /** useSaved for the catalogue, with its `cards` in the shop's order and in `cardsById`. */
 export function useCatalogue() {
   const { language } = useT();
-  const online = useOnline();
   const saved = useSaved(catalogueCopy(language));
-  const { data: copy, refreshing, error, refresh } = saved;
+  const copy = saved.data;
 
   // A large catalogue comes in several replies, each of which is saved and shown as it arrives.
-  const unfinished = Boolean(copy) && (copy.more || copy.language !== language);
-  useEffect(() => {
-    if (unfinished && !refreshing && !error) refresh();
-  }, [unfinished, refreshing, error, refresh]);
-  useEffect(() => {
-    if (unfinished && online) refresh();
-  }, [unfinished, online, refresh]);
+  useRefreshWhile(Boolean(copy) && (copy.more || copy.language !== language), saved);
 
   return { ...saved, ...cardsIn(copy ?? EMPTY_COPY) };
 }

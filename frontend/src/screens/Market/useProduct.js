@@ -1,6 +1,7 @@
 import { packSizesOf } from '@haatbaat/domain/catalogue/cards.js';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useCatalogue } from '../../hooks/useCatalogue.js';
+import { useRefreshWhile } from '../../hooks/useRefreshWhile.js';
 import { useSaved } from '../../hooks/useSaved.js';
 import { useT } from '../../i18n/language.js';
 import { productDetails } from '../../services/catalogue/resources.js';
@@ -20,16 +21,12 @@ export function useProduct(productId) {
   const current = listKnows && catalogue.savedAt > details.savedAt ? listed : (details.data ?? listed);
   const card = current ?? details.data;
 
-  const listIsBehind = listKnows && offerOf(current) !== offerOf(listed);
-  const { refresh: refreshList, cards } = catalogue;
-  useEffect(() => {
-    if (listIsBehind) refreshList();
-  }, [listIsBehind, refreshList]);
+  useRefreshWhile(listKnows && offerOf(current) !== offerOf(listed), catalogue);
 
   return {
     card,
     details,
     retired: !current || current.active === false,
-    sizes: useMemo(() => (card ? packSizesOf(card, cards) : []), [card, cards]),
+    sizes: useMemo(() => (card ? packSizesOf(card, catalogue.cards) : []), [card, catalogue.cards]),
   };
 }
