@@ -61,7 +61,7 @@ test('check 5: another member upvotes a question twice, and its score goes 1, th
   await stored(`questions/${questionId}`, 'score').toBe(0);
 
   await button(page, 'Listen').click();
-  await expect(shown(page, /no voice/)).toBeVisible();
+  await expect(shown(page, 'This phone has no English voice.')).toBeVisible();
 });
 
 test('check 6: an expert answers after a member, and is listed first with a badge', async ({

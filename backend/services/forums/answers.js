@@ -57,7 +57,8 @@ export async function answerQuestion(context, { uid, role }, { id, seenUntil, ..
     await checkAnswer(context, question, answer);
     await createdFirst(stored.ref.create(answer));
   }
-  await settleQuestion(context, asked.id, () => ({
+  await settleQuestion(context, asked.id, ({ skippedBy }) => ({
+    skippedBy: skippedBy.filter((other) => other !== uid),
     activeAt: new Date(time),
     ...(!isFollowUp && { unread: true }),
   }));
