@@ -1,4 +1,5 @@
 import { createStandardForums } from '@haatbaat/backend/services/forums/manage.js';
+import { POSTING_LIMIT } from '@haatbaat/domain/posting.js';
 import { button, expect, field, openTab, relaunchOffline, shown, test } from '../support/e2e.js';
 import {
   addAnswer,
@@ -117,7 +118,7 @@ test('check 6: an expert answers after a member, and is listed first with a badg
   await expect(page).toHaveURL(new RegExp(product.id));
 });
 
-test('a question written offline outlives restarts, is sent once, and leaves its answers when deleted', async ({
+test('a question written offline outlives restarts and a refusal, is sent once, and leaves its answers when deleted', async ({
   backend,
   newMember,
 }) => {
@@ -133,6 +134,7 @@ test('a question written offline outlives restarts, is sent once, and leaves its
     await addQuestion(backend, neighbour.uid, { cropTag: 'barley', title: answered }),
   );
   const title = 'The ears are full of black powder';
+  const question = page.getByRole('region', { name: 'Question' });
 
   await openTab(page, 'Forums');
   await button(page, 'Ask an expert').click();
@@ -154,17 +156,27 @@ test('a question written offline outlives restarts, is sent once, and leaves its
   await expect(shown(page, 'Waiting for internet')).toBeVisible();
   await relaunchOffline(page, '/forums');
   await expect(questionCard(page, title)).toContainText('Not sent yet');
+  const limit = backend.db.doc(`rateLimits/${uid}_forums.ask`);
+  await limit.set({ count: POSTING_LIMIT.max, deleteAt: new Date(Date.now() + POSTING_LIMIT.per) });
   await page.context().setOffline(false);
+  await questionCard(page, title).click();
+  await expect(question).toContainText('That was too many tries.');
+  await limit.delete();
+  await button(question, 'Retry').click();
+  await button(page, 'Back').click();
+  await button(page, 'Ask an expert').click();
+  await expect(field(page, 'Title')).toHaveValue('');
+  await button(page, 'Back').click();
   await button(page, 'My questions').click();
   await expect(questionCard(page, title)).toContainText('Waiting for expert');
 
   const { docs } = await backend.db.collection('questions').where('authorId', '==', uid).get();
-  expect(docs.map((question) => question.get('body'))).toEqual(['It began last week.']);
+  expect(docs.map((stored) => stored.get('body'))).toEqual(['It began last week.']);
   expect((await fetch(docs[0].get('photoUrl'))).status).toBe(200);
 
   await addAnswer(backend, helper.uid, docs[0].id, { body: 'That is smut. Use treated seed next time.' });
   await questionCard(page, title).click();
-  await button(page.getByRole('region', { name: 'Question' }), 'More options').click();
+  await button(question, 'More options').click();
   await button(page.getByRole('dialog', { name: 'More options' }), 'Delete').click();
   await button(page.getByRole('dialog', { name: 'Delete this for good?' }), 'Delete').click();
   await expect(shown(page, 'No questions yet')).toBeVisible();

@@ -5,7 +5,7 @@ import { deleteAnswer } from './answers.js';
 import { removeUploads } from './documents.js';
 import { readGroupIds, setMembership } from './memberships.js';
 import { settleQuestion } from './standing.js';
-import { storeVote } from './votes.js';
+import { withdrawVote } from './votes.js';
 
 const nameless = ({ body }) => ({ ...NO_CONTENT, body, authorId: null });
 
@@ -18,7 +18,7 @@ export async function eraseMember(context, uid) {
   const questions = db.collection('questions');
 
   await forEach(db.collection('votes').where('userId', '==', uid), (vote) =>
-    storeVote(context, { ...vote.data(), value: 0 }),
+    withdrawVote(context, vote.data()),
   );
   await forEach(db.collection('answers').where('authorId', '==', uid), async (answer) => {
     if (!answer.get('body')) return deleteAnswer(context, uid, { answerId: answer.id });

@@ -36,11 +36,12 @@ async function withSomeWord(context, wishes, required) {
   return (await Promise.all(wishes.map(lookUp))).flat();
 }
 
-/** The best first: by words matched, then language, then how far the answers can be trusted. */
+/** The best first: by words matched, language and crop, and then by how far the answers can be trusted. */
 async function rank(context, uid, found, { wishes, language }) {
   const meritOf = (question) => [
     countMatches(wishes, question.get('terms')),
     question.get('language') === language,
+    wishes.some(({ close }) => close.includes(cropTerm(question.get('cropTag')))),
     question.get('expertAnswered'),
     Boolean(question.get('acceptedAnswerId')),
     question.get('score'),

@@ -20,6 +20,12 @@ export function storeVote({ db }, vote) {
   });
 }
 
+/** A vote that landed while its answer was being deleted has no score left to change. */
+export async function withdrawVote(context, vote) {
+  const target = await targetOf(context.db, vote).get();
+  await (target.exists ? storeVote(context, { ...vote, value: 0 }) : voteOf(context.db, vote).delete());
+}
+
 /** Takes a `voteSchema`. */
 export async function castVote(context, uid, vote) {
   const { db } = context;

@@ -6,7 +6,8 @@ import { MyQuestionsScreen } from '../screens/Forums/MyQuestionsScreen.jsx';
 import { QuestionScreen } from '../screens/Forums/QuestionScreen.jsx';
 import { QueueQuestionScreen } from '../screens/Forums/QueueQuestionScreen.jsx';
 import { useUnreadAnswerCount } from '../screens/Forums/useOwnQuestions.js';
-import { markSenders, undoRefusedMarks } from '../services/forums/marks.js';
+import { markSenders } from '../services/forums/marks.js';
+import { announceRefusals } from '../services/forums/refusals.js';
 import { writingSenders } from '../services/forums/writing.js';
 
 export default {
@@ -24,5 +25,5 @@ export default {
     },
   },
   senders: { ...writingSenders, ...markSenders },
-  start: undoRefusedMarks,
+  start: announceRefusals,
 };

@@ -9,6 +9,7 @@ import { space } from '../../constants/theme.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { Fact } from './Fact.jsx';
+import { WrittenText } from './WrittenText.jsx';
 
 /** The first of these that holds is the one thing that a card says about its question. */
 const STATUSES = [
@@ -57,9 +58,13 @@ export function QuestionCard({ question, inQueue, onPress }) {
           {thumbUrl && <Image source={thumbUrl} alt="" style={StyleSheet.absoluteFill} />}
         </GroupPicture>
         <Stack grow gap="none">
-          <Text bold color={question.deleted ? 'secondary' : 'text'}>
+          <WrittenText
+            bold
+            language={question.deleted ? t.language : language}
+            color={question.deleted ? 'secondary' : 'text'}
+          >
             {title}
-          </Text>
+          </WrittenText>
           <Text variant="small" color="secondary">
             {details}
           </Text>

@@ -7,6 +7,7 @@ import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { Votes } from './Votes.jsx';
 import { MenuButton, WritingContent } from './Writing.jsx';
+import { WrittenText } from './WrittenText.jsx';
 
 function Tags({ question: { cropTag, problem } }) {
   const t = useT();
@@ -59,9 +60,9 @@ export function QuestionPanel({ question, followUps, asker, onVote, onMenu }) {
         time={question.createdAt}
         after={<MenuButton writing={question} onPress={() => onMenu('question', question)} />}
       />
-      <Text selectable role="heading" variant="heading">
+      <WrittenText bold selectable language={question.language} role="heading" variant="heading">
         {question.title}
-      </Text>
+      </WrittenText>
       <Tags question={question} />
       <WritingContent writing={question} />
       {followUps.map((followUp) => (

@@ -5,7 +5,7 @@ import { colors, space } from '../../constants/theme.js';
 import { useMember } from '../../hooks/useMember.js';
 import { useSaved } from '../../hooks/useSaved.js';
 import { useT } from '../../i18n/language.js';
-import { atAGlance, expertQueue, ownQuestions } from '../../services/forums/resources.js';
+import { atAGlance, expertQueue, ownQuestions, QUEUES } from '../../services/forums/resources.js';
 import { QuestionCard } from './QuestionCard.jsx';
 import { useWithUnsent } from './useOwnQuestions.js';
 
@@ -31,14 +31,20 @@ function AskBanner({ onPress }) {
 
 function QueueLink({ onPress }) {
   const t = useT();
-  const own = useSaved(expertQueue('own')).data?.total ?? 0;
-  const general = useSaved(expertQueue('general')).data?.total ?? 0;
+  const totals = {
+    own: useSaved(expertQueue('own')).data?.total,
+    general: useSaved(expertQueue('general')).data?.total,
+  };
+  const hint = QUEUES.filter((queue) => totals[queue] > 0)
+    .map((queue) => `${t(`forums.queue.${queue}`)}: ${totals[queue]}`)
+    .join(' · ');
   return (
     <LinkRow
       icon="ribbon"
       tone="info"
       title={t('forums.queue.title')}
-      badge={own + general}
+      hint={hint}
+      badge={totals.own}
       onPress={onPress}
     />
   );

@@ -24,12 +24,16 @@ export function Thread({ thread, notice, sendLabel, otherActions, onSent }) {
     return (
       <Screen footer={otherActions}>
         {isGone ? <ErrorState error={paged.error} /> : <SavedView saved={paged} />}
+        {thread.unsent.map((answer) => (
+          <AnswerCard key={answer.id} answer={answer} author={profile} />
+        ))}
       </Screen>
     );
   }
 
   function confirmSent() {
     if (!online) toast(t('common.savedForLater'));
+    else if (!onSent) toast(t('common.sending'), { tone: 'info' });
     onSent?.();
   }
   const isOpen = !question.queued && !question.deleted && !question.hidden;

@@ -1,8 +1,9 @@
 // The parts that a question, a follow-up and an answer share. One that is `queued` has its files on the phone.
+import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton, PendingWrite, Text, Touchable } from '../../components/index.js';
+import { IconButton, PendingWrite, Touchable } from '../../components/index.js';
 import { PhotoViewer } from '../../components/PhotoViewer.jsx';
 import { VoicePlayer } from '../../components/VoicePlayer.jsx';
 import { colors, radius, space } from '../../constants/theme.js';
@@ -11,6 +12,7 @@ import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { discardWriting } from '../../services/forums/writing.js';
 import { confirm } from '../../stores/feedback.js';
+import { WrittenText } from './WrittenText.jsx';
 
 function Photo({ url, thumbUrl }) {
   const t = useT();
@@ -28,6 +30,7 @@ function Photo({ url, thumbUrl }) {
 export function WritingContent({ writing }) {
   const t = useT();
   const session = useSession();
+  const navigation = useNavigation();
   const { body, photo, voice, thumbUrl, voiceSec, queued } = writing;
   const [keptPhoto, keptVoice] = [useKeptUri(photo), useKeptUri(voice)];
   const photoUrl = queued ? keptPhoto : writing.photoUrl;
@@ -40,12 +43,18 @@ export function WritingContent({ writing }) {
       icon: 'trash-outline',
       danger: true,
     };
-    if (await confirm(question)) await discardWriting(session, queued);
+    if (!(await confirm(question))) return;
+    if (queued.kind === 'question') navigation.goBack();
+    await discardWriting(session, queued);
   }
   return (
     <>
       {voiceUrl && <VoicePlayer key={voiceUrl} uri={voiceUrl} durationSec={voice?.durationSec ?? voiceSec} />}
-      {body ? <Text selectable>{body}</Text> : null}
+      {body ? (
+        <WrittenText selectable language={writing.language}>
+          {body}
+        </WrittenText>
+      ) : null}
       {photoUrl && <Photo url={photoUrl} thumbUrl={queued ? undefined : thumbUrl} />}
       <PendingWrite item={queued} onDiscard={discard} />
     </>

@@ -1,16 +1,14 @@
 import { voteAfterPress, withVote } from '@haatbaat/domain/forums/votes.js';
-import { SECOND } from '@haatbaat/domain/time.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useCached } from '../../hooks/useCached.js';
 import { usePaged } from '../../hooks/usePaged.js';
+import { usePolling } from '../../hooks/usePolling.js';
 import { useQueued } from '../../hooks/useQueued.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { acceptAnswer, castVote, markRead } from '../../services/forums/marks.js';
 import { ownQuestions, thread } from '../../services/forums/resources.js';
-
-const LOOK_AGAIN_AFTER = 30 * SECOND;
 
 /** Votes show at once. The screen remembers them too, since only the first page of answers is saved. */
 function useVotes(questionId) {
@@ -32,9 +30,9 @@ function useVotes(questionId) {
 }
 
 /** An asker who stays on their question sees the answer arrive, and it stops being news. */
-function useAskersWatch({ data, refresh }, isAsker) {
+function useAskersWatch(paged, isAsker) {
   const session = useSession();
-  const { id, waitingSince } = data?.question ?? {};
+  const { id, waitingSince } = paged.data?.question ?? {};
   const inView = useIsFocused() && isAsker;
   const isNews = useCached(ownQuestions.key)?.value.items.some((own) => own.id === id && own.unread);
 
@@ -42,14 +40,7 @@ function useAskersWatch({ data, refresh }, isAsker) {
     if (inView && isNews) markRead(session, id);
   }, [session, inView, isNews, id]);
 
-  useEffect(() => {
-    if (!inView || !waitingSince) return undefined;
-    const timer = setInterval(() => {
-      const { online, inForeground } = session.connection.store.getState();
-      if (online && inForeground) refresh();
-    }, LOOK_AGAIN_AFTER);
-    return () => clearInterval(timer);
-  }, [session, inView, waitingSince, refresh]);
+  usePolling(paged, isAsker && waitingSince);
 }
 
 /** A question with its follow-ups and answers, and everything about it that the member has not sent yet. */
@@ -82,6 +73,7 @@ export function useThread(questionId) {
     paged,
     question,
     isAsker,
+    unsent,
     followUps: isAsker ? [...followUps, ...unsent] : followUps,
     answers: [...(isAsker ? [] : unsent), ...paged.items.map(counted)],
     acceptedId: unsentChoice ? unsentChoice.payload.answerId : stored?.acceptedAnswerId,

@@ -1,6 +1,5 @@
 // What takes one tap: a vote, the answer that worked, an expert's skip. Each is queued as a wanted state.
 import { withVote } from '@haatbaat/domain/forums/votes.js';
-import { toastError } from '../../stores/feedback.js';
 import { sendMembership } from './groups.js';
 import { dropFromList, expertQueue, ownQuestions, QUEUES, threadKey } from './resources.js';
 
@@ -54,15 +53,3 @@ export const markSenders = {
   skipQuestion: sendPass('forums.skip'),
   closeFollowUp: sendPass('forums.closeFollowUp'),
 };
-
-/** A refused tap holds nothing worth keeping, so it is undone with the reason in a toast. */
-export function undoRefusedMarks({ queue }) {
-  function undo() {
-    const refused = queue.items().find(({ kind, state }) => state === 'failed' && kind in markSenders);
-    if (!refused) return;
-    toastError(refused.error);
-    queue.discard(refused.id);
-  }
-  undo();
-  return queue.store.subscribe(undo);
-}

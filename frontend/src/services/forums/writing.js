@@ -1,5 +1,6 @@
 // Questions and answers wait in the queue with their kept photo and recording.
-import { UNREACHABLE } from '@haatbaat/domain/errors.js';
+import { isPassing, UNREACHABLE } from '@haatbaat/domain/errors.js';
+import { uploadsOf } from '@haatbaat/domain/forums/writing.js';
 import { MAX_VOICE_SECONDS } from '@haatbaat/domain/media/voice.js';
 import { dropFile, uploadFile } from '../session/uploads.js';
 import { leaveQueues } from './marks.js';
@@ -25,9 +26,13 @@ export async function askQuestion(session, question) {
 export const answerQuestion = (session, answer) =>
   session.queue.add({ id: session.newId(), kind: 'answer', lane: answer.questionId, payload: answer });
 
-export async function discardWriting(session, { id, payload }) {
+export async function discardWriting(session, { id, payload, error }) {
   await session.queue.discard(id);
   await dropFiles(session, payload);
+  // After a fault of the server's, the writing may have been stored all the same.
+  for (const url of isPassing(error) ? [] : uploadsOf(payload)) {
+    await session.queue.add({ id: url, kind: 'removeUpload', payload: { url } });
+  }
 }
 
 export async function deleteQuestion(session, questionId) {
