@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 import { addresses } from './dev/environment.js';
 import { launchOptions } from './test/support/chromium.js';
 
+const EMPTIES_THE_DATABASE = /console\.spec\.js$/;
+
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/support/e2eSetup.js',
@@ -18,4 +20,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions,
   },
+  projects: [
+    { name: 'app', testIgnore: EMPTIES_THE_DATABASE },
+    // Playwright starts a project that has dependencies only when all that have none are over. Depending
+    // on this empty one puts the last journey last, and a --grep for it does not pull the others in.
+    { name: 'barrier', testMatch: [] },
+    { name: 'last', testMatch: EMPTIES_THE_DATABASE, dependencies: ['barrier'] },
+  ],
 });

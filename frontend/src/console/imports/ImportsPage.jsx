@@ -1,0 +1,49 @@
+import { templateFor } from '@haatbaat/domain/imports/csv.js';
+import { useState } from 'react';
+import { useT } from '../../i18n/language.js';
+import { useParams } from '../hooks/useParams.js';
+import { useLookup } from '../hooks/useServer.js';
+import { downloadCsv } from '../kit/download.js';
+import { Action, Loaded, Page, Panel, Tabs } from '../kit/index.js';
+import { wordedOptions } from '../kit/options.js';
+import { FileDrop } from './FileDrop.jsx';
+import { KINDS } from './kinds.js';
+import { Review } from './Review.jsx';
+
+const KIND_NAMES = Object.keys(KINDS);
+
+function Flow({ kind }) {
+  const [file, setFile] = useState(null);
+  const matches = useLookup('districtMatches');
+  if (!file) return <FileDrop kind={kind} onFile={setFile} />;
+  return (
+    <Loaded query={matches}>
+      {(savedMatches) => (
+        <Review kind={kind} file={file} savedMatches={savedMatches} onLeave={() => setFile(null)} />
+      )}
+    </Loaded>
+  );
+}
+
+export function ImportsPage() {
+  const t = useT();
+  const [{ kind }, set] = useParams({ kind: KIND_NAMES });
+  const downloadTemplate = () => downloadCsv(`${kind}-template`, templateFor(KINDS[kind].columns));
+  return (
+    <Page
+      name="imports"
+      actions={
+        <Action icon="download-outline" label={t('console.imports.template')} onPress={downloadTemplate} />
+      }
+    >
+      <Panel grow>
+        <Tabs
+          options={wordedOptions(t, 'console.imports.kinds', KIND_NAMES)}
+          value={kind}
+          onChange={(chosen) => set({ kind: chosen })}
+        />
+        <Flow key={kind} kind={KINDS[kind]} />
+      </Panel>
+    </Page>
+  );
+}

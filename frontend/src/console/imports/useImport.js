@@ -1,0 +1,73 @@
+import { addCounts, NO_COUNTS, runSteps } from '@haatbaat/domain/imports/steps.js';
+import { indianDay } from '@haatbaat/domain/time.js';
+import { useQuery } from '@tanstack/react-query';
+import { useDeferredValue, useId, useMemo, useState } from 'react';
+import { useAction } from '../../hooks/useAction.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useLeaveWarning } from '../hooks/useLeaveWarning.js';
+import { useAsk, useSend } from '../hooks/useServer.js';
+import { checkFile, NO_CHOICES } from './checkFile.js';
+
+// As many requests as a browser keeps open to one host.
+const LANES = 6;
+
+/** A preview changes nothing, so its steps can go side by side. */
+async function previewSteps(steps, preview) {
+  const lanes = Array.from({ length: LANES }, (_, lane) =>
+    steps.filter((_step, index) => index % LANES === lane),
+  );
+  return (await Promise.all(lanes.map((lane) => runSteps(lane, preview)))).reduce(addCounts, NO_COUNTS);
+}
+
+/** One file on its way from being read to being published. */
+export function useImport({ kind, file, savedMatches }) {
+  const [ask, send] = [useAsk(), useSend()];
+  const today = indianDay(useNow());
+  const [choices, setChoices] = useState(NO_CHOICES);
+  const [progress, setProgress] = useState(0);
+  const [published, setPublished] = useState(null);
+
+  // A tick shows at once, and the file is read again behind it.
+  const readWith = useDeferredValue(choices);
+  const checked = useMemo(
+    () => checkFile({ kind, file, choices: readWith, savedMatches, today }),
+    [kind, file, readWith, savedMatches, today],
+  );
+
+  const preview = useQuery({
+    queryKey: ['preview', useId(), readWith, savedMatches],
+    queryFn: ({ signal }) =>
+      previewSteps(kind.steps(checked.ready), (rows) => {
+        signal.throwIfAborted();
+        return ask(kind.previewRoute, { rows });
+      }),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  const publishing = useAction(
+    async () => {
+      setProgress(0);
+      if (choices.matched.length > 0) await send('matchDistricts', { matches: choices.matched });
+      const publishStep = (rows) => ask(kind.publishRoute, { rows, source: file.name });
+      setPublished(
+        await runSteps(kind.steps(checked.ready), publishStep, ({ done, total }) =>
+          setProgress(done / total),
+        ),
+      );
+    },
+    { onError: () => preview.refetch() },
+  );
+  useLeaveWarning(publishing.busy);
+
+  return {
+    checked,
+    choices,
+    choose: (changes) => setChoices({ ...choices, ...changes }),
+    preview,
+    canPublish: readWith === choices && checked.ready.length > 0,
+    publishing,
+    progress,
+    published,
+  };
+}

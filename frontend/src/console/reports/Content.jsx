@@ -1,0 +1,26 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import { Stack, Text } from '../../components/index.js';
+import { VideoPlayer } from '../../components/VideoPlayer.jsx';
+import { VoicePlayer } from '../../components/VoicePlayer.jsx';
+import { colors, radius, space } from '../../constants/theme.js';
+
+/** What a member wrote, showed or said, in full. */
+export function Content({ title, text, photoUrls, videoUrl, voiceUrl }) {
+  return (
+    <Stack gap="sm" style={styles.quote}>
+      {title ? <Text bold>{title}</Text> : null}
+      {text ? <Text color="body">{text}</Text> : null}
+      {photoUrls.map((url) => (
+        <Image key={url} source={url} alt="" contentFit="contain" style={styles.photo} />
+      ))}
+      {videoUrl && <VideoPlayer uri={videoUrl} />}
+      {voiceUrl && <VoicePlayer uri={voiceUrl} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  quote: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.page },
+  photo: { aspectRatio: 4 / 3 },
+});
