@@ -23,8 +23,8 @@ function useScreenForCall(inCall) {
 /** The call, over whatever screen or sheet is open. */
 export function CallOverlay() {
   const t = useT();
-  const { call, minimised, minimise } = useSwitchboard();
-  useScreenForCall(Boolean(call));
+  const { call, inCall, minimised, minimise } = useSwitchboard();
+  useScreenForCall(inCall);
   if (!call || minimised) return null;
 
   const screen = <CallScreen call={call} onMinimise={minimise} />;

@@ -7,7 +7,7 @@ import { useT } from '../../i18n/language.js';
 import { openPermissionSettings } from '../../services/device/permissionSettings';
 import { CallControls } from './CallControls.jsx';
 import { CallPicture } from './CallPicture';
-import { usePeer, useStatusText } from './useCall.js';
+import { usePeerCard, useStatusText } from './useCall.js';
 
 function Status({ call, running }) {
   return (
@@ -56,7 +56,7 @@ export function CallScreen({ call, onMinimise }) {
   const { top, bottom } = useSafeAreaInsets();
   const state = useStore(call.store);
   const { phase, video, camera, facing, peerCamera, peerVideo } = state;
-  const { name, photoUrl } = usePeer(state.peerId) ?? {};
+  const { name, photoUrl } = usePeerCard(state.peerId);
   const seen = phase === 'connected' && peerCamera && peerVideo;
 
   return (
@@ -76,7 +76,7 @@ export function CallScreen({ call, onMinimise }) {
             <>
               <Avatar name={name} photoUrl={photoUrl} size={camera ? 72 : 112} />
               <Text center role="heading" variant="title" color="onForest">
-                {name}
+                {name ?? t('common.loading')}
               </Text>
               <Text center color="onForestSoft">
                 {t(video ? 'calls.video' : 'calls.voice')}
@@ -127,6 +127,8 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     width: 90,
     height: 120,
+    borderWidth: 2,
+    borderColor: colors.white,
     overflow: 'hidden',
     borderRadius: radius.control,
     backgroundColor: colors.black,

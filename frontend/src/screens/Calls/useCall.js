@@ -1,12 +1,14 @@
 import { formatDuration } from '@haatbaat/domain/dates.js';
 import { SECOND } from '@haatbaat/domain/time.js';
 import { useStore } from 'zustand';
+import { useCached } from '../../hooks/useCached.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { switchboardOf } from '../../services/calls/switchboard.js';
 import { chatOf } from '../../services/chat/index.js';
 import { explainError } from '../../services/device/explainError.js';
+import { ownPeople } from '../../services/friends/people.js';
 
 /** `{ call, minimised }`, with the switchboard's actions. */
 export function useSwitchboard() {
@@ -25,6 +27,12 @@ export const outcomeText = (t, outcome, outgoing) =>
 
 /** The other person as chat knows them, or undefined until it does. */
 export const usePeer = (peerId) => useStore(chatOf(useSession()).store, ({ people }) => people[peerId]);
+
+/** A friend's first call rings before chat has fetched them, so the saved friends stand in. */
+export function usePeerCard(peerId) {
+  const friend = useCached(ownPeople.key)?.value.people.find(({ uid }) => uid === peerId);
+  return usePeer(peerId) ?? friend ?? {};
+}
 
 /** "Ringing…", "3:07" or how it ended. */
 export function useStatusText(call) {

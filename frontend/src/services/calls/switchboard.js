@@ -22,7 +22,7 @@ function timeOnScreen({ outcome, outgoing, error }) {
 function createSwitchboard(session) {
   const chat = chatOf(session);
   const line = createLine(chat);
-  const store = createStore(() => ({ call: null, minimised: false }));
+  const store = createStore(() => ({ call: null, inCall: false, minimised: false }));
   const [taken, noted] = [new Set(), new Set()];
   let records = [];
   let going = null;
@@ -32,9 +32,10 @@ function createSwitchboard(session) {
   function show(call, state, before) {
     if (state.callId) taken.add(state.callId);
     if (state.phase === before.phase) return;
-    if (before.phase === 'preparing') store.setState({ call, minimised: false });
+    if (before.phase === 'preparing') store.setState({ call, inCall: true, minimised: false });
     if (state.phase === 'over') {
       going = null;
+      store.setState({ inCall: false });
       const time = timeOnScreen(state);
       if (time === 0) dismiss(call);
       else if (time < Infinity) setTimeout(() => dismiss(call), time);
@@ -77,7 +78,7 @@ function createSwitchboard(session) {
   return {
     store,
     restore,
-    minimise: () => store.setState({ minimised: true }),
+    minimise: () => store.setState(going ? { minimised: true } : { call: null }),
     dismiss: () => store.setState({ call: null }),
 
     /** Takes `{ peerId, video }`. It fails if no call could start, as without the microphone. */

@@ -1,4 +1,6 @@
 // What a call needs from the phone. It is reached only through loadCallKit.
+import { RING_TIME } from '@haatbaat/domain/calls/rules.js';
+import { SECOND } from '@haatbaat/domain/time.js';
 import InCallManager from 'react-native-incall-manager';
 
 export { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
@@ -10,7 +12,7 @@ export const releaseStream = (stream) => stream.release();
 
 export const sound = {
   hasSpeakerSwitch: true,
-  ring: () => InCallManager.startRingtone('_DEFAULT_', BUZZ_AND_REST),
+  ring: () => InCallManager.startRingtone('_DEFAULT_', BUZZ_AND_REST, 'default', RING_TIME / SECOND),
 
   /** Routes sound for talking, and darkens the screen at the ear. */
   begin({ video }) {
