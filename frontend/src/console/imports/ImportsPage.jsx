@@ -12,17 +12,19 @@ import { Review } from './Review.jsx';
 
 const KIND_NAMES = Object.keys(KINDS);
 
-function Flow({ kind }) {
-  const [file, setFile] = useState(null);
-  const matches = useLookup('districtMatches');
-  if (!file) return <FileDrop kind={kind} onFile={setFile} />;
+/** Looks the matches up for each file, so that those made for the last one count. */
+function ReviewWithMatches(props) {
   return (
-    <Loaded query={matches}>
-      {(savedMatches) => (
-        <Review kind={kind} file={file} savedMatches={savedMatches} onLeave={() => setFile(null)} />
-      )}
+    <Loaded query={useLookup('districtMatches')}>
+      {(matches) => <Review savedMatches={matches} {...props} />}
     </Loaded>
   );
+}
+
+function Flow({ kind }) {
+  const [file, setFile] = useState(null);
+  if (!file) return <FileDrop kind={kind} onFile={setFile} />;
+  return <ReviewWithMatches kind={kind} file={file} onLeave={() => setFile(null)} />;
 }
 
 export function ImportsPage() {

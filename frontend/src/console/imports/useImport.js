@@ -5,7 +5,7 @@ import { useDeferredValue, useId, useMemo, useState } from 'react';
 import { useAction } from '../../hooks/useAction.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useLeaveWarning } from '../hooks/useLeaveWarning.js';
-import { useAsk, useSend } from '../hooks/useServer.js';
+import { useAsk } from '../hooks/useServer.js';
 import { checkFile, NO_CHOICES } from './checkFile.js';
 
 // As many requests as a browser keeps open to one host.
@@ -21,7 +21,7 @@ async function previewSteps(steps, preview) {
 
 /** One file on its way from being read to being published. */
 export function useImport({ kind, file, savedMatches }) {
-  const [ask, send] = [useAsk(), useSend()];
+  const ask = useAsk();
   const today = indianDay(useNow());
   const [choices, setChoices] = useState(NO_CHOICES);
   const [progress, setProgress] = useState(0);
@@ -48,7 +48,7 @@ export function useImport({ kind, file, savedMatches }) {
   const publishing = useAction(
     async () => {
       setProgress(0);
-      if (choices.matched.length > 0) await send('matchDistricts', { matches: choices.matched });
+      if (choices.matched.length > 0) await ask('matchDistricts', { matches: choices.matched });
       const publishStep = (rows) => ask(kind.publishRoute, { rows, source: file.name });
       setPublished(
         await runSteps(kind.steps(checked.ready), publishStep, ({ done, total }) =>

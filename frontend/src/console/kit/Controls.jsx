@@ -36,7 +36,7 @@ function Control({ as: Element, label, hideLabel, hint, error, grow, width, valu
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={value ?? ''}
-        onChange={(event) => onChange(event.target.value)}
+        onChange={(event) => onChange(event.target.value, event.nativeEvent)}
         style={props.disabled ? { ...look, backgroundColor: colors.hairline } : look}
         {...props}
       />
@@ -89,11 +89,12 @@ export function SearchInput({ label, value = '', onSearch, width = 300 }) {
   );
 }
 
-export function Checkbox({ label, hideLabel, value, onChange }) {
+export function Checkbox({ label, hideLabel, value, onChange, autoFocus }) {
   return (
     <label style={tickRow} onClick={(event) => event.stopPropagation()}>
       <input
         type="checkbox"
+        autoFocus={autoFocus}
         aria-label={label}
         checked={Boolean(value)}
         onChange={(event) => onChange(event.target.checked)}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ErrorNotice, Notice, Text } from '../../components/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useT } from '../../i18n/language.js';
@@ -14,6 +14,12 @@ export function FormDialog({ form, submit, onClose, children, ...dialog }) {
   const changed = form.values !== firstValues;
   useLeaveWarning(changed);
   const close = () => (changed ? setAsking(true) : onClose());
+
+  // A fault may be below the fold.
+  const fields = useRef();
+  useEffect(() => {
+    if (form.hasFaults && !form.busy) fields.current.querySelector('[aria-invalid=true]')?.focus();
+  }, [form.hasFaults, form.busy]);
 
   function onSubmit(event) {
     event.preventDefault();
@@ -41,7 +47,7 @@ export function FormDialog({ form, submit, onClose, children, ...dialog }) {
   };
   return (
     <Dialog onClose={close} {...dialog} {...(asking ? question : usual)}>
-      <form noValidate onSubmit={onSubmit} style={{ display: 'contents' }}>
+      <form ref={fields} noValidate onSubmit={onSubmit} style={{ display: 'contents' }}>
         {children}
         <input type="submit" hidden />
       </form>

@@ -22,19 +22,24 @@ export function LanguageMarks({ texts }) {
   const t = useT();
   const words = missingLanguagesText(t, texts);
   const share = `${LANGUAGES.length - missingIn(texts).length}/${LANGUAGES.length}`;
-  if (!words) return <Pill tone="good" icon="checkmark" label={share} />;
   return (
-    <span role="img" aria-label={words} title={words} style={{ display: 'flex' }}>
-      <Pill tone="warn" icon="alert-circle-outline" label={share} />
+    <span role="img" aria-label={words ?? share} title={words} style={{ display: 'flex' }}>
+      <Pill
+        tone={words ? 'warn' : 'good'}
+        icon={words ? 'alert-circle-outline' : 'checkmark'}
+        label={share}
+      />
     </span>
   );
 }
 
 /** The form's texts that have one value a language, as `{ name, label, rows? }`, a language at a time. */
-export function LanguageFields({ form, fields }) {
+export function LanguageFields({ form, fields, autoFocus = true }) {
   const t = useT();
-  const [language, setLanguage] = useState('en');
   const texts = fields.map(({ name }) => form.values[name]);
+  const [language, setLanguage] = useState(
+    LANGUAGE_OPTIONS.find(({ value }) => texts[0]?.[value])?.value ?? 'en',
+  );
 
   function markOf(code) {
     if (fields.some(({ name }) => form.field(`${name}.${code}`).error))
@@ -53,10 +58,11 @@ export function LanguageFields({ form, fields }) {
     <Stack gap="none" style={styles.frame}>
       <Tabs options={tabs} value={language} onChange={setLanguage} />
       <Stack style={styles.fields}>
-        {fields.map(({ name, label, rows }) => (
+        {fields.map(({ name, label, rows }, index) => (
           <Input
             key={`${name}.${language}`}
             lang={language}
+            autoFocus={autoFocus && index === 0}
             label={`${label} (${languageName})`}
             rows={rows}
             placeholder={form.values[name]?.en}

@@ -2,11 +2,12 @@ import { StyleSheet } from 'react-native';
 import { Chip, Row } from '../../components/index.js';
 import { colors, space } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
-import { Checkbox, Labelled, Select } from './Controls.jsx';
+import { Checkbox, Labelled } from './Controls.jsx';
+import { Picker } from './Picker.jsx';
 
 const FEW = 8;
 
-/** Any of `{ value, label }`: tick boxes for a few, and a list that adds chips for many. */
+/** Any of `{ value, label }`: tick boxes for a few, and a search that adds chips for many. */
 export function ManySelect({ label, hint, error, options, value: chosen = [], onChange }) {
   const t = useT();
   const isChosen = ({ value }) => chosen.includes(value);
@@ -26,12 +27,12 @@ export function ManySelect({ label, hint, error, options, value: chosen = [], on
   );
   const chips = () => (
     <Row wrap>
-      <Select
+      <Picker
         hideLabel
         label={label}
         width={170}
         options={options.filter((option) => !isChosen(option))}
-        onChange={(value) => set(value, true)}
+        onPick={(value) => set(value, true)}
       />
       {options.filter(isChosen).map((option) => (
         <Chip

@@ -9,6 +9,7 @@ export { ManySelect } from './ManySelect.jsx';
 export { Fact, Fields, Page, Pane, Panel, Section } from './Page.jsx';
 export { PagedTable } from './PagedTable.jsx';
 export { LinkAction, PageLink, TextLink } from './PageLink.jsx';
+export { Picker } from './Picker.jsx';
 export { PicturesField, Thumbnail, ThumbnailField } from './Pictures.jsx';
 export { SendAction } from './SendAction.jsx';
 export { Cell, Table } from './Table.jsx';

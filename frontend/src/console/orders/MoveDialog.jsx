@@ -32,7 +32,11 @@ export function MoveDialog({ orders, input, onSubmit, onClose }) {
         />
       )}
       {status === 'delivered' && cashOrders.length > 0 && (
-        <Checkbox label={`${t('console.actions.collectCash')}: ${cash}`} {...form.field('cashCollected')} />
+        <Checkbox
+          autoFocus
+          label={`${t('console.actions.collectCash')}: ${cash}`}
+          {...form.field('cashCollected')}
+        />
       )}
       {['cancelled', 'returned'].includes(status) && (
         <Input

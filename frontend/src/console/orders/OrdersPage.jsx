@@ -18,7 +18,7 @@ function useColumns(narrow) {
   return [
     {
       title: t('orders.order'),
-      width: 140,
+      width: 156,
       draw: ({ number, createdAt }) => (
         <Cell bold text={formatOrderNumber(number)} hint={moment(createdAt)} />
       ),

@@ -56,10 +56,9 @@ const columnsFor = (t, open) => [
   },
   {
     title: t('console.action'),
-    flex: 1.5,
-    end: true,
+    flex: 1.7,
     draw: (person) => (
-      <Row>
+      <Row wrap style={{ maxWidth: '100%' }}>
         <Action
           icon="ribbon-outline"
           label={t('console.actions.setRole')}

@@ -8,7 +8,7 @@ import { useT } from '../../i18n/language.js';
 import { toast } from '../../stores/feedback.js';
 import { useLocalPages } from '../hooks/useLocalPages.js';
 import { useButtonAction, useLookup, usePages, useSend } from '../hooks/useServer.js';
-import { Cell, PagedTable, Select } from '../kit/index.js';
+import { Cell, PagedTable, Picker } from '../kit/index.js';
 import { matchOptions, placeName } from '../kit/options.js';
 
 export function PriceDate({ date }) {
@@ -70,18 +70,18 @@ export function MatchesTable() {
 
   const columns = [
     { title: t('console.prices.spelling'), draw: ({ id }) => id.split(':')[1] },
+    { title: t('common.district'), draw: ({ districtId }) => <Cell bold text={placeName(t, districtId)} /> },
     {
-      title: t('common.district'),
-      draw({ id: key, districtId }) {
+      title: t('console.edit'),
+      draw({ id: key }) {
         const [stateId, spelling] = key.split(':');
         return (
-          <Select
+          <Picker
             hideLabel
             label={spelling}
             width={300}
             options={matchOptions(t, stateId)}
-            value={districtId}
-            onChange={(chosen) => rematch.run({ key, districtId: chosen })}
+            onPick={(districtId) => rematch.run({ key, districtId })}
           />
         );
       },

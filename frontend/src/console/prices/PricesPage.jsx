@@ -1,7 +1,7 @@
 import { findDistrict } from '@haatbaat/domain/places/index.js';
 import { useT } from '../../i18n/language.js';
 import { useParams } from '../hooks/useParams.js';
-import { LinkAction, Page, Panel, Select, Tabs } from '../kit/index.js';
+import { LinkAction, Page, Panel, Picker, Tabs } from '../kit/index.js';
 import { matchOptions, wordedOptions } from '../kit/options.js';
 import { DistrictBoard } from './DistrictBoard.jsx';
 import { DistrictsTable, MatchesTable } from './DistrictTables.jsx';
@@ -17,13 +17,13 @@ export function PricesPage() {
 
   const actions = (
     <>
-      <Select
+      <Picker
         hideLabel
         label={t('common.district')}
-        noneLabel={t('console.prices.openDistrict')}
+        placeholder={t('console.prices.openDistrict')}
         width={300}
         options={matchOptions(t)}
-        onChange={openDistrict}
+        onPick={openDistrict}
       />
       <LinkAction
         kind="primary"

@@ -54,6 +54,7 @@ export function PriceDialog({ districtId, row, onClose }) {
           <Input
             key={field}
             inputMode="decimal"
+            autoFocus={Boolean(row) && field === 'modal'}
             label={t(`console.prices.fields.${field}`)}
             {...form.field(field)}
           />

@@ -45,7 +45,7 @@ export function ProductDialog({ product, onClose }) {
         {input('stock', 'console.products.stock', { disabled: Boolean(product) })}
         {input('dosePerAcre', 'console.products.dose')}
       </Fields>
-      <LanguageFields form={form} fields={texts} />
+      <LanguageFields form={form} fields={texts} autoFocus={Boolean(product)} />
       <PicturesField withThumbnails label={t('console.pictures')} max={MAX_IMAGES} {...pictures} />
       <ManySelect label={t('catalogue.forCrops')} options={cropOptions(t)} {...form.field('crops')} />
       <Section title={t('console.products.label')}>

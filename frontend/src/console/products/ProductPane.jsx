@@ -52,6 +52,11 @@ function Details({ product }) {
       />
       {missing && <Notice tone="warn" text={missing} />}
       <Stack gap="sm">
+        {['ingredient', 'manufacturer', 'registration']
+          .filter((fact) => product[fact])
+          .map((fact) => (
+            <Fact key={fact} label={t(`catalogue.facts.${fact}`)} value={product[fact]} />
+          ))}
         <Fact label={t('catalogue.mrp')} value={formatRupees(product.mrpPaise)} />
         <Fact label={t('console.products.price')} value={formatRupees(product.pricePaise)} />
         <Fact bold label={t('console.products.stock')} value={groupDigits(product.stock)} />

@@ -11,6 +11,7 @@ import {
   FormDialog,
   Input,
   LanguageFields,
+  LanguageMarks,
   ManySelect,
   Page,
   Panel,
@@ -59,6 +60,11 @@ export function NewsPage() {
     title: t('common.state'),
     draw: ({ stateIds }) => stateIds.map((id) => stateName(t, id)).join(', ') || t('news.allIndia'),
   };
+  const languages = {
+    title: t('console.translations'),
+    width: 110,
+    draw: ({ title }) => <LanguageMarks texts={[title]} />,
+  };
   return (
     <Page
       name="news"
@@ -76,7 +82,7 @@ export function NewsPage() {
           label={t('console.pages.news')}
           icon="newspaper-outline"
           pages={usePages('news')}
-          columns={[states]}
+          columns={[states, languages]}
           removal={{ route: 'removeNews' }}
           onEdit={(news) => open(NewsDialog, { news })}
         />

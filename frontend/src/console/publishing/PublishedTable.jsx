@@ -4,7 +4,7 @@ import { useT } from '../../i18n/language.js';
 import { useDialog } from '../hooks/useDialog.jsx';
 import { useMoment } from '../hooks/useMoment.js';
 import { useSend } from '../hooks/useServer.js';
-import { Cell, ConfirmDialog, IconAction, LanguageMarks, PagedTable, Thumbnail } from '../kit/index.js';
+import { Cell, ConfirmDialog, IconAction, PagedTable, Thumbnail } from '../kit/index.js';
 
 /** News, media or episodes. `removal` is the `{ route, input? }` that deletes one, and `columns` are the list's own. */
 export function PublishedTable({ label, icon, pages, columns: ownColumns, removal, onEdit }) {
@@ -35,7 +35,6 @@ export function PublishedTable({ label, icon, pages, columns: ownColumns, remova
       ),
     },
     ...ownColumns,
-    { title: t('console.translations'), width: 110, draw: ({ title }) => <LanguageMarks texts={[title]} /> },
     {
       title: t('console.action'),
       width: 80,

@@ -4,7 +4,17 @@ import { useState } from 'react';
 import { Row, Stack, Text } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
 import { useSendForm } from '../hooks/useSendForm.js';
-import { Action, Checkbox, Fields, FormDialog, IconAction, Input, Section, Select } from '../kit/index.js';
+import {
+  Action,
+  Checkbox,
+  Fields,
+  FormDialog,
+  IconAction,
+  Input,
+  Picker,
+  Section,
+  Select,
+} from '../kit/index.js';
 import { districtOptions, stateOptions } from '../kit/options.js';
 
 function Districts({ form }) {
@@ -26,12 +36,12 @@ function Districts({ form }) {
           value={stateId}
           onChange={setStateId}
         />
-        <Select
+        <Picker
           grow
           label={t('common.district')}
           options={unlisted}
           disabled={unlisted.length === 0}
-          onChange={(id) => add([id])}
+          onPick={(id) => add([id])}
         />
         <Action
           icon="add"

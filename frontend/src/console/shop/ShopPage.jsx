@@ -7,7 +7,7 @@ import { Action, Fact, Fields, Loaded, Page, Panel, Section } from '../kit/index
 import { DeliveryDialog } from './DeliveryDialog.jsx';
 import { DETAIL_FIELDS, DetailsDialog } from './DetailsDialog.jsx';
 
-function Part({ name, isSet, onEdit, children }) {
+function Part({ name, isSet, grow, onEdit, children }) {
   const t = useT();
   const title = t(`console.shop.${name}.title`);
   const edit = (
@@ -19,7 +19,7 @@ function Part({ name, isSet, onEdit, children }) {
     />
   );
   return (
-    <Panel padded grow>
+    <Panel padded grow={grow}>
       <Section title={title} hint={t(`console.shop.${name}.hint`)} action={edit}>
         {isSet ? children : <Notice tone="warn" text={t('console.shop.notSet')} />}
       </Section>
@@ -36,30 +36,33 @@ function Settings({ shop }) {
     <>
       <Fields align="stretch">
         {Object.entries(DETAIL_FIELDS).map(([part, fields]) => (
-          <Part key={part} name={part} isSet={shop[part]} onEdit={() => open(DetailsDialog, { shop, part })}>
+          <Part
+            grow
+            key={part}
+            name={part}
+            isSet={shop[part]}
+            onEdit={() => open(DetailsDialog, { shop, part })}
+          >
             {fields.map((field) => (
               <Fact key={field} label={t(`console.fields.${field}`)} value={shop[part]?.[field]} />
             ))}
           </Part>
         ))}
       </Fields>
-      <Fields>
-        <Part name="delivery" isSet={days !== null} onEdit={() => open(DeliveryDialog, { shop })}>
-          <Fact label={t('console.shop.cashOrders')} value={shop.maxOpenCashOrders} />
-          {districts.map((district) => (
-            <Fact
-              key={district.districtId}
-              label={districtName(t, district.districtId)}
-              value={inDays(district.days)}
-            />
-          ))}
+      <Part name="delivery" isSet={days !== null} onEdit={() => open(DeliveryDialog, { shop })}>
+        <Fact label={t('console.shop.cashOrders')} value={shop.maxOpenCashOrders} />
+        {districts.map((district) => (
           <Fact
-            label={t(districts.length > 0 ? 'console.shop.elsewhere' : 'console.allDistricts')}
-            value={onlyListed ? t('console.shop.notServed') : inDays(days)}
+            key={district.districtId}
+            label={districtName(t, district.districtId)}
+            value={inDays(district.days)}
           />
-        </Part>
-        <></>
-      </Fields>
+        ))}
+        <Fact
+          label={t(districts.length > 0 ? 'console.shop.elsewhere' : 'console.allDistricts')}
+          value={onlyListed ? t('console.shop.notServed') : inDays(days)}
+        />
+      </Part>
       {dialog}
     </>
   );

@@ -33,7 +33,7 @@ export function SalesChart({ sales }) {
   return (
     <Panel padded>
       <Section title={pointedDay ? dateOf(pointedDay) : t('console.today.month')}>
-        <Row wrap align="flex-start" style={styles.figures}>
+        <Row wrap gap="none" align="flex-start" style={styles.figures}>
           {Object.entries(FIGURES).map(([name, format]) => (
             <Stack key={name} gap="none">
               <Text variant="price" color={name === 'salesPaise' ? 'green' : 'text'}>

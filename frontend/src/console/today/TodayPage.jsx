@@ -28,8 +28,8 @@ export function TodayPage() {
                 text={`${smsUsed}. ${t('console.today.smsWarning')}`}
               />
             )}
-            {!Object.values(setUp).every(Boolean) && <Checklist setUp={setUp} />}
             {(setUp.products || Object.values(work).some(Boolean)) && <WorkTiles work={work} />}
+            {!Object.values(setUp).every(Boolean) && <Checklist setUp={setUp} />}
             {setUp.products && <SalesChart sales={sales} />}
           </>
         )}
