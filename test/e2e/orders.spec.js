@@ -2,10 +2,9 @@ import { replyToComplaint } from '@haatbaat/backend/services/orders/complaints.j
 import { formatOrderNumber } from '@haatbaat/domain/orders/status.js';
 import { addresses } from '../../dev/environment.js';
 import { button, expect, field, received, shown, test } from '../support/e2e.js';
-import { addOrder, stockOf, storeCart } from '../support/orders.js';
+import { addOrder, amount, stockOf, storeCart } from '../support/orders.js';
 import { addProduct } from '../support/products.js';
 
-const amount = (page, name) => page.getByRole('group', { name, exact: true });
 const step = (page, hasText) => page.getByRole('listitem').filter({ hasText });
 const ordersOf = async ({ db }, uid) =>
   (await db.collection('orders').where('userId', '==', uid).get()).docs.map((order) => order.data());
@@ -170,6 +169,9 @@ test('market: a failed payment keeps the stock and can be tried again', async ({
   await expect(button(page, 'Pay cash on delivery')).toBeVisible();
   expect(await ordersOf(backend, uid)).toMatchObject([{ status: 'payment_failed' }]);
   expect(await stockOf(backend, product)).toBe(48);
+
+  const unsigned = await fetch(`${addresses.functionsUrl}/paymentCallback`, { method: 'POST' });
+  expect(unsigned.status).toBe(401);
 
   await button(page, 'Try paying again').click();
   await button(page, 'Pay').click();

@@ -1,9 +1,7 @@
 import { button, expect, openTab, shown, test } from '../support/e2e.js';
 import { makeFriends } from '../support/friends.js';
-import { stockOf, storeCart } from '../support/orders.js';
+import { amount, stockOf, storeCart } from '../support/orders.js';
 import { addProduct } from '../support/products.js';
-
-const amount = (page, name) => page.getByRole('group', { name, exact: true });
 
 async function joinFromChat({ page }, product) {
   await openTab(page, 'Chats');

@@ -40,3 +40,6 @@ export function storeCart({ db }, uid, items) {
     .set(db.doc(`buyers/${uid}`), { address: ADDRESS })
     .commit();
 }
+
+/** A row such as `Total: ₹649` on a page of the app. */
+export const amount = (page, name) => page.getByRole('group', { name, exact: true });

@@ -18,7 +18,7 @@ export function CartScreen({ navigation }) {
   const cart = usePricedCart();
   const failedWrite = cart.unsent?.state === 'failed' && <PendingWrite item={cart.unsent} />;
   const links = (
-    <Card gap="none">
+    <Card>
       <LinkRow
         icon="people-outline"
         title={t('together.title')}

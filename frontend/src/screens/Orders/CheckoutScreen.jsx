@@ -55,10 +55,10 @@ function Checkout({ cart, address, draft }) {
   if (cart.lines.length === 0) return form.busy ? <Loading /> : <EmptyCart />;
   return (
     <Screen footer={!typing && footer}>
-      <AddressSection form={form} />
       <Section icon="wallet-outline" title={t('orders.pay.title')}>
         <Choices label={t('orders.pay.title')} {...payment} />
       </Section>
+      <AddressSection form={form} />
       <Section icon="basket-outline" title={t('orders.items')}>
         {cart.lines.map((line) => (
           <OrderLine key={line.productId} line={line} />

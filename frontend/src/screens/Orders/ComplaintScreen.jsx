@@ -1,6 +1,5 @@
 import { COMPLAINT_TOPICS, complaintSchema } from '@haatbaat/domain/orders/schemas.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { Linking } from 'react-native';
 import { Card, ErrorNotice, Field, LinkRow, Loading, Screen, TextField } from '../../components/index.js';
 import { useDraft } from '../../hooks/useDraft.js';
@@ -43,11 +42,9 @@ function Form({ orderId, draft }) {
   const t = useT();
   const session = useSession();
   const navigation = useNavigation();
-  // The id is part of the draft, so that sending again after a lost reply opens no second ticket.
-  const [newId] = useState(session.newId);
   const form = useForm({
     schema: complaintSchema,
-    initialValues: { complaintId: newId, topic: '', text: '' },
+    initialValues: { topic: '', text: '' },
     draft,
     async onSubmit(complaint, { complaintId }) {
       const order = await actOnOrder(session, 'complain', {
@@ -62,7 +59,13 @@ function Form({ orderId, draft }) {
     },
   });
 
-  const { error, ...topic } = form.field('topic');
+  // The id stays with the words: sent again after a lost reply they open no second ticket,
+  // and new words are never dropped.
+  const field = (name) => ({
+    ...form.field(name),
+    onChange: (value) => form.set({ [name]: value, complaintId: session.newId() }),
+  });
+  const { error, ...topic } = field('topic');
   const topics = COMPLAINT_TOPICS.map((value) => ({
     value,
     icon: TOPIC_ICONS[value],
@@ -85,7 +88,7 @@ function Form({ orderId, draft }) {
           <Choices label={t('orders.complaint.topic')} options={topics} {...topic} />
         </Field>
       </Section>
-      <TextField multiline label={t('orders.complaint.text')} icon="create-outline" {...form.field('text')} />
+      <TextField multiline label={t('orders.complaint.text')} icon="create-outline" {...field('text')} />
       <GrievanceOfficer />
     </Screen>
   );

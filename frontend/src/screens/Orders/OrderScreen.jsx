@@ -47,7 +47,7 @@ function Links({ order }) {
   const { navigate } = useNavigation();
   const { id: orderId, sharedId } = order;
   return (
-    <Card gap="none">
+    <Card>
       {sharedId && (
         <LinkRow
           icon="people-outline"

@@ -18,16 +18,12 @@ function OrderCard({ order, onOpen }) {
   const { now } = useSession();
   const { firstLine, otherLines } = order;
   const numbered = t('orders.numbered', { number: formatOrderNumber(order.number) });
-  const total = formatRupees(order.totalPaise);
-  const action = awaitsPayment(order)
-    ? { icon: 'wallet-outline', label: t('orders.pay.now', { total }) }
-    : { kind: 'secondary', icon: 'receipt-outline', label: t('orders.view') };
   return (
     <Card>
       <Row spread wrap>
         <StatusPill order={order} />
         <Text variant="price" color="green">
-          {total}
+          {formatRupees(order.totalPaise)}
         </Text>
       </Row>
       <Row gap="md">
@@ -47,7 +43,13 @@ function OrderCard({ order, onOpen }) {
       <Stepper order={order} />
       <Arrival order={order} />
       <Refunds order={order} />
-      <Button {...action} spokenLabel={`${action.label}: ${numbered}`} onPress={onOpen} />
+      <Button
+        kind={awaitsPayment(order) ? 'primary' : 'secondary'}
+        icon="receipt-outline"
+        label={t('orders.view')}
+        spokenLabel={`${t('orders.view')}: ${numbered}`}
+        onPress={onOpen}
+      />
     </Card>
   );
 }

@@ -18,7 +18,7 @@ export function Section({ icon, title, children }) {
 /** Pick one of `{ value, icon, title, hint? }`, a row each. */
 export function Choices({ label, options, value, onChange }) {
   return (
-    <Stack gap="none" role="radiogroup" aria-label={label}>
+    <Stack role="radiogroup" aria-label={label}>
       {options.map(({ value: option, ...row }) => {
         const chosen = option === value;
         const mark = (

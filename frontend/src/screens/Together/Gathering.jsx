@@ -32,7 +32,7 @@ function Shortage({ shared, line: { name, qty, left, uids } }) {
   const wish = t('together.wanted', { name, qty, names: namesOf(t, shared, uids) });
   const limit =
     left < MAX_QTY ? shortageText(t, left) : t.error({ code: 'cart/too-many', values: { max: MAX_QTY } });
-  return <Notice tone="danger" text={`${wish} ${limit}`} />;
+  return <Notice tone="danger" text={`${wish}\n${limit}`} />;
 }
 
 export function Gathering({ saved, shared, unsent }) {
@@ -95,7 +95,7 @@ export function Gathering({ saved, shared, unsent }) {
           />
         ))}
       {shared.isHost && (
-        <Card gap="none">
+        <Card>
           {shared.sent && <LinkRow title={t('together.sendMore')} {...send} />}
           <LinkRow icon="time-outline" title={t('together.extend')} onPress={host.extend.run} />
           <LinkRow

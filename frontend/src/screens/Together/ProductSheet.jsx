@@ -3,7 +3,15 @@ import { formatPack } from '@haatbaat/domain/catalogue/quantity.js';
 import { formatRupees } from '@haatbaat/domain/money.js';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { EmptyState, Icon, LinkRow, SavedView, SearchBox, Sheet } from '../../components/index.js';
+import {
+  EmptyState,
+  Icon,
+  LinkRow,
+  SavedView,
+  screenContent,
+  SearchBox,
+  Sheet,
+} from '../../components/index.js';
 import { ProductPicture } from '../../components/ProductPicture.jsx';
 import { space } from '../../constants/theme.js';
 import { useCatalogue, useProductSearch } from '../../hooks/useCatalogue.js';
@@ -28,7 +36,7 @@ function Products({ onPick }) {
         data={cards}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.gutter}
+        contentContainerStyle={screenContent}
         ListEmptyComponent={<SavedView saved={catalogue}>{() => nothing}</SavedView>}
         renderItem={({ item: card }) => (
           <LinkRow
@@ -54,4 +62,4 @@ export function ProductSheet({ onPick, ...sheet }) {
   );
 }
 
-const styles = StyleSheet.create({ gutter: { paddingHorizontal: space.lg, paddingBottom: space.sm } });
+const styles = StyleSheet.create({ gutter: { paddingHorizontal: space.lg } });

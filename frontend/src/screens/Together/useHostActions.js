@@ -27,7 +27,7 @@ export function useHostActions({ saved, shared }) {
     const totals = t('orders.checkout.newTotalHint', { before: totalOf(seen), after: totalOf(fresh) });
     return confirm({
       title: t('together.changed'),
-      message: `${t('together.changedBy', { names: namesOf(t, fresh, changed) })} ${totals}`,
+      message: `${t('together.changedBy', { names: namesOf(t, fresh, changed) })}\n${totals}`,
       label: t('orders.checkout.accept', { total: totalOf(fresh) }),
       cancelLabel: t('together.lookFirst'),
     });
