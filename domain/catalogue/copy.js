@@ -19,15 +19,15 @@ export function applyChanges(copy, { language, pageCount, pages: changed, soldOu
   return Object.keys(next).every((part) => next[part] === copy[part]) ? copy : next;
 }
 
-const unpack = (pages) => pages.flatMap(({ rows }) => rows.map(unpackCard));
+// Keyed by id, because halfway through an update two pages can hold the same product.
+const unpack = (pages) =>
+  new Map(pages.flatMap(({ rows }) => rows.map(unpackCard)).map((card) => [card.id, card]));
 
 export const cardsIn = rememberWeakly(({ pages, soldOut }) => {
   const soldOutIds = new Set(soldOut.ids);
-  // Keyed by id, because halfway through an update two pages can hold the same product.
-  const cardsById = new Map();
-  for (const card of unpack(pages))
-    cardsById.set(card.id, Object.assign(card, { soldOut: soldOutIds.has(card.id) }));
+  const cardsById = unpack(pages);
+  for (const card of cardsById.values()) card.soldOut = soldOutIds.has(card.id);
   return { cards: [...cardsById.values()], cardsById };
 });
 
-export const searchIn = rememberWeakly((pages) => buildSearch(unpack(pages)));
+export const searchIn = rememberWeakly((pages) => buildSearch([...unpack(pages).values()]));

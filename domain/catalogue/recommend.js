@@ -5,6 +5,9 @@ import { discountPercent } from './product.js';
 /** The months in which a season's inputs are bought: from before sowing until near harvest. */
 const SEASON_MONTHS = { kharif: [5, 6, 7, 8, 9, 10], rabi: [10, 11, 12, 1, 2], zaid: [2, 3, 4, 5] };
 
+// These are for a pest that the farmer has seen. A season or a discount is no reason to spray them.
+const STRONG_POISONS = ['red', 'yellow'];
+
 // Each card that is picked lowers those like it, so that the row is not ten pesticides for one crop.
 const SAME_REASON = 15;
 const SAME_CATEGORY = 6;
@@ -19,10 +22,12 @@ function cropsInSeason(day) {
 
 /** Every true reason to offer a card, the strongest first. */
 function reasonsFor(card, { crops, inSeason, boughtIds, popularIds }) {
+  const bought = boughtIds.includes(card.id);
+  if (!bought && STRONG_POISONS.includes(card.hazard)) return [];
   const own = crops.filter((crop) => card.crops.includes(crop));
   const growing = own.find((crop) => inSeason.has(crop));
   return [
-    boughtIds.includes(card.id) && { weight: 60, reason: 'bought' },
+    bought && { weight: 60, reason: 'bought' },
     growing && { weight: 50, reason: 'cropInSeason', crop: growing },
     popularIds.includes(card.id) && { weight: 40, reason: 'district' },
     !growing && own[0] && { weight: 30, reason: 'crop', crop: own[0] },

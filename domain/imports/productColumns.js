@@ -19,7 +19,7 @@ function readCategory(label, text) {
 }
 
 function readHazard(label, text) {
-  const hazard = nameKey(text);
+  const hazard = nameKey(cleanLine(text));
   if (!HAZARDS.includes(hazard)) throw badValue(label, text, `one of ${HAZARDS.join(', ')}`);
   return hazard;
 }

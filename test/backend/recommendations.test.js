@@ -15,9 +15,11 @@ async function reasonsFor({ uid }, crops = []) {
   return Object.fromEntries(picks.map(({ productId, reason }) => [productId, reason]));
 }
 
-test('a new member is offered what suits their crops, until it sells out', async () => {
+test('a new member is offered what suits their crops until it sells out, and no strong poison', async () => {
   const [member, neighbour] = await Promise.all([addMember(context), addMember(context)]);
   const sleeve = await product('Bunch Sleeve', { crops: ['banana'], stock: 1 });
+  const poison = await product('Borer Spray', { crops: ['banana'], hazard: 'yellow' });
+  expect(await reasonsFor(member, ['banana'])).not.toHaveProperty(poison.id);
   expect((await reasonsFor(member))[sleeve.id]).toBe('season');
   expect((await reasonsFor(member, ['banana']))[sleeve.id]).toBe('cropInSeason');
 

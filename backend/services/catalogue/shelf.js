@@ -1,9 +1,9 @@
 // The shelf is a Function instance's own copy of every product's card. Keeping it current takes one
 // query for what changed, so a phone costs about one read however large the catalogue is.
+import { isDeepStrictEqual } from 'node:util';
 import { CARD_SOURCE, cardOf } from '@haatbaat/domain/catalogue/cards.js';
 import { remember } from '@haatbaat/domain/remember.js';
 import { HOUR, SECOND } from '@haatbaat/domain/time.js';
-import { isDeepStrictEqual } from 'node:util';
 import { productOf } from './products.js';
 
 // A write carries the time of its request and can become visible a little later.
@@ -24,14 +24,18 @@ function shelfOf(productsById) {
     soldOutIds: onSale.filter(({ soldOut }) => soldOut).map(({ id }) => id),
     canBeBought: (id) => productsById.get(id)?.active && !productsById.get(id).soldOut,
     cards: remember((language) =>
-      onSale.map((product) => ({ ...cardOf(product, language), soldOut: product.soldOut })),
+      onSale.map((product) => ({
+        ...cardOf(product, language),
+        soldOut: product.soldOut,
+        hazard: product.hazard,
+      })),
     ),
   };
 }
 
 async function catchUp({ db, now }, last) {
   const afresh = !last || now() - last.startedAt > READ_AFRESH_AFTER;
-  const all = db.collection('products').select(...CARD_SOURCE, 'stock', 'active', 'createdAt');
+  const all = db.collection('products').select(...CARD_SOURCE, 'hazard', 'stock', 'active', 'createdAt');
   const found = await (afresh ? all : all.where('changedAt', '>', new Date(last.readAt - OVERLAP))).get();
   const readAt = found.readTime.toMillis();
 

@@ -6,15 +6,20 @@ import { radius } from '../constants/theme.js';
 import { useLightMode } from '../hooks/useNetwork.js';
 import { Icon } from './Icon.jsx';
 
+// Keeps a DiscountTag off the pack.
+const TAG_ROOM = 12;
+
 const UnlessLightMode = ({ children }) => (useLightMode() ? null : children);
 
 /**
  * A pack on its category's tint, with the category's icon until the picture comes.
- * A `large` picture is not fetched on a slow link or with data saver on. `sharpUri` replaces `uri` once it has come.
+ * A `large` picture is not fetched on a slow link or with data saver on.
+ * `sharpUri` replaces `uri` once it has come.
  */
-export function ProductPicture({ uri, sharpUri, category, size = 64, large = false, style }) {
+export function ProductPicture({ uri, sharpUri, category, size = 64, large = false, tagged = false, style }) {
   const { icon, ink, ground } = CATEGORY_LOOKS[category] ?? CATEGORY_LOOKS.other;
   const [loaded, setLoaded] = useState(null);
+  const headroom = tagged ? TAG_ROOM : 0;
   const picture = uri ? (
     <Image
       source={sharpUri || uri}
@@ -24,11 +29,14 @@ export function ProductPicture({ uri, sharpUri, category, size = 64, large = fal
       alt=""
       contentFit="contain"
       onLoad={() => setLoaded(uri)}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, { top: headroom }]}
     />
   ) : null;
   return (
-    <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor: ground }, style]}>
+    <View
+      aria-hidden
+      style={[styles.tile, { width: size, height: size + headroom, backgroundColor: ground }, style]}
+    >
       {(!uri || (loaded !== uri && !sharpUri)) && <Icon name={icon} size={size * 0.4} color={ink} />}
       {large && picture ? <UnlessLightMode>{picture}</UnlessLightMode> : picture}
     </View>

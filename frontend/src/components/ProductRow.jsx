@@ -24,6 +24,7 @@ export function ProductRow({ card, compact = false, onPress }) {
         <ProductPicture
           uri={image}
           large={largeImage}
+          tagged={!compact}
           category={category}
           size={compact ? 72 : 104}
           style={soldOut && styles.greyed}

@@ -1,7 +1,6 @@
 import { formatPack } from '@haatbaat/domain/catalogue/quantity.js';
 import { speakProduct } from '@haatbaat/domain/catalogue/wording.js';
 import { StyleSheet } from 'react-native';
-import { DeliveryPromise } from '../../components/DeliveryPromise.jsx';
 import { Button, Header, Row, SavedView, Screen, UpdatedLabel } from '../../components/index.js';
 import { ListenButton } from '../../components/ListenButton.jsx';
 import { useT } from '../../i18n/language.js';
@@ -14,9 +13,9 @@ import { ProductSummary } from './ProductSummary.jsx';
 import { SafetyCard } from './SafetyCard.jsx';
 import { useProduct } from './useProduct.js';
 
-function MainAction({ product: { card, retired } }) {
+function MainAction({ product: { card, onSale, retired } }) {
   const t = useT();
-  if (!retired && !card.soldOut) return <CartControl card={card} />;
+  if (onSale) return <CartControl card={card} />;
   return (
     <Button disabled icon="ban-outline" label={t(retired ? 'catalogue.retired' : 'catalogue.outOfStock')} />
   );
@@ -25,8 +24,7 @@ function MainAction({ product: { card, retired } }) {
 export function ProductScreen({ navigation, route }) {
   const t = useT();
   const product = useProduct(route.params.productId);
-  const { card, details, retired, sizes } = product;
-  const onSale = !retired && !card.soldOut;
+  const { card, details, onSale, sizes } = product;
 
   function shareInChat() {
     const title = `${card.name}, ${formatPack(t, card.packSize)}`;
@@ -43,12 +41,6 @@ export function ProductScreen({ navigation, route }) {
         {card && (
           <>
             <ProductSummary product={product} />
-            <PackSizes
-              sizes={sizes}
-              value={card.id}
-              onChange={(productId) => navigation.setParams({ productId })}
-            />
-            {onSale && <DeliveryPromise />}
             <Row wrap>
               <ListenButton text={speakProduct(t, card, details.data)} style={styles.half} />
               <Button
@@ -60,6 +52,11 @@ export function ProductScreen({ navigation, route }) {
                 style={styles.half}
               />
             </Row>
+            <PackSizes
+              sizes={sizes}
+              value={card.id}
+              onChange={(productId) => navigation.setParams({ productId })}
+            />
           </>
         )}
         <SavedView saved={details}>

@@ -4,6 +4,7 @@ import { describeUnitPrice } from '@haatbaat/domain/catalogue/wording.js';
 import { formatRupees } from '@haatbaat/domain/money.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DeliveryPromise } from '../../components/DeliveryPromise.jsx';
 import { Card, Pill, Row, Stack, Text, Touchable } from '../../components/index.js';
 import { PhotoViewer } from '../../components/PhotoViewer.jsx';
 import { ProductPicture } from '../../components/ProductPicture.jsx';
@@ -50,12 +51,12 @@ function StockPill({ soldOut, stock }) {
   return <Pill dot tone="good" label={t('catalogue.inStock')} />;
 }
 
-export function ProductSummary({ product: { card, details, retired } }) {
+export function ProductSummary({ product: { card, details, onSale, retired } }) {
   const t = useT();
   const saving = card.mrpPaise - card.pricePaise;
   const facts = [card.brand, formatPack(t, card.packSize), describeUnitPrice(t, card)];
   return (
-    <Card style={styles.card}>
+    <Card gap="sm" style={styles.card}>
       <Pictures card={card} images={details.data?.images ?? []} />
       <Stack gap="xs" style={styles.words}>
         <Text role="heading" variant="price">
@@ -78,13 +79,14 @@ export function ProductSummary({ product: { card, details, retired } }) {
           </Row>
         )}
       </Stack>
+      {onSale && <DeliveryPromise />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: space.sm },
-  words: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+  words: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   picture: { width: '100%' },
   opener: { justifyContent: 'flex-end', padding: space.sm },
   count: { alignSelf: 'flex-end', backgroundColor: colors.card },

@@ -10,7 +10,7 @@ import { useMember } from '../../hooks/useMember.js';
 import { useT } from '../../i18n/language.js';
 
 const REASON_ICONS = { bought: 'repeat', district: 'people', season: 'sunny', discount: 'pricetag' };
-const PICTURE = 104;
+const PICTURE = 96;
 const TEXT_WIDTH = 156;
 
 function Pick({ pick }) {
@@ -28,7 +28,13 @@ function Pick({ pick }) {
     >
       <Row align="flex-start" style={styles.product}>
         <View>
-          <ProductPicture uri={card.image} large={card.largeImage} category={card.category} size={PICTURE} />
+          <ProductPicture
+            tagged
+            uri={card.image}
+            large={card.largeImage}
+            category={card.category}
+            size={PICTURE}
+          />
           <DiscountTag card={card} />
         </View>
         <Stack grow gap="none">

@@ -11,7 +11,8 @@ export function useDose(card, details) {
   const { value: field = ONE_ACRE, save } = useDraft('catalogue/field');
   const area = parseArea(field.typed);
   const need = area && doseFor(details, area, field.unit);
-  const wanted = need && Math.min(need.packs, MAX_QTY, details.stock);
+  // Saved details can still say 0 when the list already knows that the product is back.
+  const wanted = need && Math.min(need.packs, MAX_QTY, details.stock || MAX_QTY);
   const inCart = cart.qtyOf(card.id);
 
   return {

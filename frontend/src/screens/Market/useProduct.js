@@ -20,13 +20,15 @@ export function useProduct(productId) {
   const listKnows = Boolean(listed) || catalogue.data?.more === false;
   const current = listKnows && catalogue.savedAt > details.savedAt ? listed : (details.data ?? listed);
   const card = current ?? details.data;
+  const retired = !current || current.active === false;
 
   useRefreshWhile(listKnows && offerOf(current) !== offerOf(listed), catalogue);
 
   return {
     card,
     details,
-    retired: !current || current.active === false,
+    retired,
+    onSale: !retired && !card.soldOut,
     sizes: useMemo(() => (card ? packSizesOf(card, catalogue.cards) : []), [card, catalogue.cards]),
   };
 }
