@@ -4,6 +4,7 @@ import { shadows, space } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
 import { EmptyFeed } from './EmptyFeed.jsx';
 import { PostList } from './PostList.jsx';
+import { RefusedComment } from './RefusedComment.jsx';
 import { useFeed } from './useFeed.js';
 import { WritePrompt } from './WritePrompt.jsx';
 
@@ -38,10 +39,13 @@ export function FeedScreen({ navigation }) {
         posts={posts}
         contentContainerStyle={[screenContent, posts.items.length > 0 && styles.clearOfButton]}
         header={
-          <Row align="stretch">
-            <WritePrompt style={styles.prompt} />
-            <FriendsButton requests={posts.data?.requests} onPress={() => navigation.navigate('Friends')} />
-          </Row>
+          <>
+            <Row align="stretch">
+              <WritePrompt style={styles.prompt} />
+              <FriendsButton requests={posts.data?.requests} onPress={() => navigation.navigate('Friends')} />
+            </Row>
+            <RefusedComment />
+          </>
         }
         empty={<EmptyFeed />}
       />

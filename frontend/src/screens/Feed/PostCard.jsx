@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AuthorLine } from '../../components/AuthorLine.jsx';
 import { GroupPicture } from '../../components/GroupPicture.jsx';
-import { Card, Icon, Notice, PendingWrite, Pill, Text, Touchable } from '../../components/index.js';
+import { Card, Icon, Notice, PendingWrite, Text, Touchable } from '../../components/index.js';
 import { colors, radius, space, TOUCH_TARGET } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
 import { Original } from './Original.jsx';
@@ -34,7 +34,6 @@ function GroupBand({ group }) {
 export const PostCard = memo(function PostCard({ post, author, originalAuthor, onComment, onDeleted }) {
   const t = useT();
   const { open, like, share, remove } = usePostActions(post, onDeleted);
-  const onOwnScreen = Boolean(onComment);
   return (
     <Card role="article" style={styles.card}>
       {post.group && <GroupBand group={post.group} />}
@@ -45,11 +44,8 @@ export const PostCard = memo(function PostCard({ post, author, originalAuthor, o
         after={<WritingMenu kind="post" writing={post} author={author} onDelete={remove} />}
       />
       {post.hidden && <Notice tone="warn" icon="eye-off" text={t('feed.hidden')} />}
-      <PostBody post={post} autoPlay={onOwnScreen} />
+      <PostBody post={post} autoPlay={Boolean(onComment)} />
       {post.original && <Original post={post.original} author={originalAuthor} />}
-      {post.commentFailed && !onOwnScreen && (
-        <Pill tone="danger" icon="alert-circle" label={t('feed.commentNotSent')} />
-      )}
       {post.failedWrite && <PendingWrite item={post.failedWrite} />}
       {post.unsent && <UnsentPost item={post.unsent} onDiscard={remove} />}
       {!post.unsent && !post.hidden && (

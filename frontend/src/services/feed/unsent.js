@@ -10,12 +10,10 @@ const isPending = ({ state }) => state === 'pending';
 export function withUnsent(post, queued) {
   const waiting = queued.filter(({ payload }) => payload.postId === post.id);
   if (waiting.length === 0) return post;
-  const ofKind = (kind) => waiting.filter((item) => item.kind === kind);
-  const [[deletion], [like], comments] = [ofKind('deletePost'), ofKind('like'), ofKind('comment')];
+  const [deletion, like] = ['deletePost', 'like'].map((kind) => waiting.find((item) => item.kind === kind));
   if (deletion && isPending(deletion)) return null;
   return {
     ...(like && isPending(like) ? withLike(post, like.payload.liked) : post),
-    commentFailed: !comments.every(isPending),
     failedWrite: [deletion, like].find((item) => item && !isPending(item)),
   };
 }
