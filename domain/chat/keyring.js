@@ -85,7 +85,9 @@ export function createKeyring({ device, source, saved }) {
    * `grant` to store in one batch with the message. The key is held once `find` has seen it stored.
    */
   async function forSending(conversationId, state) {
-    const groupKey = await firstOf(state.keyIds, (keyId) => find(conversationId, keyId));
+    const groupKey =
+      (await heldFor(conversationId, state.epoch)) ||
+      (await firstOf(state.keyIds, (keyId) => find(conversationId, keyId)));
     if (groupKey) return { groupKey };
 
     const ring = await ringOf(conversationId);

@@ -5,11 +5,16 @@ import { directId } from '@haatbaat/domain/chat/ids.js';
 import { changeConversation } from '@haatbaat/frontend/src/services/chat/conversations.js';
 import { setMuted } from '@haatbaat/frontend/src/services/chat/cursors.js';
 import { addMembers, createGroup, removeMember } from '@haatbaat/frontend/src/services/chat/groups.js';
-import { deleteForEveryone, sendText, takeChatBack } from '@haatbaat/frontend/src/services/chat/outbox.js';
+import {
+  deleteForEveryone,
+  discardUnsent,
+  sendText,
+  takeChatBack,
+} from '@haatbaat/frontend/src/services/chat/outbox.js';
 import { personOf } from '@haatbaat/frontend/src/services/chat/people.js';
 import { createThread } from '@haatbaat/frontend/src/services/chat/thread.js';
 import fc from 'fast-check';
-import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { emulatorContext } from '../../dev/emulatorContext.js';
 import { addresses } from '../../dev/environment.js';
 import { appSettingsFor } from '../../dev/frontend/addresses.js';
@@ -26,6 +31,8 @@ const track = async (opening) => phones[phones.push(await opening) - 1];
 const eventually = (read) => expect.poll(read, { timeout: 90_000, interval: 50 });
 const unsent = (phone) => phone.session.queue.items().map((item) => item.error?.code ?? item.state);
 const setOnline = (phone, hasNetwork) => phone.session.connection.report({ hasNetwork });
+const isMessageWrite = (url, request) =>
+  String(url).includes(':commit') && request.body.includes('/messages/');
 const collectionIn = (id, name) => db.collection(`conversations/${id}/${name}`);
 
 async function newFriends(count) {
@@ -57,6 +64,9 @@ function openThread(phone, id) {
   phone.session.onClose(thread.open());
   return thread;
 }
+
+// The SDK logs every request that fails.
+beforeEach(() => void vi.spyOn(console, 'error').mockImplementation(() => {}));
 
 afterEach(async () => {
   vi.restoreAllMocks();
@@ -112,12 +122,9 @@ describe('a direct chat', () => {
     const met = new Set();
     let asha = first;
 
-    // The SDK logs every request that fails.
-    vi.spyOn(console, 'error').mockImplementation(() => {});
     const { fetch } = globalThis;
     vi.spyOn(globalThis, 'fetch').mockImplementation(async (url, request) => {
-      const fault =
-        String(url).includes(':commit') && request.body.includes(`${id}/messages`) ? faults.pop() : 'none';
+      const fault = isMessageWrite(url, request) ? faults.pop() : 'none';
       if (fault === 'none') return fetch(url, request);
       met.add(fault);
       if (fault === 'lost' || fault === 'restartAfter') await fetch(url, request);
@@ -147,6 +154,26 @@ describe('a direct chat', () => {
       }).toEqual(texts);
     }
     await eventually(() => bala.summary(id).head.lastMessageAt).toBe(bala.summary(id).last.sentAt);
+  });
+
+  test('takes back a discarded message that had already been stored', async () => {
+    const [asha, bala] = await newPhones(2);
+    const id = directId(asha.uid, bala.uid);
+    const { fetch } = globalThis;
+    const losing = vi.spyOn(globalThis, 'fetch').mockImplementation(async (url, request) => {
+      const response = await fetch(url, request);
+      if (!isMessageWrite(url, request)) return response;
+      setOnline(asha, false);
+      throw new TypeError('fetch failed');
+    });
+    const ids = [await sendText(asha.chat, id, 'stored'), await sendText(asha.chat, id, 'never left')];
+    await eventually(() => bala.texts(id)).toEqual(['stored']);
+
+    for (const messageId of ids) await discardUnsent(asha.chat, messageId);
+    losing.mockRestore();
+    setOnline(asha, true);
+    await eventually(() => unsent(asha)).toEqual([]);
+    await eventually(() => bala.texts(id)).toEqual(['deleted']);
   });
 
   test('counts what was missed without fetching it, and then fetches only what is new', async () => {
@@ -242,7 +269,6 @@ describe('a group', () => {
     const bytes = () => link.stats().bytesUp + link.stats().bytesDown;
     const [before, requests] = [bytes(), vi.spyOn(globalThis, 'fetch')];
     await say(asha, id, 'किसान'.repeat(20));
-    console.log('BYTES', bytes() - before);
     expect(bytes() - before).toBeLessThan(4000);
     expect(requests.mock.calls.map(([, { body }]) => JSON.parse(body).writes.length)).toEqual([1]);
   });

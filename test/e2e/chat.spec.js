@@ -158,6 +158,15 @@ test('check 7: the backend holds only cipher text, and the recipient reads the p
     await button(asha.page, 'Retry').click();
     await expect(shown(bala.page, 'bill.txt')).toBeVisible();
   });
+
+  await test.step('with data saver a file waits for a tap', async () => {
+    await bala.page.goto('/settings');
+    await bala.page.getByRole('switch', { name: 'Data saver' }).check();
+    await attach(asha.page, 'File', { ...report, name: 'rates.txt', buffer: Buffer.alloc(2048) });
+    await bala.page.goto(`/chat/${id}`);
+    await tap(bala.page, 'Download: rates.txt, 2 KB');
+    await expect(button(bala.page, 'Share: rates.txt, 2 KB')).toBeVisible();
+  });
 });
 
 test('check 8: a message written in airplane mode shows sending, and sent after reconnecting', async ({
@@ -192,6 +201,9 @@ test('check 8: a message written in airplane mode shows sending, and sent after 
     await openTab(second, 'Chats');
     await tap(second, asha.name);
     await expect(shown(second, 'cannot be opened here')).toHaveCount(1);
+    await button(second, 'Record your voice').press('Enter');
+    await expect(button(second, 'Open Settings')).toBeVisible();
+    await inSheet(second, 'Not now');
     await tap(second, asha.name);
     await tap(second, 'Safety number');
     await tap(asha.page, 'Security key changed');

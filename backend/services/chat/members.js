@@ -1,6 +1,6 @@
 // Who is in a group. Each step changes the memberships and the head's count in one batch, so it can be repeated.
 import { AppError } from '@haatbaat/domain/errors.js';
-import { inChunks } from '@haatbaat/domain/inChunks.js';
+import { chunk } from '@haatbaat/domain/chunk.js';
 import { FieldValue } from 'firebase-admin/firestore';
 import { friendsAmong } from '../friends/sides.js';
 import { readMemberCards } from '../profile/members.js';
@@ -42,7 +42,7 @@ async function admitBatch(context, conversationId, uids) {
 }
 
 export async function admit(context, conversationId, uids) {
-  for (const some of inChunks([...new Set(uids)], MEMBERS_PER_BATCH)) {
+  for (const some of chunk([...new Set(uids)], MEMBERS_PER_BATCH)) {
     await retryOnConflict(() => admitBatch(context, conversationId, some));
   }
 }

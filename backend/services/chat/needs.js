@@ -4,14 +4,16 @@ import { kidOf, publicKeysOf } from '@haatbaat/domain/chat/device.js';
 import { grantId, parseGroupKeyId } from '@haatbaat/domain/chat/ids.js';
 import { DEVICES_PER_NEED, FIRST_GRANT_DEVICES } from '@haatbaat/domain/chat/limits.js';
 import { AppError } from '@haatbaat/domain/errors.js';
-import { inChunks } from '@haatbaat/domain/inChunks.js';
+import { chunk } from '@haatbaat/domain/chunk.js';
 import { DAY, MINUTE } from '@haatbaat/domain/time.js';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { takeTurn } from '../../middleware/rateLimit.js';
 import { pagesOf, readAll } from '../store/pages.js';
 import { epochOf, headOf, membersOf, requireMember } from './documents.js';
 
 const NEED_KEPT_FOR = 30 * DAY;
+// An epoch usually has one key. Whoever makes many must not multiply everybody's work.
+const KEYS_OFFERED = 5;
 
 export async function devicesOf(db, uids) {
   const profiles = await readAll(
@@ -32,9 +34,16 @@ export async function currentKeys(db, conversationId) {
   const keys = await headOf(db, conversationId)
     .collection('groupKeys')
     .where('epoch', '==', epoch)
+    .limit(KEYS_OFFERED)
     .select()
     .get();
   return { epoch, keyIds: keys.docs.map(({ id }) => id) };
+}
+
+async function keysMadeBy(db, conversationId, epoch, uid) {
+  const keys = headOf(db, conversationId).collection('groupKeys').orderBy(FieldPath.documentId());
+  const own = keys.startAt(`${epoch}_${uid}_`).endAt(`${epoch}_${uid}_~`);
+  return (await own.select().get()).docs.map(({ id }) => id);
 }
 
 /**
@@ -43,7 +52,7 @@ export async function currentKeys(db, conversationId) {
  */
 export function addNeeds({ db, now }, batch, { conversationId, keyIds, devices, passedOver = [] }) {
   const needs = keyIds.flatMap((keyId) =>
-    inChunks(devices, DEVICES_PER_NEED).map((some) => ({ keyId, devices: some, passedOver })),
+    chunk(devices, DEVICES_PER_NEED).map((some) => ({ keyId, devices: some, passedOver })),
   );
   for (const need of needs) {
     const id = createHash('sha256').update(JSON.stringify(need)).digest('hex').slice(0, 20);
@@ -62,7 +71,8 @@ async function storeNeeds(context, needs) {
 /** For a new key: every member's device that its first grant left out. */
 export async function listNeedsOfKey(context, conversationId, keyId) {
   const { db } = context;
-  const { makerId, makerKid } = parseGroupKeyId(keyId);
+  const { epoch, makerId, makerKid } = parseGroupKeyId(keyId);
+  if ((await keysMadeBy(db, conversationId, epoch, makerId)).length > KEYS_OFFERED) return;
   const first = await headOf(db, conversationId).collection('grants').doc(grantId(keyId, makerId)).get();
   const holders = new Set([makerKid, ...(first.get('to') ?? [])]);
 
@@ -77,9 +87,13 @@ export async function readSendState(context, uid, { conversationId }) {
   const { db } = context;
   await requireMember(context, conversationId, uid);
   // The epoch is read first, so a list that still names a removed member comes with an epoch the rules refuse.
-  const keys = await currentKeys(db, conversationId);
-  const { docs } = await membersOf(db, conversationId).limit(FIRST_GRANT_DEVICES).get();
-  return { ...keys, devices: (await devicesOfMembers(db, docs)).slice(0, FIRST_GRANT_DEVICES) };
+  const { epoch, keyIds } = await currentKeys(db, conversationId);
+  const [ownKeyIds, { docs }] = await Promise.all([
+    keysMadeBy(db, conversationId, epoch, uid),
+    membersOf(db, conversationId).limit(FIRST_GRANT_DEVICES).get(),
+  ]);
+  const devices = (await devicesOfMembers(db, docs)).slice(0, FIRST_GRANT_DEVICES);
+  return { epoch, keyIds: [...new Set([...keyIds, ...ownKeyIds])], devices };
 }
 
 /** A device got a bad grant, or none. It is listed again unless it is still waiting its turn. */

@@ -33,7 +33,7 @@ export function ChatRow({ conversation, today, isFromBlocked, onPress }) {
       <Avatar size={52} {...appearance} />
       <Stack grow gap="none">
         <Row>
-          <Text variant="heading" numberOfLines={1} style={styles.fill}>
+          <Text bold numberOfLines={2} style={styles.fill}>
             {appearance.name}
           </Text>
           <Text variant="small" bold={unread > 0} color={unread > 0 ? 'green' : 'secondary'}>

@@ -17,6 +17,8 @@ export function ConversationHeader({
   const { uid } = useSession();
   const online = useOnline();
   const openInfo = () => navigation.navigate('ChatInfo', { conversationId: id });
+  // The call buttons leave a direct chat's name less room.
+  const isLong = name.length > (isDirect(id) ? 14 : 22);
   const about =
     head.memberCount && !left ? t('chat.memberCount', { count: head.memberCount }) : t('chat.tapForInfo');
 
@@ -39,12 +41,20 @@ export function ConversationHeader({
       <Touchable onPress={openInfo} style={styles.title}>
         <Avatar size={38} name={name} photoUrl={photoUrl} icon={icon} />
         <Stack grow gap="none">
-          <Text variant="heading" color="lime" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text
+            bold
+            variant={isLong ? 'caption' : 'heading'}
+            color="lime"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
             {name}
           </Text>
-          <Text variant="small" color="onForestSoft" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {online ? about : t('common.offline')}
-          </Text>
+          {(!isLong || !online) && (
+            <Text variant="small" color="onForestSoft" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {online ? about : t('common.offline')}
+            </Text>
+          )}
         </Stack>
       </Touchable>
     </Header>

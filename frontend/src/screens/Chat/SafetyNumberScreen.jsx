@@ -1,4 +1,4 @@
-import { inChunks } from '@haatbaat/domain/inChunks.js';
+import { chunk } from '@haatbaat/domain/chunk.js';
 import {
   Card,
   EmptyState,
@@ -33,7 +33,7 @@ export function SafetyNumberScreen({ route: { params } }) {
                 <Text center>{t('chat.safety.compare', { name })}</Text>
               </Stack>
               <Card gap="sm">
-                {inChunks(groups, GROUPS_PER_LINE).map((line, row) => (
+                {chunk(groups, GROUPS_PER_LINE).map((line, row) => (
                   <Row wrap key={row} gap="xl" style={{ justifyContent: 'center', rowGap: 0 }}>
                     {line.map((digits, column) => (
                       <Text key={column} variant="title" script="Latin" color="greenDeep">

@@ -17,25 +17,25 @@ const SCREENS = {
 export function CardSummary({ card: { kind, title, pricePaise }, after }) {
   const t = useT();
   return (
-    <Row gap="md">
-      <IconDisc name={TYPE_ICONS[kind]} />
-      <Stack grow gap="none">
-        <Text variant="caption" color="secondary">
+    <Stack gap="xs">
+      <Row>
+        <IconDisc name={TYPE_ICONS[kind]} size={36} />
+        <Text variant="caption" color="secondary" style={styles.kind}>
           {t(`chat.types.${kind}`)}
         </Text>
-        {title ? (
-          <Text bold numberOfLines={3}>
-            {title}
-          </Text>
-        ) : null}
-        {pricePaise > 0 && (
-          <Text variant="price" color="green">
-            {formatRupees(pricePaise)}
-          </Text>
-        )}
-      </Stack>
-      {after}
-    </Row>
+        {after}
+      </Row>
+      {title ? (
+        <Text bold numberOfLines={4}>
+          {title}
+        </Text>
+      ) : null}
+      {pricePaise > 0 && (
+        <Text variant="price" color="green">
+          {formatRupees(pricePaise)}
+        </Text>
+      )}
+    </Stack>
   );
 }
 
@@ -54,6 +54,7 @@ export function SharedCard({ card, onLongPress }) {
 }
 
 const styles = StyleSheet.create({
+  kind: { flex: 1 },
   card: {
     width: 264,
     maxWidth: '100%',

@@ -11,10 +11,17 @@ import { DayLine, GapLine, KeyChangeLine, Line, UnreadLine } from './TimelineLin
 
 const FAR_FROM_NEWEST = 400;
 
+function Beginning({ conversation: { head, left }, thread: { entries, heard } }) {
+  const t = useT();
+  const online = useOnline();
+  const isAwaited = entries.length === 0 && head.lastMessageAt && !heard && !left;
+  if (!isAwaited) return <Line icon="lock-closed" text={t('chat.encrypted')} />;
+  return online ? <Loading /> : <Line icon="cloud-offline-outline" text={t('chat.earlierOffline')} />;
+}
+
 /** The conversation, from the bottom up. `ref` is the list's. */
 export function Timeline({ ref, conversation, thread, onOptions }) {
   const t = useT();
-  const online = useOnline();
   const [scrolledUp, setScrolledUp] = useState(false);
   const latestEntries = useLatest(thread.entries);
 
@@ -48,10 +55,6 @@ export function Timeline({ ref, conversation, thread, onOptions }) {
     otherDevice: () => <Line icon="phone-portrait-outline" text={t('chat.otherDevice')} />,
     unread: () => <UnreadLine />,
   };
-  const isAwaited =
-    thread.entries.length === 0 && conversation.head.lastMessageAt && !thread.heard && !conversation.left;
-  const beginning =
-    isAwaited && online ? <Loading /> : <Line icon="lock-closed" text={t('chat.encrypted')} />;
 
   return (
     <View style={styles.fill}>
@@ -72,7 +75,11 @@ export function Timeline({ ref, conversation, thread, onOptions }) {
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           ref.current.scrollToOffset({ offset: index * averageItemLength })
         }
-        ListFooterComponent={thread.loaded && !thread.hasEarlier ? beginning : null}
+        ListFooterComponent={
+          thread.loaded && !thread.hasEarlier ? (
+            <Beginning conversation={conversation} thread={thread} />
+          ) : null
+        }
       />
       {scrolledUp && (
         <IconButton

@@ -1,5 +1,5 @@
 import { peerOf } from '@haatbaat/domain/chat/ids.js';
-import { blankConversation } from './conversations.js';
+import { blankConversation, isBehind, joinedAtOf } from './conversations.js';
 import { excerptOf } from './history.js';
 import { stateOf, unsentMessage } from './timeline.js';
 
@@ -7,8 +7,12 @@ import { stateOf, unsentMessage } from './timeline.js';
 export function buildChatList({ uid, conversations, people, queued }) {
   const unsent = new Map(queued.map((item) => [item.payload.conversationId, unsentMessage(item, uid)]));
 
-  function lastOf({ id, last, others }) {
+  function lastOf(conversation) {
+    const { id, head, last, others } = conversation;
     if (unsent.has(id)) return { ...unsent.get(id), text: excerptOf(unsent.get(id).content) };
+    const isOnItsWay =
+      !last && isBehind(conversation, 'lastMessageAt') && head.lastMessageAt >= joinedAtOf(conversation);
+    if (isOnItsWay) return { status: 'sealed', sentAt: head.lastMessageAt };
     return last?.senderId === uid && last.status === 'open'
       ? { ...last, state: stateOf(last, others) }
       : last;

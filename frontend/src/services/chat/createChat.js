@@ -10,7 +10,7 @@ import { deliverMessage } from './delivery.js';
 import { pathIn } from './describeQuery.js';
 import { loadDevice } from './identity.js';
 import { readGrants } from './keyWaits.js';
-import { MESSAGE_KIND } from './outbox.js';
+import { MESSAGE_KIND, writeTombstone } from './outbox.js';
 import { findPublicKey, recallPeople } from './people.js';
 import { readOne } from './remote.js';
 import { startChat } from './startChat.js';
@@ -81,6 +81,7 @@ export function createChats(platform) {
     start: (session) => startChat(chatOf(session)),
     senders: {
       [MESSAGE_KIND]: (session, payload, options) => deliverMessage(chatOf(session), payload, options),
+      chatTombstone: writeTombstone,
       chatMute: sendMute,
     },
   };

@@ -8,7 +8,7 @@ import { ownMember } from '../profile/member.js';
 import { keepAttachment, uploadAttachment } from './attachments.js';
 import { pathIn } from './describeQuery.js';
 import { findRow, readRows, reviseHistory } from './history.js';
-import { acceptRefusal, readOne } from './remote.js';
+import { acceptRefusal, readOne, wasAllowed } from './remote.js';
 import { seal } from './sealing.js';
 
 // A dead socket says nothing, so the first tries give up early. GPRS carries two bytes a millisecond up.
@@ -21,10 +21,7 @@ function write(session, path, { fields, alongside }, attempt) {
       .set(doc(db, path), { ...fields, sentAt: serverTimestamp() })
       .commit();
   const timeoutMs = patienceFor(attempt, JSON.stringify([fields, alongside]).length);
-  return session.firestore(commit, { timeoutMs }).then(
-    () => true,
-    (error) => (error.code === 'access/denied' ? false : Promise.reject(error)),
-  );
+  return wasAllowed(session.firestore(commit, { timeoutMs }));
 }
 
 async function reasonForRefusal(session, conversationId) {
@@ -80,6 +77,7 @@ export async function deliverMessage(chat, payload, { id, attempt, signal, saveP
     const mayBeStored = ['chat/not-member', 'chat/replaced'].includes(error.code);
     if (!mayBeStored || !(await readOne(chat.session, pathIn(conversationId, 'messages', id)))) throw error;
   });
+  if (signal.aborted) return;
   if (file) await keepAttachment(chat, draft, file);
   await noteSent(chat, { ...draft, ...media, senderId: chat.session.uid, status: 'open' });
   // A key that this phone has just made counts as held once it is seen stored.

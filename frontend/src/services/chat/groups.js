@@ -1,6 +1,6 @@
 // Managing a group. It is the server's work, so all of this needs the internet.
 import { MEMBERS_PER_REQUEST } from '@haatbaat/domain/chat/limits.js';
-import { inChunks } from '@haatbaat/domain/inChunks.js';
+import { chunk } from '@haatbaat/domain/chunk.js';
 import { dropFile, uploadFile } from '../session/uploads.js';
 import { clearAttachments } from './attachments.js';
 import { changeConversation, conversationOf, dropConversation } from './conversations.js';
@@ -41,7 +41,7 @@ async function saveGroup(chat, route, { photo, ...group }) {
 }
 
 export async function addMembers({ session }, conversationId, uids) {
-  for (const memberIds of inChunks(uids, MEMBERS_PER_REQUEST)) {
+  for (const memberIds of chunk(uids, MEMBERS_PER_REQUEST)) {
     await session.call('chat.addMembers', { conversationId, memberIds });
   }
 }

@@ -1,6 +1,6 @@
 // Opening stored messages. The result is kept in SQLite, so each is checked only once.
 import { openMessage } from '@haatbaat/domain/chat/open.js';
-import { inChunks } from '@haatbaat/domain/inChunks.js';
+import { chunk } from '@haatbaat/domain/chunk.js';
 import { findRow, isUnopened, reviseHistory } from './history.js';
 import { isWaitingForKey, waitForKey } from './keyWaits.js';
 import { findPublicKey, loadPeople } from './people.js';
@@ -30,7 +30,7 @@ async function openInOrder(chat, conversationId, rows) {
     chat,
     rows.map(({ senderId }) => senderId),
   );
-  for (const some of inChunks(rows, OPENED_AT_ONCE)) {
+  for (const some of chunk(rows, OPENED_AT_ONCE)) {
     const changed = [];
     for (const row of await stillUnopened(chat, some)) {
       const opened = await open(chat, row);

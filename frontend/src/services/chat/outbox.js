@@ -11,7 +11,7 @@ import { pathIn } from './describeQuery.js';
 import { tombstoneOf } from './fetching.js';
 import { excerptOf, findRow, reviseHistory } from './history.js';
 import { publishKey } from './identity.js';
-import { readOne } from './remote.js';
+import { readOne, wasAllowed } from './remote.js';
 
 export const MESSAGE_KIND = 'chatMessage';
 
@@ -88,11 +88,16 @@ export async function forwardMessage(chat, from, conversationId) {
 }
 
 export async function discardUnsent({ session }, id) {
-  const { file, upload } = session.queue.find(id)?.payload ?? {};
+  const item = session.queue.find(id);
+  if (!item) return;
+  const { conversationId, file, upload } = item.payload;
+  const follow = (kind, payload) =>
+    session.queue.add({ id: `${kind}/${id}`, kind, lane: item.lane, payload });
   await session.queue.discard(id);
   if (file) await dropFile(session, file);
-  if (upload)
-    await session.queue.add({ id: upload.mediaUrl, kind: 'removeUpload', payload: { url: upload.mediaUrl } });
+  // It may have been stored already, with only the reply lost.
+  if (item.state === 'pending' && (upload || !file)) await follow('chatTombstone', { conversationId, id });
+  if (upload) await follow('removeUpload', { url: upload.mediaUrl });
 }
 
 export async function retryFailed(chat, code, conversationId) {
@@ -112,17 +117,20 @@ export const mayDeleteForEveryone = ({ session }, message) =>
   message.status !== 'deleted' &&
   session.now() - message.sentAt < DELETE_WINDOW;
 
+/** False if the rules refuse: the message is too old, is not there, or is deleted already. */
+export function writeTombstone(session, { conversationId, id }) {
+  const gone = deleteField();
+  const tombstone = { cipherText: gone, mediaUrl: gone, sizeBytes: gone, deletedAt: serverTimestamp() };
+  return wasAllowed(
+    session.firestore((db) => updateDoc(doc(db, pathIn(conversationId, 'messages', id)), tombstone)),
+  );
+}
+
 export async function deleteForEveryone(chat, message) {
   const { session } = chat;
   const path = pathIn(message.conversationId, 'messages', message.id);
-  const gone = deleteField();
-  const tombstone = { cipherText: gone, mediaUrl: gone, sizeBytes: gone, deletedAt: serverTimestamp() };
-  try {
-    await session.firestore((db) => updateDoc(doc(db, path), tombstone));
-  } catch (error) {
-    if (error.code !== 'access/denied') throw error;
-    if (!(await readOne(session, path))?.deletedAt) throw new AppError('chat/too-late');
-  }
+  const isDeleted = (await writeTombstone(session, message)) || (await readOne(session, path))?.deletedAt;
+  if (!isDeleted) throw new AppError('chat/too-late');
   await reviseHistory(chat, message.conversationId, () => ({ put: [tombstoneOf(message)] }));
   await dropAttachment(chat, message);
 }

@@ -1,7 +1,7 @@
 // Names and public keys of the people in a member's chats, and the times at which their keys changed.
 import { kidOf, publicKeysOf } from '@haatbaat/domain/chat/device.js';
 import { PEOPLE_PER_REQUEST } from '@haatbaat/domain/chat/limits.js';
-import { inChunks } from '@haatbaat/domain/inChunks.js';
+import { chunk } from '@haatbaat/domain/chunk.js';
 
 const savedIn = ({ session }) => session.cache.list('chat/people', { keep: true });
 
@@ -40,7 +40,7 @@ export async function recallPeople(chat, uids) {
 export async function refreshPeople(chat, uids) {
   const { session } = chat;
   await recallPeople(chat, uids);
-  for (const some of inChunks([...new Set(uids)], PEOPLE_PER_REQUEST)) {
+  for (const some of chunk([...new Set(uids)], PEOPLE_PER_REQUEST)) {
     const fetched = await session.call('chat.people', { uids: some });
     const checkedAt = session.now();
     const people = fetched.map((person) => ({

@@ -30,6 +30,12 @@ export function acceptRefusal(error) {
   letPass(error);
 }
 
+export const wasAllowed = (write) =>
+  write.then(
+    () => true,
+    (error) => (error.code === 'access/denied' ? false : Promise.reject(error)),
+  );
+
 export async function readOne(session, path) {
   const snapshot = await session.firestore((db) => getDoc(doc(db, path)));
   return snapshot.exists() ? toRecord(snapshot) : null;

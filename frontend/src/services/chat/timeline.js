@@ -89,7 +89,8 @@ export function buildTimeline({
       .map((call) => ({ key: `call/${call.id}`, kind: 'call', at: call.startedAt, call }))
       .filter(({ at }) => at > callsSince),
   ].sort((a, b) => a.at - b.at);
-  const waiting = unsent.filter(({ id }) => byId.get(id)?.status !== 'open');
+  // A file stays the queued item's until that is settled, or the sender would download it again.
+  const waiting = unsent.filter(({ id, file }) => file || byId.get(id)?.status !== 'open');
   const isWaiting = ({ key }) => waiting.some(({ id }) => id === key);
 
   const describe = (message) => ({

@@ -1,5 +1,0 @@
-/** `items` in order, as lists of at most `size`. */
-export const inChunks = (items, size) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
