@@ -3,7 +3,11 @@ import { fileURLToPath } from 'node:url';
 import { addressesFor, PROJECT_ID } from './frontend/addresses.js';
 
 export const shift = Number(process.env.PORT_SHIFT ?? 0);
-export const addresses = addressesFor(shift);
+export const addresses = {
+  ...addressesFor(shift),
+  // Sample pictures, streams and payment pages are linked by an address that a phone can reach.
+  devPageUrl: addressesFor(shift, process.env.DEV_PAGE_HOST).devPageUrl,
+};
 
 export const inProject = (path = '') => fileURLToPath(new URL(`../${path}`, import.meta.url));
 

@@ -6,11 +6,13 @@ import { LOOPBACK } from './frontend/addresses.js';
 import { addressForPhone, printPhoneCode } from './stack/phone.js';
 import { printAddresses } from './stack/printAddresses.js';
 import { runStack } from './stack/runStack.js';
+import { runSchedules } from './stack/schedules.js';
 import { watchBackend } from './stack/watchBackend.js';
 
 const forPhone = process.argv.includes('--phone');
 const address = forPhone ? addressForPhone() : LOOPBACK;
 const isOpen = address !== LOOPBACK;
+process.env.DEV_PAGE_HOST = address;
 
 if (isOpen)
   console.log(
@@ -19,6 +21,7 @@ if (isOpen)
 
 async function runApp({ signal, onStop }) {
   onStop(watchBackend());
+  onStop(runSchedules());
   const metro = execa(
     'expo',
     ['start', '--go', '--port', `${addresses.ports.app}`, isOpen ? '--lan' : '--localhost'],
