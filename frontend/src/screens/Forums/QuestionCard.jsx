@@ -2,7 +2,7 @@ import { formatDuration, formatMoment } from '@haatbaat/domain/dates.js';
 import { findLanguage } from '@haatbaat/domain/languages.js';
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GroupPicture } from '../../components/GroupPicture.jsx';
 import { Card, Pill, Row, Stack, Text } from '../../components/index.js';
 import { space } from '../../constants/theme.js';
@@ -10,6 +10,9 @@ import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { Fact } from './Fact.jsx';
 import { WrittenText } from './WrittenText.jsx';
+
+// With large text the title moves under the picture, so that a long word is not split.
+const TITLE_WIDTH = 160;
 
 /** The first of these that holds is the one thing that a card says about its question. */
 const STATUSES = [
@@ -28,6 +31,7 @@ export function QuestionCard({ question, inQueue, onPress }) {
   const t = useT();
   const navigation = useNavigation();
   const { now } = useSession();
+  const { fontScale } = useWindowDimensions();
   const { id, cropTag, thumbUrl, voiceSec, language, waitingSince, score = 0, answerCount = 0 } = question;
 
   const facts = {
@@ -53,11 +57,11 @@ export function QuestionCard({ question, inQueue, onPress }) {
       onPress={onPress ?? (() => navigation.navigate('Question', { questionId: id }))}
       style={styles.card}
     >
-      <Row gap="md" align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         <GroupPicture group={{ cropId: cropTag }} size={56}>
           {thumbUrl && <Image source={thumbUrl} alt="" style={StyleSheet.absoluteFill} />}
         </GroupPicture>
-        <Stack grow gap="none">
+        <Stack gap="none" style={[styles.title, { flexBasis: TITLE_WIDTH * fontScale }]}>
           <WrittenText
             bold
             language={question.deleted ? t.language : language}
@@ -84,4 +88,5 @@ export function QuestionCard({ question, inQueue, onPress }) {
 
 const styles = StyleSheet.create({
   card: { padding: space.md },
+  title: { flexGrow: 1, flexShrink: 1 },
 });
