@@ -6,6 +6,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { createApi } from './api.js';
 import { createContext } from './context.js';
 import { checkServerAdapters } from './interfaces.js';
+import { createLite } from './lite/createLite.js';
 import { createPaymentCallback } from './paymentCallback.js';
 import { triggers } from './triggers/index.js';
 
@@ -24,12 +25,16 @@ function toFunction(context, { created, written, schedule, run }) {
   );
 }
 
-/** Takes `{ settings, sms, mailer, notifier, payments, mediaStore }` and gives the deployable Functions. */
-export function createFunctions(parts) {
+/**
+ * Takes `{ settings, sms, mailer, notifier, payments, mediaStore }` and gives the deployable Functions.
+ * `liteSite` is what `createLite` needs to serve the feature-phone pages.
+ */
+export function createFunctions({ liteSite, ...parts }) {
   checkServerAdapters(parts);
   const context = createContext(initializeApp(), { log, ...parts });
   return {
     api: onRequest({ region, memory: '512MiB', timeoutSeconds: 120 }, createApi(context)),
+    lite: onRequest({ region, memory: '512MiB' }, createLite(context, liteSite)),
     paymentCallback: onRequest({ region }, createPaymentCallback(context)),
     on: Object.fromEntries(
       Object.entries(triggers).map(([name, trigger]) => [name, toFunction(context, trigger)]),

@@ -2,6 +2,7 @@
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
+import { buildLiteAssets } from './buildLiteAssets.js';
 
 async function dependenciesOf(workspace) {
   const { dependencies } = JSON.parse(await readFile(`${workspace}/package.json`));
@@ -39,6 +40,7 @@ export async function buildBackend(folder) {
     charset: 'utf8',
     outdir: folder,
   });
+  await writeFile(join(folder, 'liteAssets.json'), JSON.stringify(await buildLiteAssets()));
 
   const manifest = {
     name: 'haatbaat-backend',

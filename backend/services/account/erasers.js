@@ -4,6 +4,7 @@ import { eraseMember as chat } from '../chat/erase.js';
 import { eraseMember as feed } from '../feed/erase.js';
 import { eraseMember as forums } from '../forums/erase.js';
 import { eraseMember as friends } from '../friends/erase.js';
+import { endSession as lite } from '../lite/sessions.js';
 import { eraseMember as orders } from '../orders/erase.js';
 import { eraseMember as prices } from '../prices/erase.js';
 import { eraseMember as profile } from '../profile/erase.js';
@@ -18,6 +19,7 @@ export const ERASERS = [
   feed,
   forums,
   friends,
+  lite,
   orders,
   prices,
   reports,

@@ -1,0 +1,64 @@
+// The chat script's requests: `POST call` with `{ name, input, have }`.
+import { groupId, memberId } from '@haatbaat/domain/chat/schemas.js';
+import { AppError } from '@haatbaat/domain/errors.js';
+import { documentId, parse } from '@haatbaat/domain/fields.js';
+import { array, object } from 'yup';
+import { admit } from '../middleware/access.js';
+import { readGrants, readGroupKey, readNextNeed, readPublicKey } from '../services/lite/chatKeys.js';
+import { answerNeed, markRead, publishKey, storeMessage } from '../services/lite/chatWrites.js';
+import { readThread } from '../services/lite/thread.js';
+import { tagOf } from '../services/store/tagOf.js';
+import { grant, kid, messageId, moment, newKey, publicKey, sealedText, threadCursor } from './chatSchemas.js';
+import { checkFormToken } from './cookie.js';
+import { describeFailure } from './failures.js';
+import { presentThread } from './presentThread.js';
+import { identifyVisitor, openVisit } from './visit.js';
+
+const inChat = (fields) => object({ conversationId: documentId(), ...fields });
+const inGroup = (fields) => object({ conversationId: groupId(), ...fields });
+
+const service =
+  (access) =>
+  (schema, run, present = (result) => result) =>
+  async (visit, rawInput) => {
+    const { uid } = await admit(visit.context, visit.uid, access);
+    const input = parse(schema, rawInput);
+    return present(await run(visit.context, uid, input), visit, input);
+  };
+const [reading, writing] = [service('signedIn'), service('member')];
+const route = (name) => (visit, input) => visit.call(name, input);
+
+const CALLS = new Map(
+  Object.entries({
+    thread: reading(inChat({ kid: kid(), after: threadCursor() }), readThread, presentThread),
+    publicKey: reading(object({ uid: memberId(), kid: kid() }), readPublicKey),
+    groupKey: reading(inGroup({ keyId: documentId() }), readGroupKey),
+    grants: reading(inGroup({ keyId: documentId(), kid: kid() }), readGrants),
+    nextNeed: reading(
+      inGroup({ keyIds: array(documentId()).required().min(1).max(30), after: documentId().optional() }),
+      readNextNeed,
+    ),
+    sendState: route('chat.sendState'),
+    askForKey: route('chat.askForKey'),
+    publishKey: writing(object({ publicKey: publicKey() }), publishKey),
+    send: writing(inChat({ id: messageId(), message: sealedText, newKey }), storeMessage),
+    answerNeed: writing(inGroup({ needId: documentId(), grant }), answerNeed),
+    markRead: writing(inChat({ readAt: moment() }), markRead),
+  }),
+);
+
+export async function answerChatCall(site, request, response) {
+  const visit = await openVisit(site, request, response);
+  const { name, input, have } = request.body ?? {};
+  try {
+    checkFormToken(visit.cookie, request.get('X-Form-Token'));
+    if (!CALLS.has(name)) throw new AppError('input/invalid');
+    await identifyVisitor(visit);
+    const result = (await CALLS.get(name)(visit, input ?? {})) ?? null;
+    const tag = tagOf(result);
+    response.json({ tag, ...(tag !== have && { result }) });
+  } catch (error) {
+    const { status, code, message } = describeFailure(visit, error);
+    response.status(status).json({ error: { code, message } });
+  }
+}
