@@ -13,6 +13,7 @@ const GECKO_48 = {
     'const-and-let': true,
     'default-argument': true,
     destructuring: true,
+    generator: true,
     // It shares one binding between all turns of such a loop, which breaks esbuild's own import helper.
     'for-of': false,
   },
@@ -31,6 +32,9 @@ async function readViews() {
 }
 
 export async function buildLiteAssets() {
-  const [style, gate, script] = await Promise.all(['style.css', 'gate.js', 'index.js'].map(bundle));
-  return { views: await readViews(), style, gate, script };
+  const [style, gate, shim, script] = await Promise.all(
+    ['style.css', 'gate.js', 'shim.js', 'index.js'].map(bundle),
+  );
+  // An import would run after esbuild's helpers, which is too late for the shim.
+  return { views: await readViews(), style, gate, script: shim + script };
 }

@@ -18,7 +18,7 @@ import {
   stepText,
 } from '@haatbaat/domain/orders/wording.js';
 import { indianDay } from '@haatbaat/domain/time.js';
-import { emptyState, form, menu, paragraph, redForm, rows } from '../blocks.js';
+import { emptyState, menu, paragraph, redForm, rows } from '../blocks.js';
 import { goTo, linkTo } from '../links.js';
 import { FEW, pageOf, pageOfRun } from '../paging.js';
 
@@ -72,7 +72,7 @@ function outlookOf(t, found) {
     isComing && found.arrivesOn && arrivalText(t, found.arrivesOn),
     isComing && isCash(found) && t('orders.pay.keepCash', { total: formatRupees(found.totalPaise) }),
     owedPaise > 0 && refundText(t, { state: 'pending', amountPaise: owedPaise }),
-    ...[found.trackingNote, found.cancelReason].map((note) => note && t('orders.shopNote', { note })),
+    ...[found.trackingNote, found.endNote].map((note) => note && t('orders.shopNote', { note })),
   ]
     .filter(Boolean)
     .join('\n');

@@ -10,6 +10,7 @@ import { daysAhead, noSprayDay } from '@haatbaat/domain/weather/forecast.js';
 import { unpackForecast } from '@haatbaat/domain/weather/merge.js';
 import { formatDegrees, rainInWords, skyInWords, sprayWarning } from '@haatbaat/domain/weather/words.js';
 import { readDistrict } from '../../services/prices/read.js';
+import { tagOf } from '../../services/store/tagOf.js';
 import { emptyState, menu, paragraph, rows, shortcut } from '../blocks.js';
 import { publicLink } from '../links.js';
 import { FEW, pageOf } from '../paging.js';
@@ -28,6 +29,9 @@ export const degreesOf = ({ minC, maxC }) => `${formatDegrees(maxC)}/${formatDeg
 const dayOf = ({ t, today }, quote) =>
   formatDay(t, quote.date, today) + (isOld(quote, today) ? ` · ${t('prices.old')}` : '');
 
+// An unlisted commodity's id is its own name, and an Indian letter takes nine bytes in an address.
+const linkIdOf = ({ commodityId }) => (/^[\w-]{1,30}$/.test(commodityId) ? commodityId : tagOf(commodityId));
+
 function matching(t, search) {
   const crops = cropsForWord(search);
   if (crops.length > 0) return ([quote]) => crops.includes(quote.crop);
@@ -43,7 +47,7 @@ function everyCommodity(visit, lists) {
     label: commodityName(t, quote.commodity),
     value: formatPrice(quote.modalPaise, unit),
     details: [`${quote.market} · ${dayOf(visit, quote)}`],
-    href: publicLink(visit, 'prices', { c: quote.commodityId }),
+    href: publicLink(visit, 'prices', { c: linkIdOf(quote) }),
   });
   return {
     title: t('prices.title'),
@@ -84,7 +88,7 @@ export const prices = {
       const nothing = emptyState(t('prices.noPrices', { district: place }), t('prices.noPricesHint'));
       return { title: t('prices.title'), blocks: [nothing, shortcut(changeDistrict(visit, district.id))] };
     }
-    const chosen = lists.find(([quote]) => quote.commodityId === query.c);
+    const chosen = lists.find(([quote]) => linkIdOf(quote) === query.c);
     return {
       subtitle: `${place} · ₹${t(`prices.per.${unit}`)}`,
       ...(chosen ? oneCommodity(visit, chosen) : everyCommodity(visit, lists)),

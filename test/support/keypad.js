@@ -1,0 +1,33 @@
+// Steps on the feature-phone pages that tests, the benchmark and the screenshots share.
+import { translatorFor } from '@haatbaat/backend/lite/texts.js';
+import { addresses } from '../../dev/environment.js';
+import { button, field } from './app.js';
+import { codeSentTo } from './inbox.js';
+
+export const LITE_URL = `${addresses.functionsUrl}/lite/`;
+export const KEYPAD_SCREEN = { width: 240, height: 320 };
+
+/** Follows a link by its number key. */
+export async function press(page, name) {
+  const key = await page.getByRole('link', { name }).getAttribute('accesskey');
+  await Promise.all([page.waitForEvent('load'), page.keyboard.press(`Alt+${key}`)]);
+}
+
+export async function submit(page, label, typed = {}) {
+  for (const [name, value] of Object.entries(typed)) await field(page, name).fill(value);
+  await Promise.all([page.waitForEvent('load'), button(page, label).click()]);
+}
+
+/** From the page that asks for the number. */
+export async function enterNumberAndCode(page, { phone, language }) {
+  const t = await translatorFor(language);
+  await submit(page, t('signIn.sendCode'), { [t('common.mobile')]: phone });
+  await submit(page, t('signIn.verify'), { [t('signIn.code')]: await codeSentTo(phone) });
+}
+
+/** Ends on the first page. */
+export async function signInOnKeypad(page, member) {
+  await page.goto(`${LITE_URL}?l=${member.language}&d=${member.districtId}`);
+  await page.goto(`${LITE_URL}sign-in`);
+  await enterNumberAndCode(page, member);
+}
