@@ -12,10 +12,7 @@ import { action, lookup } from './kinds.js';
 const page = (filters) => object({ after: pageCursor(), ...filters });
 
 const saving = (schema, save) =>
-  action(schema, save, ({ id, title }, saved) => ({
-    subject: inAnyLanguage(title, 'en'),
-    note: saved?.id ?? id,
-  }));
+  action(schema, save, ({ title }) => ({ subject: inAnyLanguage(title, 'en') }));
 
 /** `title` is only for the audit entry, which outlives the item. */
 const removal = (remove, fields) =>

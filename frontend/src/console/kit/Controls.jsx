@@ -29,6 +29,7 @@ function Control({ as: Element, label, hideLabel, hint, error, grow, width, valu
     ...box,
     ...fontStyle(useScript(), false),
     borderColor: error ? colors.danger : colors.inputBorder,
+    outlineColor: error ? colors.danger : colors.green,
   };
   return (
     <Labelled label={!hideLabel && label} hint={hint} error={error} grow={grow} width={width}>
@@ -113,7 +114,6 @@ const box = {
   borderWidth: 1,
   borderStyle: 'solid',
   borderRadius: radius.chip,
-  outlineColor: colors.green,
   backgroundColor: colors.card,
   color: colors.text,
   fontFamily: 'Segoe UI, Roboto, Helvetica, Arial, sans-serif',
