@@ -2,6 +2,7 @@ import { SORTS } from '@haatbaat/domain/catalogue/arrange.js';
 import { CROP_IDS, cropName, cropWords } from '@haatbaat/domain/crops/index.js';
 import { groupDigits } from '@haatbaat/domain/money.js';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Chip,
   ChipRow,
@@ -98,7 +99,7 @@ export function ListControls({ market: { catalogue, cards, waiting, choices, cha
         <Text bold variant="caption" color="body" aria-live="polite">
           {waiting ? '' : t('catalogue.count', { count: cards.length, total: groupDigits(cards.length) })}
         </Text>
-        <UpdatedLabel saved={catalogue} />
+        <UpdatedLabel saved={catalogue} style={styles.updated} />
       </Row>
       {catalogue.data.more && (
         <Notice tone="neutral" icon="hourglass-outline" text={t('catalogue.partial')} />
@@ -106,3 +107,7 @@ export function ListControls({ market: { catalogue, cards, waiting, choices, cha
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  updated: { maxWidth: '100%' },
+});
