@@ -1,4 +1,4 @@
 import { HOUR } from './time.js';
 
-/** Posts, comments, questions and answers together. backend/firestore/rules/posting.rules enforces it. */
+/** For posts and comments together (posting.rules), and for questions and for answers (their routes). */
 export const POSTING_LIMIT = { max: 200, per: HOUR };

@@ -4,7 +4,7 @@ import { MINUTE } from '@haatbaat/domain/time.js';
 import { doc, getDoc, increment, serverTimestamp, writeBatch } from 'firebase/firestore/lite';
 
 /**
- * Creates a post, comment, question or answer as this member, with the turn that the rules' rate
+ * Creates a post or a comment as this member, with the turn that the rules' rate
  * limit asks for. It is safe to repeat. The rules give no reason for a refusal, so it reads back
  * to tell a lost reply and a used-up limit from `access/denied`.
  */
