@@ -25,6 +25,7 @@ describe('operators', () => {
 
     const [first] = await operators();
     expect(first.get('phone')).toBe('9876543210');
+    expect((await call(first.id, 'console.audit')).names).toEqual({ [first.id]: '+91 98765 43210' });
     await expect(demote(first.id, first.id)).rejects.toThrow('people/last-operator');
     await expect(call(first.id, 'console.suspend', { uid: first.id })).rejects.toThrow('people/is-operator');
 
@@ -62,12 +63,12 @@ describe('experts and the audit log', () => {
     await operate('suspend', { uid });
     await expect(operate('setRole', { uid, role: 'operator' })).rejects.toThrow('people/suspended');
 
-    const { items, members } = await operate('audit', { search: phone });
+    const { items, names } = await operate('audit', { search: phone });
     expect(items).toMatchObject([
       { action: 'setRole', outcome: 'refused', operatorId: 'operator', memberId: uid },
       { action: 'suspend', outcome: 'done' },
     ]);
-    expect(members.operator.name).toBe('Meera');
+    expect(names.operator).toBe('Meera');
     expect((await operate('audit', { search: phone, action: 'suspend' })).items).toHaveLength(1);
 
     const stored = JSON.stringify(

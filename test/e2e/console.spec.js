@@ -169,6 +169,12 @@ test('console: from an empty database to a delivered order, with the member seei
     await openPage(desk, 'Audit log');
     await desk.getByRole('searchbox').fill(/^\d{4} \d{4}/m.exec(csv)[0]);
     await desk.keyboard.press('Enter');
-    await expect(desk.getByRole('row')).toHaveText([/When/, /Mark delivered/, /Mark shipped/, /Mark packed/]);
+    await expect(desk.getByRole('row')).toHaveText([
+      /When/,
+      /Reply/,
+      /Mark delivered/,
+      /Mark shipped/,
+      /Mark packed/,
+    ]);
   });
 });

@@ -3,7 +3,7 @@ import { PEOPLE_VIEWS, roleSchema } from '@haatbaat/domain/console/people.js';
 import { choice, documentId, phone } from '@haatbaat/domain/fields.js';
 import { object } from 'yup';
 import { searchAudit } from '../../services/console/audit.js';
-import { listPeople, readOperator } from '../../services/console/people.js';
+import { listPeople, readNames } from '../../services/console/people.js';
 import { setRole, setSuspended } from '../../services/console/roles.js';
 import { readToday } from '../../services/console/today.js';
 import { action, lookup } from './kinds.js';
@@ -16,7 +16,7 @@ const suspension = (suspended) =>
   );
 
 export default {
-  me: lookup(object(), (context, _, caller) => readOperator(context, caller)),
+  me: lookup(object(), async (context, _, { uid }) => ({ name: (await readNames(context, [uid]))[uid] })),
   today: lookup(object(), readToday),
   audit: lookup(pageSchema({ search: searchText(), action: searchText() }), searchAudit),
   people: lookup(pageSchema({ view: choice(PEOPLE_VIEWS), phone: phone().optional() }), listPeople),

@@ -2,9 +2,9 @@
 import { AppError } from '@haatbaat/domain/errors.js';
 import { normalisePhone, phoneFault } from '@haatbaat/domain/phone.js';
 import { searchWords } from '@haatbaat/domain/text/fold.js';
-import { readMemberCards } from '../profile/members.js';
 import { findUidByPhone } from '../signIn/signIn.js';
 import { readPage } from './lists.js';
+import { readNames } from './people.js';
 
 // A search for several words looks through this many pages for a match before it asks to go on.
 const MAX_ROUNDS = 10;
@@ -58,9 +58,9 @@ export async function searchAudit(context, { search, action, after }) {
     items = items.filter(({ words }) => others.every((word) => words.includes(word)));
   } while (items.length === 0 && next && ++rounds < MAX_ROUNDS);
 
-  const members = await readMemberCards(
+  const names = await readNames(
     context,
     items.flatMap(({ operatorId, memberId }) => [operatorId, memberId]),
   );
-  return { items: items.map(({ words, ...entry }) => entry), members, next };
+  return { items: items.map(({ words, ...entry }) => entry), names, next };
 }

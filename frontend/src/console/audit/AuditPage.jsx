@@ -9,9 +9,9 @@ import { wordedOptions } from '../kit/options.js';
 
 const OUTCOME_TONES = { done: 'good', refused: 'danger', unknown: 'warn' };
 
-function useColumns(members) {
+function useColumns(names) {
   const [t, moment] = [useT(), useMoment()];
-  const nameOf = (uid) => members[uid]?.name ?? t('console.people.noProfile');
+  const nameOf = (uid) => names[uid] ?? t('common.formerMember');
   return [
     { title: t('console.when'), width: 170, draw: ({ at }) => moment(at) },
     {
@@ -43,7 +43,7 @@ export function AuditPage() {
   const t = useT();
   const [{ search, action }, set] = useParams();
   const pages = usePages('audit', { search, action });
-  const columns = useColumns(pages.query.data?.members);
+  const columns = useColumns(pages.query.data?.names);
   const filters = (
     <>
       <Select

@@ -4,15 +4,17 @@ import { Stack, Text } from '../../components/index.js';
 import { VideoPlayer } from '../../components/VideoPlayer.jsx';
 import { VoicePlayer } from '../../components/VoicePlayer.jsx';
 import { colors, radius, space } from '../../constants/theme.js';
+import { useT } from '../../i18n/language.js';
 
 /** What a member wrote, showed or said, in full. */
 export function Content({ title, text, photoUrls, videoUrl, voiceUrl }) {
+  const t = useT();
   return (
     <Stack gap="sm" style={styles.quote}>
       {title ? <Text bold>{title}</Text> : null}
       {text ? <Text color="body">{text}</Text> : null}
       {photoUrls.map((url) => (
-        <Image key={url} source={url} alt="" contentFit="contain" style={styles.photo} />
+        <Image key={url} source={url} alt={t('console.pictures')} contentFit="contain" style={styles.photo} />
       ))}
       {videoUrl && <VideoPlayer uri={videoUrl} />}
       {voiceUrl && <VoicePlayer uri={voiceUrl} />}

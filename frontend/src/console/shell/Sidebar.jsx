@@ -1,4 +1,3 @@
-import { formatPhone } from '@haatbaat/domain/phone.js';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Avatar, Icon, Row, Stack, Text } from '../../components/index.js';
 import { colors, radius, space } from '../../constants/theme.js';
@@ -45,9 +44,9 @@ export function Sidebar({ current, operator }) {
       <Stack gap="sm">
         <LanguageSelect />
         <Row>
-          <Avatar name={operator.name} size={32} />
+          <Avatar name={operator.name} icon="person" size={32} />
           <Text variant="caption" color="onForest" numberOfLines={1} style={styles.name}>
-            {operator.name ?? formatPhone(operator.phone)}
+            {operator.name}
           </Text>
           <IconAction
             icon="log-out-outline"
