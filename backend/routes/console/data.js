@@ -10,7 +10,15 @@ import { previewWeather, publishWeather } from '../../services/prices/publishWea
 import { readDistrict } from '../../services/prices/read.js';
 import { action, importStep, lookup, previewStep } from './kinds.js';
 
-const matches = array(object({ key: string().required().max(200).matches(/:/), districtId: knownDistrict() }))
+const matches = array(
+  object({
+    key: string()
+      .required()
+      .max(200)
+      .matches(/^(?!__).*:/),
+    districtId: knownDistrict(),
+  }),
+)
   .required()
   .max(1000);
 

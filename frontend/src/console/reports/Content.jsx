@@ -14,7 +14,13 @@ export function Content({ title, text, photoUrls, videoUrl, voiceUrl }) {
       {title ? <Text bold>{title}</Text> : null}
       {text ? <Text color="body">{text}</Text> : null}
       {photoUrls.map((url) => (
-        <Image key={url} source={url} alt={t('console.pictures')} contentFit="contain" style={styles.photo} />
+        <Image
+          key={url}
+          source={url}
+          accessibilityLabel={t('console.pictures')}
+          contentFit="contain"
+          style={styles.photo}
+        />
       ))}
       {videoUrl && <VideoPlayer uri={videoUrl} />}
       {voiceUrl && <VoicePlayer uri={voiceUrl} />}
