@@ -1,15 +1,23 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MAX_APP_WIDTH, radius, space } from '../constants/theme.js';
+import { useKeyboardOpen } from '../hooks/useKeyboardOpen.js';
 import { useT } from '../i18n/language.js';
 import { IconButton } from './Button.jsx';
 import { Row } from './Layout.jsx';
 import { Text } from './Text.jsx';
 
+function Panel({ tall, children }) {
+  const { bottom } = useSafeAreaInsets();
+  // The keyboard covers the home bar.
+  const paddingBottom = useKeyboardOpen() ? 0 : bottom;
+  return <View style={[styles.sheet, tall && styles.tall, { paddingBottom }]}>{children}</View>;
+}
+
 /** A bottom sheet. A `tall` one keeps its height and leaves scrolling to its child, a list. */
 export function Sheet({ visible, title, onClose, onDismiss, tall, children }) {
   const t = useT();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -21,9 +29,9 @@ export function Sheet({ visible, title, onClose, onDismiss, tall, children }) {
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => onClose()} />
-        <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
+        <Panel tall={tall}>
           <Row spread style={styles.top}>
             <Text role="heading" variant="heading">
               {title}
@@ -37,7 +45,7 @@ export function Sheet({ visible, title, onClose, onDismiss, tall, children }) {
               {children}
             </ScrollView>
           )}
-        </View>
+        </Panel>
       </KeyboardAvoidingView>
     </Modal>
   );

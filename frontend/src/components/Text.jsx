@@ -14,6 +14,8 @@ export function Text({ variant = 'body', color = 'text', bold, center, script, s
   return (
     <NativeText
       style={[size, fontStyle(script ?? ownScript, bold ?? boldByDefault), look, style]}
+      // A phone's Text, unlike its View, ignores aria-live.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
     />
   );

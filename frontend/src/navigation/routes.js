@@ -1,3 +1,4 @@
+import { createURL } from 'expo-linking';
 import { partsNamed } from '../areas/index.js';
 
 const tabParts = Object.assign({}, ...partsNamed('tabs'));
@@ -20,6 +21,7 @@ const pathsOf = (routes) =>
 
 /** A link opens its screen over Home, so that Back has somewhere to go. */
 export const linksFor = ({ appUrl }) => ({
-  prefixes: ['haatbaat://', appUrl].filter(Boolean),
+  // In Expo Go, the way back from paying has Expo's scheme.
+  prefixes: ['haatbaat://', createURL('/'), appUrl].filter(Boolean),
   config: { initialRouteName: 'Home', screens: { Home: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) } },
 });

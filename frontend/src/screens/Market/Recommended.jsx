@@ -77,6 +77,7 @@ export function Recommended({ picks }) {
         data={picks}
         keyExtractor={({ productId }) => productId}
         renderItem={({ item }) => <Pick pick={item} />}
+        keyboardShouldPersistTaps="handled"
         initialNumToRender={2}
         maxToRenderPerBatch={2}
         showsHorizontalScrollIndicator={false}

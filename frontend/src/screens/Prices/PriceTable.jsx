@@ -103,6 +103,7 @@ export function PriceTable({
       keyExtractor={([{ commodityId }]) => commodityId}
       renderItem={({ item }) => <Commodity districtId={districtId} quotes={item} view={view} />}
       contentContainerStyle={screenContent}
+      keyboardShouldPersistTaps="handled"
       initialNumToRender={3}
       maxToRenderPerBatch={1}
       refreshControl={usePullToRefresh(saved.refresh)}

@@ -1,4 +1,5 @@
 import { Header } from '../../components/index.js';
+import { useBackButton } from '../../hooks/useBackButton.js';
 import { usePhone } from '../../hooks/usePhone.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
@@ -15,6 +16,8 @@ export function ProfileSetupScreen() {
     if (await confirm({ title: t('profile.leaveSetup'), label, icon: 'log-out-outline', danger: true }))
       accounts.signOut(session);
   }
+  useBackButton(leave);
+
   return (
     <>
       <Header title={t('profile.setupTitle')} onBack={leave} />

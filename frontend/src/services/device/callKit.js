@@ -5,7 +5,8 @@ import InCallManager from 'react-native-incall-manager';
 
 export { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 
-const BUZZ_AND_REST = Array.from({ length: 23 }, () => [1200, 800]).flat();
+// A pattern begins with the wait before its first buzz.
+const BUZZ_AND_REST = [0, ...Array.from({ length: 23 }, () => [1200, 800]).flat()];
 
 /** Stopping a track only mutes it here. */
 export const releaseStream = (stream) => stream.release();

@@ -1,2 +1,6 @@
-/** A phone runs one copy of the app, from files that are already on it. */
-export async function settleIn() {}
+import { getRandomValues } from 'expo-crypto';
+
+/** Hermes has no `crypto`, and without it Firestore makes document ids from Math.random. */
+export async function settleIn() {
+  globalThis.crypto ??= { getRandomValues };
+}

@@ -21,9 +21,11 @@ const SOURCES = {
 export async function pickFrom(source, options) {
   const { ask, launch, refusal } = SOURCES[source];
   if (!(await ask()).granted) throw new AppError(refusal);
-  const result = await launch(options).catch((cause) =>
-    Promise.reject(new AppError('file/unreadable', {}, { cause })),
-  );
+  const result = await launch(options).catch((cause) => {
+    // Before Android 10, opening the camera also asks for storage.
+    const refused = cause.code === 'ERR_USER_REJECTED_PERMISSIONS';
+    throw new AppError(refused ? 'permission/photos' : 'file/unreadable', {}, { cause });
+  });
   return result.assets ?? [];
 }
 

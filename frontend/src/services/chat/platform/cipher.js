@@ -24,6 +24,8 @@ export const cipher = {
 
   async decrypt(key, nonce, additionalData, bytes) {
     const sealed = AESSealedData.fromParts(nonce, bytes, TAG_BYTES);
-    return aesDecryptAsync(sealed, await AESEncryptionKey.import(key), { additionalData });
+    const opened = await aesDecryptAsync(sealed, await AESEncryptionKey.import(key), { additionalData });
+    // Older Android versions leave zeros where the tag was.
+    return opened.subarray(0, bytes.length - TAG_BYTES);
   },
 };
