@@ -11,18 +11,26 @@ import { SetPinScreen } from '../screens/Family/SetPinScreen.jsx';
 export default {
   HomeAction: HomeButtons,
   screens: {
-    Notices: { component: NoticesScreen, title: 'account.notices', path: 'notifications' },
-    Settings: { component: SettingsScreen, title: 'account.settings', path: 'settings' },
-    ChangeLanguage: { component: ChangeLanguageScreen, title: 'account.language', path: 'settings/language' },
-    NoticeKinds: { component: NoticeKindsScreen, title: 'account.notices', path: 'settings/notifications' },
-    SetPin: { component: SetPinScreen, title: 'family.pinLock', path: 'settings/pin' },
+    Notices: { getComponent: () => NoticesScreen, title: 'account.notices', path: 'notifications' },
+    Settings: { getComponent: () => SettingsScreen, title: 'account.settings', path: 'settings' },
+    ChangeLanguage: {
+      getComponent: () => ChangeLanguageScreen,
+      title: 'account.language',
+      path: 'settings/language',
+    },
+    NoticeKinds: {
+      getComponent: () => NoticeKindsScreen,
+      title: 'account.notices',
+      path: 'settings/notifications',
+    },
+    SetPin: { getComponent: () => SetPinScreen, title: 'family.pinLock', path: 'settings/pin' },
     DeleteAccount: {
-      component: DeleteAccountScreen,
+      getComponent: () => DeleteAccountScreen,
       title: 'account.deletion.title',
       path: 'settings/delete',
     },
-    Help: { component: HelpScreen, title: 'account.help.title', path: 'help' },
-    Privacy: { component: PrivacyScreen, title: 'account.privacy.title', path: 'privacy' },
-    Terms: { component: TermsScreen, title: 'account.terms.title', path: 'terms' },
+    Help: { getComponent: () => HelpScreen, title: 'account.help.title', path: 'help' },
+    Privacy: { getComponent: () => PrivacyScreen, title: 'account.privacy.title', path: 'privacy' },
+    Terms: { getComponent: () => TermsScreen, title: 'account.terms.title', path: 'terms' },
   },
 };

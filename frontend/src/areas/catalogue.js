@@ -2,6 +2,6 @@ import { MarketScreen } from '../screens/Market/MarketScreen.jsx';
 import { ProductScreen } from '../screens/Market/ProductScreen.jsx';
 
 export default {
-  tabs: { Market: { component: MarketScreen } },
-  screens: { Product: { component: ProductScreen, path: 'product/:productId' } },
+  tabs: { Market: { getComponent: () => MarketScreen } },
+  screens: { Product: { getComponent: () => ProductScreen, path: 'product/:productId' } },
 };

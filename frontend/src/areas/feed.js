@@ -6,11 +6,15 @@ import { postSenders } from '../services/feed/posts.js';
 import { reactionSenders } from '../services/feed/reactions.js';
 
 export default {
-  tabs: { Feed: { component: FeedScreen } },
+  tabs: { Feed: { getComponent: () => FeedScreen } },
   screens: {
-    NewPost: { component: NewPostScreen, title: 'feed.write', path: 'new-post' },
-    Post: { component: PostScreen, title: 'feed.postTitle', path: 'post/:postId' },
-    GroupPosts: { component: GroupPostsScreen, title: 'feed.groupPosts', path: 'group-posts/:groupId' },
+    NewPost: { getComponent: () => NewPostScreen, title: 'feed.write', path: 'new-post' },
+    Post: { getComponent: () => PostScreen, title: 'feed.postTitle', path: 'post/:postId' },
+    GroupPosts: {
+      getComponent: () => GroupPostsScreen,
+      title: 'feed.groupPosts',
+      path: 'group-posts/:groupId',
+    },
   },
   senders: { ...postSenders, ...reactionSenders },
 };

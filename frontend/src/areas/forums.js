@@ -11,15 +11,15 @@ import { announceRefusals } from '../services/forums/refusals.js';
 import { writingSenders } from '../services/forums/writing.js';
 
 export default {
-  tabs: { Forums: { component: ForumsScreen, useBadge: useUnreadAnswerCount } },
+  tabs: { Forums: { getComponent: () => ForumsScreen, useBadge: useUnreadAnswerCount } },
   screens: {
-    Group: { component: GroupScreen, path: 'forum/:groupId' },
-    AskQuestion: { component: AskScreen, title: 'forums.ask', path: 'ask' },
-    Question: { component: QuestionScreen, title: 'forums.question', path: 'question/:questionId' },
-    MyQuestions: { component: MyQuestionsScreen, title: 'forums.mine', path: 'my-questions' },
-    ExpertQueue: { component: ExpertQueueScreen, title: 'forums.queue.title', path: 'queue' },
+    Group: { getComponent: () => GroupScreen, path: 'forum/:groupId' },
+    AskQuestion: { getComponent: () => AskScreen, title: 'forums.ask', path: 'ask' },
+    Question: { getComponent: () => QuestionScreen, title: 'forums.question', path: 'question/:questionId' },
+    MyQuestions: { getComponent: () => MyQuestionsScreen, title: 'forums.mine', path: 'my-questions' },
+    ExpertQueue: { getComponent: () => ExpertQueueScreen, title: 'forums.queue.title', path: 'queue' },
     QueueQuestion: {
-      component: QueueQuestionScreen,
+      getComponent: () => QueueQuestionScreen,
       title: 'forums.question',
       path: 'queue/:queue/:questionId',
     },

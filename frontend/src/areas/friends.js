@@ -5,9 +5,9 @@ import { reportSenders } from '../services/friends/reports.js';
 
 export default {
   screens: {
-    Friends: { component: FriendsScreen, title: 'friends.title', path: 'friends' },
-    AddFriend: { component: AddFriendScreen, title: 'friends.add', path: 'add-friend' },
-    Member: { component: MemberScreen, path: 'member/:uid' },
+    Friends: { getComponent: () => FriendsScreen, title: 'friends.title', path: 'friends' },
+    AddFriend: { getComponent: () => AddFriendScreen, title: 'friends.add', path: 'add-friend' },
+    Member: { getComponent: () => MemberScreen, path: 'member/:uid' },
   },
   senders: reportSenders,
 };

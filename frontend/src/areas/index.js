@@ -14,8 +14,8 @@ import together from './together.js';
 
 /**
  * What each area adds to the app. Every part is optional.
- *   screens      `{ Name: { component, title?, path, options? } }`; with no title it draws its own Header
- *   tabs         `{ Name: { component, useBadge? } }`, for its tab on Home
+ *   screens      `{ Name: { getComponent, title?, path, options? } }`; with no title it draws its own Header
+ *   tabs         `{ Name: { getComponent, useBadge? } }`, for its tab on Home
  *   HomeStrip    drawn in Home's header     HomeAction   an icon in Home's top bar
  *   Overlay      drawn over every screen    Dock         drawn under every screen
  *   senders      for the queue; they also run while their account is not the open one

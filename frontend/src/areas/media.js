@@ -9,10 +9,10 @@ import { listeningOf } from '../services/media/listening.js';
 const letGo = () => {};
 
 export default {
-  tabs: { Media: { component: MediaScreen } },
+  tabs: { Media: { getComponent: () => MediaScreen } },
   screens: {
-    Podcast: { component: PodcastScreen, title: 'media.kinds.podcast', path: 'podcast/:showId' },
-    Watch: { component: WatchScreen, title: 'media.watch', path: 'watch/:itemId' },
+    Podcast: { getComponent: () => PodcastScreen, title: 'media.kinds.podcast', path: 'podcast/:showId' },
+    Watch: { getComponent: () => WatchScreen, title: 'media.watch', path: 'watch/:itemId' },
   },
   Dock: MiniPlayer,
   start(session) {

@@ -1,5 +1,5 @@
 import { ArticleScreen } from '../screens/News/ArticleScreen.jsx';
 
 export default {
-  screens: { Article: { component: ArticleScreen, title: 'news.title', path: 'news/:newsId' } },
+  screens: { Article: { getComponent: () => ArticleScreen, title: 'news.title', path: 'news/:newsId' } },
 };

@@ -9,13 +9,17 @@ import { cartSenders } from '../services/orders/cart.js';
 
 export default {
   screens: {
-    Cart: { component: CartScreen, title: 'orders.cart.title', path: 'cart' },
-    Checkout: { component: CheckoutScreen, title: 'orders.checkout.title', path: 'checkout' },
-    Orders: { component: OrdersScreen, title: 'orders.title', path: 'orders' },
-    Order: { component: OrderScreen, title: 'orders.order', path: 'orders/:orderId' },
-    Receipt: { component: ReceiptScreen, title: 'orders.receipt.title', path: 'orders/:orderId/receipt' },
+    Cart: { getComponent: () => CartScreen, title: 'orders.cart.title', path: 'cart' },
+    Checkout: { getComponent: () => CheckoutScreen, title: 'orders.checkout.title', path: 'checkout' },
+    Orders: { getComponent: () => OrdersScreen, title: 'orders.title', path: 'orders' },
+    Order: { getComponent: () => OrderScreen, title: 'orders.order', path: 'orders/:orderId' },
+    Receipt: {
+      getComponent: () => ReceiptScreen,
+      title: 'orders.receipt.title',
+      path: 'orders/:orderId/receipt',
+    },
     Complaint: {
-      component: ComplaintScreen,
+      getComponent: () => ComplaintScreen,
       title: 'orders.complaint.title',
       path: 'orders/:orderId/complaint',
     },

@@ -7,13 +7,13 @@ import { alertSenders } from '../services/prices/alerts.js';
 export default {
   screens: {
     Info: {
-      component: InfoScreen,
+      getComponent: () => InfoScreen,
       title: 'prices.title',
       path: 'info/:section?',
       options: { headerShown: false },
     },
-    Price: { component: PriceScreen, title: 'prices.title', path: 'price/:districtId/:seriesId' },
-    PriceAlerts: { component: AlertsScreen, title: 'prices.alerts.title', path: 'price-alerts' },
+    Price: { getComponent: () => PriceScreen, title: 'prices.title', path: 'price/:districtId/:seriesId' },
+    PriceAlerts: { getComponent: () => AlertsScreen, title: 'prices.alerts.title', path: 'price-alerts' },
   },
   HomeStrip,
   senders: alertSenders,

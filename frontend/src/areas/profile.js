@@ -3,7 +3,7 @@ import { profileSenders } from '../services/profile/member.js';
 
 export default {
   screens: {
-    EditProfile: { component: EditProfileScreen, title: 'profile.editTitle', path: 'profile' },
+    EditProfile: { getComponent: () => EditProfileScreen, title: 'profile.editTitle', path: 'profile' },
   },
   senders: profileSenders,
 };

@@ -5,9 +5,9 @@ import { togetherSenders } from '../services/together/sharedOrders.js';
 
 export default {
   screens: {
-    TogetherList: { component: TogetherListScreen, title: 'together.title', path: 'together' },
-    StartTogether: { component: StartTogetherScreen, title: 'together.title', path: 'together/new' },
-    Together: { component: TogetherScreen, title: 'together.title', path: 'together/:sharedId' },
+    TogetherList: { getComponent: () => TogetherListScreen, title: 'together.title', path: 'together' },
+    StartTogether: { getComponent: () => StartTogetherScreen, title: 'together.title', path: 'together/new' },
+    Together: { getComponent: () => TogetherScreen, title: 'together.title', path: 'together/:sharedId' },
   },
   senders: togetherSenders,
 };

@@ -32,8 +32,8 @@ export function HomeTabs() {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => !typing && <TabBar {...props} />}
       >
-        {TABS.map(({ name, component, label }) => (
-          <Tabs.Screen key={name} name={name} component={component} options={{ title: t(label) }} />
+        {TABS.map(({ name, getComponent, label }) => (
+          <Tabs.Screen key={name} name={name} getComponent={getComponent} options={{ title: t(label) }} />
         ))}
       </Tabs.Navigator>
     </>

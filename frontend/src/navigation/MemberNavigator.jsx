@@ -50,11 +50,11 @@ export function MemberNavigator() {
     >
       <Stack.Navigator screenLayout={screenLayout} screenOptions={screenOptions}>
         <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
-        {SCREENS.map(({ name, component, title, options }) => (
+        {SCREENS.map(({ name, getComponent, title, options }) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={{ headerShown: Boolean(title), title: title && t(title), ...options }}
           />
         ))}

@@ -11,6 +11,14 @@ import { documentTitle, screenOptions, theme } from './stack.jsx';
 
 const Stack = createNativeStackNavigator();
 
+export const VISITOR_SCREENS = {
+  Language: { getComponent: () => LanguageScreen },
+  Phone: { getComponent: () => PhoneScreen, title: 'signIn.title' },
+  Code: { getComponent: () => CodeScreen, title: 'signIn.title' },
+  Who: { getComponent: () => WhoScreen },
+  Pin: { getComponent: () => PinScreen, title: 'family.enterPin' },
+};
+
 function firstScreen() {
   const { language, household } = useDevice.getState();
   if (household.length > 0) return 'Who';
@@ -22,15 +30,15 @@ export function VisitorNavigator() {
   const t = useT();
   return (
     <NavigationContainer theme={theme} documentTitle={documentTitle}>
-      <Stack.Navigator
-        initialRouteName={firstScreen()}
-        screenOptions={{ ...screenOptions, title: t('signIn.title') }}
-      >
-        <Stack.Screen name="Language" component={LanguageScreen} options={{ headerShown: false }} />
-        <Stack.Screen name="Phone" component={PhoneScreen} />
-        <Stack.Screen name="Code" component={CodeScreen} />
-        <Stack.Screen name="Who" component={WhoScreen} options={{ headerShown: false }} />
-        <Stack.Screen name="Pin" component={PinScreen} options={{ title: t('family.enterPin') }} />
+      <Stack.Navigator initialRouteName={firstScreen()} screenOptions={screenOptions}>
+        {Object.entries(VISITOR_SCREENS).map(([name, { getComponent, title }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent}
+            options={{ headerShown: Boolean(title), title: t(title ?? 'signIn.title') }}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );
