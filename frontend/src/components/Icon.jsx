@@ -1,7 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { StyleSheet, View } from 'react-native';
+import glyphs from '../../assets/fonts/icons.json' with { type: 'json' };
+import font from '../../assets/fonts/icons.ttf';
 import { radius, tones } from '../constants/theme.js';
 import { inkOf } from './Text.jsx';
+
+// Only the Ionicons that the app names. After naming a new one, run `npm run fonts`.
+const Ionicons = createIconSet(glyphs, 'icons', font);
+
+export const loadIcons = Ionicons.loadFont;
 
 /** An Ionicon. The label beside it, or its button's label, speaks for it. */
 export function Icon({ name, size = 22, color = 'body', style }) {

@@ -1,7 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FeedbackHost } from '../components/FeedbackHost.jsx';
+import { loadIcons } from '../components/Icon.jsx';
 import { ErrorState, Loading } from '../components/index.js';
 import { colors } from '../constants/theme.js';
 import { PhoneContext } from '../hooks/usePhone.js';
@@ -12,7 +12,7 @@ import { OperatorGate } from './shell/OperatorGate.jsx';
 function Launch({ parts }) {
   const [{ desk, error }, setLaunch] = useState({});
   useEffect(() => {
-    Promise.all([openDesk(parts), restoreLanguage(), Ionicons.loadFont()]).then(
+    Promise.all([openDesk(parts), restoreLanguage(), loadIcons()]).then(
       ([opened]) => setLaunch({ desk: opened }),
       (failure) => setLaunch({ error: failure }),
     );

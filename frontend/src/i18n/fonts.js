@@ -1,16 +1,16 @@
-import devanagariRegular from '@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf';
-import devanagariBold from '@expo-google-fonts/noto-sans-devanagari/700Bold/NotoSansDevanagari_700Bold.ttf';
-import gujaratiRegular from '@expo-google-fonts/noto-sans-gujarati/400Regular/NotoSansGujarati_400Regular.ttf';
-import gujaratiBold from '@expo-google-fonts/noto-sans-gujarati/700Bold/NotoSansGujarati_700Bold.ttf';
-import gurmukhiRegular from '@expo-google-fonts/noto-sans-gurmukhi/400Regular/NotoSansGurmukhi_400Regular.ttf';
-import gurmukhiBold from '@expo-google-fonts/noto-sans-gurmukhi/700Bold/NotoSansGurmukhi_700Bold.ttf';
-import kannadaRegular from '@expo-google-fonts/noto-sans-kannada/400Regular/NotoSansKannada_400Regular.ttf';
-import kannadaBold from '@expo-google-fonts/noto-sans-kannada/700Bold/NotoSansKannada_700Bold.ttf';
-import tamilRegular from '@expo-google-fonts/noto-sans-tamil/400Regular/NotoSansTamil_400Regular.ttf';
-import tamilBold from '@expo-google-fonts/noto-sans-tamil/700Bold/NotoSansTamil_700Bold.ttf';
-import teluguRegular from '@expo-google-fonts/noto-sans-telugu/400Regular/NotoSansTelugu_400Regular.ttf';
-import teluguBold from '@expo-google-fonts/noto-sans-telugu/700Bold/NotoSansTelugu_700Bold.ttf';
 import { loadAsync } from 'expo-font';
+import devanagariRegular from '../../assets/fonts/Devanagari-regular.ttf';
+import devanagariBold from '../../assets/fonts/Devanagari-bold.ttf';
+import gujaratiRegular from '../../assets/fonts/Gujarati-regular.ttf';
+import gujaratiBold from '../../assets/fonts/Gujarati-bold.ttf';
+import gurmukhiRegular from '../../assets/fonts/Gurmukhi-regular.ttf';
+import gurmukhiBold from '../../assets/fonts/Gurmukhi-bold.ttf';
+import kannadaRegular from '../../assets/fonts/Kannada-regular.ttf';
+import kannadaBold from '../../assets/fonts/Kannada-bold.ttf';
+import tamilRegular from '../../assets/fonts/Tamil-regular.ttf';
+import tamilBold from '../../assets/fonts/Tamil-bold.ttf';
+import teluguRegular from '../../assets/fonts/Telugu-regular.ttf';
+import teluguBold from '../../assets/fonts/Telugu-bold.ttf';
 
 // Cheap phones often lack a script or draw it badly. English uses the phone's own font.
 const FONTS = {

@@ -1,7 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 import { areas } from '../areas/index.js';
+import { loadIcons } from '../components/Icon.jsx';
 import { EmptyState, ErrorState, Loading } from '../components/index.js';
 import { PhoneContext } from '../hooks/usePhone.js';
 import { useT } from '../i18n/language.js';
@@ -19,7 +19,7 @@ function Launch({ parts }) {
     setLaunch({});
     Promise.all([
       startPhone({ ...parts, areas }, { onWaiting: () => setLaunch({ waiting: true }) }),
-      Ionicons.loadFont(),
+      loadIcons(),
     ])
       .then(
         ([started]) => setLaunch({ phone: started }),
