@@ -61,6 +61,7 @@ function createChat(session, platform) {
     lastRevision: Promise.resolve(),
     threads: new Set(),
     reading: new Set(),
+    lookups: new Map(),
     openings: new Map(),
     keyWaits: new Map(),
     downloads: new Map(),

@@ -57,10 +57,15 @@ export async function refreshPeople(chat, uids) {
 export async function loadPeople(chat, uids, freshFor = Infinity) {
   await recallPeople(chat, uids);
   const isFresh = (uid) => chat.session.now() - personOf(chat, uid)?.checkedAt < freshFor;
-  await refreshPeople(
-    chat,
-    uids.filter((uid) => !isFresh(uid)),
+  const wanted = uids.filter((uid) => !isFresh(uid));
+
+  // On a slow link many messages from one person arrive before the first answer does.
+  const unasked = wanted.filter((uid) => !chat.lookups.has(uid));
+  const lookup = refreshPeople(chat, unasked).finally(() =>
+    unasked.forEach((uid) => chat.lookups.delete(uid)),
   );
+  unasked.forEach((uid) => chat.lookups.set(uid, lookup));
+  await Promise.all(wanted.map((uid) => chat.lookups.get(uid)));
 }
 
 export async function findPublicKey(chat, uid, kid) {
