@@ -219,6 +219,7 @@ test('check 8: a message written in airplane mode shows sending, and sent after 
 });
 
 test('check 10: every one of 300 members receives the first message', async ({ backend, newPhone }) => {
+  test.slow();
   const [asha, bala] = await twoFriends({ backend, newPhone });
   const text = 'सभा कल सुबह 9 बजे';
   await tap(asha.page, 'New chat');

@@ -31,7 +31,12 @@ function Photo({ uri, aspectRatio, onLongPress }) {
   return (
     <>
       <Touchable label={t('chat.types.photo')} onPress={() => setViewed(0)} onLongPress={onLongPress}>
-        <Image source={uri} alt="" cachePolicy="memory" style={[styles.picture, { aspectRatio }]} />
+        <Image
+          source={uri}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          style={[styles.picture, { aspectRatio }]}
+        />
       </Touchable>
       <PhotoViewer photos={[{ url: uri }]} index={viewed} onClose={() => setViewed(null)} />
     </>
@@ -59,17 +64,17 @@ function FileButton({ type, attachment: { name, sizeBytes, durationSec }, icon, 
   );
 }
 
-function Transfer({ label, fraction, sizeBytes, ink, onCancel }) {
+function Transfer({ label, fraction, sizeBytes, onCancel }) {
   const t = useT();
   return (
     <Row style={styles.transfer}>
       <Stack grow gap="xs">
         <ProgressBar label={label} fraction={fraction} />
-        <Text variant="small" color={ink}>
+        <Text variant="small" color="body">
           {[fraction * sizeBytes, sizeBytes].map(formatSize).join(' / ')}
         </Text>
       </Stack>
-      <IconButton icon="close-circle" color={ink} label={t('common.cancel')} onPress={onCancel} />
+      <IconButton icon="close-circle" label={t('common.cancel')} onPress={onCancel} />
     </Row>
   );
 }
@@ -122,7 +127,6 @@ export function Attachment({ message, mine, onLongPress }) {
           label={t(message.unsent ? 'common.sending' : 'chat.download')}
           fraction={fraction ?? (message.upload ? 1 : 0)}
           sizeBytes={sizeBytes}
-          ink={mine ? 'white' : 'body'}
           onCancel={cancel}
         />
       )}
@@ -144,5 +148,5 @@ const styles = StyleSheet.create({
     borderRadius: INNER_RADIUS,
     backgroundColor: colors.wash,
   },
-  transfer: { paddingLeft: space.sm },
+  transfer: { paddingLeft: space.md, borderRadius: INNER_RADIUS, backgroundColor: colors.wash },
 });

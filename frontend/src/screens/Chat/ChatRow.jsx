@@ -32,7 +32,7 @@ export function ChatRow({ conversation, today, isFromBlocked, onPress }) {
     <Touchable label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       <Avatar size={52} {...appearance} />
       <Stack grow gap="none">
-        <Row>
+        <Row align="baseline">
           <Text bold numberOfLines={2} style={styles.fill}>
             {appearance.name}
           </Text>
