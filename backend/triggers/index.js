@@ -1,13 +1,9 @@
 import account from './account.js';
 import calls from './calls.js';
-import catalogue from './catalogue.js';
 import chat from './chat.js';
 import operatorConsole from './console.js';
 import feed from './feed.js';
 import forums from './forums.js';
-import friends from './friends.js';
-import media from './media.js';
-import news from './news.js';
 import orders from './orders.js';
 import prices from './prices.js';
 import together from './together.js';
@@ -19,14 +15,10 @@ import together from './together.js';
 export const triggers = {
   ...account,
   ...calls,
-  ...catalogue,
   ...chat,
   ...operatorConsole,
   ...feed,
   ...forums,
-  ...friends,
-  ...media,
-  ...news,
   ...orders,
   ...prices,
   ...together,

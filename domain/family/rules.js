@@ -2,7 +2,7 @@ import { object, ref } from 'yup';
 import { digits, fault } from '../fields.js';
 
 export const MAX_ACCOUNTS = 4;
-export const PIN_LENGTH = 4;
+const PIN_LENGTH = 4;
 
 /** After this many, only a code by SMS opens the account. */
 export const MAX_WRONG_PINS = 5;

@@ -2,7 +2,7 @@ import { array, mixed, object, string } from 'yup';
 import { documentId, fault, text } from '../fields.js';
 
 export const MAX_POST_LENGTH = 2000;
-export const MAX_COMMENT_LENGTH = 1000;
+const MAX_COMMENT_LENGTH = 1000;
 export const MAX_POST_PHOTOS = 4;
 
 /** A post as its author writes it. Its photos and video are still files on the phone. */

@@ -4,7 +4,7 @@ import { LANGUAGE_CODES } from '../languages.js';
 import { optionalId, title, translations, webAddress } from '../media/fields.js';
 import { STATES } from '../places/index.js';
 
-export const MAX_NEWS_BODY = 6000;
+const MAX_NEWS_BODY = 6000;
 
 const stateId = () => choice(STATES.map(({ id }) => id));
 

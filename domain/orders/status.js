@@ -21,7 +21,7 @@ export const awaitsPayment = ({ holdUntil }) => holdUntil !== null;
 
 export const canCancel = ({ status }) => status === 'placed' || status === 'paid';
 
-export const isReadyToPack = (order) => order.status === (isCash(order) ? 'placed' : 'paid');
+const isReadyToPack = (order) => order.status === (isCash(order) ? 'placed' : 'paid');
 
 export const isUnderWay = (order) => isReadyToPack(order) || ['packed', 'shipped'].includes(order.status);
 

@@ -44,7 +44,7 @@ export function skyOf({ summary, rainMm }) {
   return rainMm < 64.5 ? 'rain' : 'heavyRain';
 }
 
-export const hasRain = (day) => day.rainMm > 0 || WET_SKIES.includes(skyOf(day));
+const hasRain = (day) => day.rainMm > 0 || WET_SKIES.includes(skyOf(day));
 
 /** Today and the four days after it, as far as the forecast has them. */
 export const daysAhead = (days, today) =>

@@ -14,7 +14,7 @@ function remedies({ code, missing = [] }) {
   );
 }
 
-export function printProblems(problems) {
+function printProblems(problems) {
   for (const problem of problems.slice(0, PROBLEMS_SHOWN)) {
     console.error(
       [`${problem.line ? `Line ${problem.line}: ` : ''}${problem.message}`, ...remedies(problem)].join(

@@ -15,8 +15,7 @@ export function writeSide({ db }, writer, userId, friendId, status) {
 
 export const sidesOf = ({ db }, uid) => db.collection('friendships').where('userId', '==', uid);
 
-export const readStatus = async ({ db }, uid, otherId) =>
-  statusOf(await db.doc(sidePath(uid, otherId)).get());
+const readStatus = async ({ db }, uid, otherId) => statusOf(await db.doc(sidePath(uid, otherId)).get());
 
 export const areFriends = async (context, a, b) => (await readStatus(context, a, b)) === 'accepted';
 

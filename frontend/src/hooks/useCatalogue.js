@@ -17,9 +17,6 @@ export function useCatalogue() {
   return { ...saved, ...cardsIn(copy ?? EMPTY_COPY) };
 }
 
-/** The cards of everything on sale, by id. */
-export const useProductCards = () => useCatalogue().cardsById;
-
 /** The `scores` of what matches a query, or null for an empty one. It is `waiting` until there is an index. */
 export function useProductSearch(catalogue, typed) {
   const query = useDeferredValue(typed.trim());

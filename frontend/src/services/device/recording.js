@@ -26,7 +26,7 @@ const VOICE_FILE = Platform.select({
   default: { name: 'voice.m4a', mimeType: 'audio/mp4' },
 });
 
-export async function askForMicrophone() {
+async function askForMicrophone() {
   const granted =
     (await getRecordingPermissionsAsync()).granted || (await requestRecordingPermissionsAsync()).granted;
   if (!granted) throw new AppError('permission/microphone');
