@@ -15,7 +15,7 @@ export const MAX_STEP_PRODUCTS = 100;
 export const MAX_IMAGES = 5;
 const MAX_STOCK = 1_000_000;
 export const LOW_STOCK = 10;
-const MAX_PRICE_PAISE = 10_00_000_00;
+const MAX_PACK_PAISE = 10_00_000_00;
 
 /** A product's id is its SKU, so two products can never share one and an import can be run again. */
 export const productIdOf = (sku) => sku.toUpperCase().replace(/[^A-Z\d]+/g, '-');
@@ -48,7 +48,7 @@ const pictureAddress = ({ min }) =>
     excludeEmptyString: true,
   });
 
-const paise = () => wholeNumber({ min: 1, max: MAX_PRICE_PAISE });
+const paise = () => wholeNumber({ min: 1, max: MAX_PACK_PAISE });
 
 /** What an operator enters. Stock is not part of it: it changes only by a sale or an adjustment. */
 export const productSchema = object({

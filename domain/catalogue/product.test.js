@@ -4,7 +4,7 @@ import { parse } from '../fields.js';
 import { englishTranslator as t } from '../translator.js';
 import { doseFor, parseArea } from './dose.js';
 import { discountPercent, productSchema } from './product.js';
-import { formatSize, tidyQuantity } from './quantity.js';
+import { formatQuantity, tidyQuantity } from './quantity.js';
 import { describeUnitPrice } from './wording.js';
 
 const UREA = {
@@ -61,7 +61,7 @@ describe('the dose calculator', () => {
     '%s an acre in packs of %s, on %s %s, is %s in %i packs',
     (dosePerAcre, packSize, area, unit, quantity, packs) => {
       const need = doseFor({ dosePerAcre, packSize }, parseArea(area), unit);
-      expect([formatSize(t, need.size, need.measure), need.packs]).toEqual([quantity, packs]);
+      expect([formatQuantity(t, need.size, need.measure), need.packs]).toEqual([quantity, packs]);
     },
   );
 

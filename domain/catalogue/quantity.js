@@ -53,7 +53,7 @@ export function formatPack(t, text) {
 }
 
 /** A worked-out quantity in the unit that reads best: 1500 of weight is `1.5 kg`. */
-export function formatSize(t, size, measure) {
+export function formatQuantity(t, size, measure) {
   const units = Object.entries(UNITS).filter(([, unit]) => unit.measure === measure);
   const [name, unit] = units.find(([, one]) => one.size <= size) ?? units[units.length - 1];
   return formatAmount(t, Number((size / unit.size).toFixed(3)), name);

@@ -15,7 +15,7 @@ const SPREADSHEET_DAY_ZERO = '1899-12-30';
 const monthNumber = (word) => (word.length < 3 ? 0 : MONTHS.findIndex((name) => name.startsWith(word)) + 1);
 const isWord = (part) => /^[a-z]/.test(part);
 
-function calendarDay(year, month, date) {
+function dayIfReal(year, month, date) {
   const moment = new Date(Date.UTC(year, month - 1, date));
   const exists = moment.getUTCMonth() === month - 1 && moment.getUTCDate() === date;
   return exists && year >= 1990 && year < 2100 ? moment.toISOString().slice(0, 10) : null;
@@ -23,7 +23,7 @@ function calendarDay(year, month, date) {
 
 function nearestDay(near, month, date) {
   const distance = (day) => Math.abs(daysBetween(near, day));
-  const days = [-1, 0, 1].map((step) => calendarDay(Number(near.slice(0, 4)) + step, month, date));
+  const days = [-1, 0, 1].map((step) => dayIfReal(Number(near.slice(0, 4)) + step, month, date));
   return days.filter(Boolean).sort((a, b) => distance(a) - distance(b))[0] ?? null;
 }
 
@@ -40,7 +40,7 @@ function parseDay(text, { monthFirst, near }) {
 
   const monthAndDate = [isWord(month) ? monthNumber(month) : Number(month), Number(date)];
   if (!year) return near ? nearestDay(near, ...monthAndDate) : null;
-  return calendarDay(Number(year.length === 2 ? `20${year}` : year), ...monthAndDate);
+  return dayIfReal(Number(year.length === 2 ? `20${year}` : year), ...monthAndDate);
 }
 
 function timeOn(day, [, hour, minute, second = 0, half, zone = 'ist']) {

@@ -1,7 +1,7 @@
 // Finds the row of column names, however they are spelt.
-import { searchWords } from '../text/fold.js';
+import { nameKey } from '../text/nameKey.js';
 
-const nameKey = (name) => searchWords(name.normalize('NFKC').replace(/[_ ]x0020[_ ]/gi, ' ')).join('');
+const headingKey = (name) => nameKey(name.normalize('NFKC').replace(/[_ ]x0020[_ ]/gi, ' '));
 const withoutBrackets = (name) => name.normalize('NFKC').replace(/\(.*?\)|\[.*?\]/g, '');
 
 /** For each field, the positions of the cells that carry its best name. */
@@ -9,17 +9,17 @@ function matchCells(cells, columns, pointed) {
   const positions = {};
   const taken = new Set();
   const claim = (field, names, keys) => {
-    for (const wanted of names.map(nameKey)) {
+    for (const wanted of names.map(headingKey)) {
       const found = keys.flatMap((key, index) => (key && key === wanted && !taken.has(index) ? [index] : []));
       if (positions[field] || found.length === 0) continue;
       positions[field] = found;
       found.forEach((index) => taken.add(index));
     }
   };
-  const whole = cells.map(nameKey);
+  const whole = cells.map(headingKey);
   for (const [field, name] of Object.entries(pointed)) claim(field, [name], whole);
   // Whole names go first, so that "Name (Hindi)" is not taken for "Name".
-  for (const keys of [whole, cells.map((cell) => nameKey(withoutBrackets(cell)))]) {
+  for (const keys of [whole, cells.map((cell) => headingKey(withoutBrackets(cell)))]) {
     for (const [field, { names }] of Object.entries(columns)) if (!pointed[field]) claim(field, names, keys);
   }
   return positions;

@@ -61,7 +61,7 @@ const money = {
 const englishNameOf = (language) => new Intl.DisplayNames('en', { type: 'language' }).of(language);
 
 /** A column for each language: "Name", then "Name (Hindi)" and so on. */
-function inEveryLanguage(field, names, english) {
+function languageColumns(field, names, english) {
   const others = LANGUAGES.filter(({ code: language }) => language !== 'en').map(
     ({ code: language, name: ownName }) => {
       const labels = [englishNameOf(language), language, ownName];
@@ -77,7 +77,7 @@ function inEveryLanguage(field, names, english) {
 /** `none` is what a dash in the cell sets. A column with no `write` is exported as it is stored. */
 export const PRODUCT_COLUMNS = {
   sku: { ...code, names: ['SKU', 'SKU code', 'Item code', 'Product code', 'Code'], required: true },
-  ...inEveryLanguage('name', ['Name', 'Product name', 'Item name', 'Product', 'Item'], { required: true }),
+  ...languageColumns('name', ['Name', 'Product name', 'Item name', 'Product', 'Item'], { required: true }),
   brand: { ...words, names: ['Brand', 'Brand name'] },
   category: { names: ['Category', 'Type'], read: readCategory, required: true },
   packSize: { ...code, names: ['Pack size', 'Pack', 'Packing', 'Size'], required: true },
@@ -110,6 +110,6 @@ export const PRODUCT_COLUMNS = {
     none: [],
   },
   active: { names: ['On sale', 'Active'], read: readYesOrNo, write: (active) => (active ? 'yes' : 'no') },
-  ...inEveryLanguage('description', ['Description']),
-  ...inEveryLanguage('dosageNotes', ['Dosage notes', 'How to use']),
+  ...languageColumns('description', ['Description']),
+  ...languageColumns('dosageNotes', ['Dosage notes', 'How to use']),
 };

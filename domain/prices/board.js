@@ -5,7 +5,7 @@ import { groupBy } from '../groupBy.js';
 import { remember } from '../remember.js';
 import { daysBetween } from '../time.js';
 import { FRESH_DAYS } from './limits.js';
-import { newestFirst } from './merge.js';
+import { latestDateFirst } from './merge.js';
 import { marketId, seriesIdFinder } from './series.js';
 
 export const HEADER_PLACES = 3;
@@ -43,7 +43,7 @@ function leadingQuotePicker(allQuotes, chosenMarketId) {
     sorted(
       quotes,
       mostFirst((quote) => quote.marketId === chosenMarketId),
-      newestFirst,
+      latestDateFirst,
       mostFirst((quote) => MAIN_COMMODITIES.has(quote.commodityId)),
       mostFirst((quote) => quote.grade.toUpperCase() === 'FAQ'),
       mostFirst((quote) => markets.get(quote.marketId).length),
@@ -54,8 +54,8 @@ function leadingQuotePicker(allQuotes, chosenMarketId) {
 /** Quotes in lists by `keyOf`: the newest first, and of those field crops, vegetables, fruit and then the rest. */
 const listsBy = (quotes, keyOf) =>
   sorted(
-    groupBy(sorted(quotes, newestFirst, dearestFirst, byId), keyOf).values(),
-    ([a], [b]) => newestFirst(a, b),
+    groupBy(sorted(quotes, latestDateFirst, dearestFirst, byId), keyOf).values(),
+    ([a], [b]) => latestDateFirst(a, b),
     mostFirst(([quote]) => CROPS_LAST_TO_FIRST.indexOf(quote.crop)),
     mostFirst((list) => list.length),
     ([a], [b]) => byId(a, b),
@@ -88,7 +88,7 @@ export const commodityLists = (quotes, crops) =>
 /** A market's price for a commodity is its best on the last day that it traded it. */
 export const marketPrices = (quotes) =>
   [...groupBy(quotes, (quote) => `${quote.commodityId}|${quote.marketId}`).values()].map(
-    (list) => sorted(list, newestFirst, dearestFirst, byId)[0],
+    (list) => sorted(list, latestDateFirst, dearestFirst, byId)[0],
   );
 
 export const rankMarkets = (quotes, wantedCommodityId) =>

@@ -8,7 +8,7 @@ import { seriesIdFinder } from './series.js';
 export const sameFigures = (a, b) =>
   a.modalPaise === b.modalPaise && a.minPaise === b.minPaise && a.maxPaise === b.maxPaise;
 
-export const newestFirst = (a, b) => Number(a.date < b.date) - Number(a.date > b.date);
+export const latestDateFirst = (a, b) => Number(a.date < b.date) - Number(a.date > b.date);
 
 /** One district's quotes of one day with `incoming` laid over them, and which of those are news. */
 export function mergeDay(kept, incoming, seriesId = seriesIdFinder()) {
@@ -37,7 +37,7 @@ function advance(latest, quote) {
 export function mergeLatest(kept, incoming, seriesId = seriesIdFinder()) {
   const latest = new Map(kept.map((quote) => [seriesId(quote), quote]));
   for (const quote of incoming) latest.set(seriesId(quote), advance(latest.get(seriesId(quote)), quote));
-  return [...latest.values()].sort(newestFirst).slice(0, MAX_SERIES);
+  return [...latest.values()].sort(latestDateFirst).slice(0, MAX_SERIES);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { findDistrict } from '@haatbaat/domain/places/index.js';
 import { commodityId as idOfCommodity } from '@haatbaat/domain/crops/commodities.js';
 import { CHART_DAYS } from '@haatbaat/domain/prices/limits.js';
-import { newestFirst } from '@haatbaat/domain/prices/merge.js';
+import { latestDateFirst } from '@haatbaat/domain/prices/merge.js';
 import { statesNear } from '@haatbaat/domain/prices/nearby.js';
 import { unpackQuotes } from '@haatbaat/domain/prices/packing.js';
 import { seriesIdFinder } from '@haatbaat/domain/prices/series.js';
@@ -53,7 +53,7 @@ export async function findPlacesWithCrop({ db }, { districtId, crop }) {
   ]) {
     const others = (await query.get()).docs.filter(({ id }) => id !== districtId);
     const places = others.map((digest) => ({ districtId: digest.id, date: digest.get('cropDates')[crop] }));
-    if (places.length > 0) return places.sort(newestFirst);
+    if (places.length > 0) return places.sort(latestDateFirst);
   }
   return [];
 }

@@ -1,5 +1,5 @@
 import { AREA_UNITS, MAX_AREA } from '@haatbaat/domain/catalogue/dose.js';
-import { formatPack, formatSize } from '@haatbaat/domain/catalogue/quantity.js';
+import { formatPack, formatQuantity } from '@haatbaat/domain/catalogue/quantity.js';
 import { formatRupees } from '@haatbaat/domain/money.js';
 import { StyleSheet } from 'react-native';
 import { Button, ChipRow, IconButton, Notice, Stack, Text, TextField } from '../../components/index.js';
@@ -14,7 +14,7 @@ function Need({ need: { size, measure, packs }, card }) {
   return (
     <Stack gap="none" aria-live="polite" style={styles.need}>
       <Text variant="price" color="lime">
-        {t('catalogue.dose.need', { quantity: formatSize(t, size, measure) })}
+        {t('catalogue.dose.need', { quantity: formatQuantity(t, size, measure) })}
       </Text>
       <Text color="onForest">
         {t('catalogue.dose.packs', { count: packs, pack: formatPack(t, card.packSize), total })}

@@ -11,7 +11,7 @@ import { savePreferences } from '../../services/profile/member.js';
 import { choose } from '../../stores/feedback.js';
 
 /** What the district trades, and then the other crops, which lead to places that have them. */
-function cropOptions(t, quotes, ownCrops) {
+function commodityOptions(t, quotes, ownCrops) {
   const look = (crop, ...words) => ({
     picture: <CropPicture crop={crop} size={32} />,
     words: [...words, ...cropWords(crop)],
@@ -90,7 +90,7 @@ export function PriceFilters({ quotes, unit, filter: { crop, commodity, market }
         title={t('prices.commodity')}
         chosen={crop ? cropName(t, crop) : quoted && commodityName(t, quoted.commodity)}
         value={crop ? `crop/${crop}` : commodity}
-        listOptions={() => cropOptions(t, quotes, crops)}
+        listOptions={() => commodityOptions(t, quotes, crops)}
         onChange={(picked) => onChange({ crop: picked?.crop, commodity: picked?.commodity })}
       />
       <FilterChip
