@@ -13,8 +13,9 @@ import { readTable } from './table.js';
 
 const LEAST_LIKELY_PAISE = 100 * 100;
 
-function doubtAbout({ minPaise, maxPaise, modalPaise }) {
-  const modalIs = (reason) => `The modal price ${formatRupees(modalPaise)} is ${reason}.`;
+function doubtAbout({ commodity, market, minPaise, maxPaise, modalPaise }) {
+  const modalIs = (reason) =>
+    `${commodity}, ${market}: The modal price ${formatRupees(modalPaise)} is ${reason}.`;
   if (modalPaise < LEAST_LIKELY_PAISE)
     return modalIs('under ₹100 a quintal, so it may be for a kg or a bunch');
   if (minPaise && modalPaise < minPaise) return modalIs(`below its own minimum of ${formatRupees(minPaise)}`);
