@@ -1,5 +1,6 @@
 // The shelf is a Function instance's own copy of every product's card. Keeping it current takes one
 // query for what changed, so a phone costs about one read however large the catalogue is.
+import { rememberWeakly } from '@haatbaat/domain/rememberWeakly.js';
 import { isDeepStrictEqual } from 'node:util';
 import { CARD_SOURCE, cardOf } from '@haatbaat/domain/catalogue/cards.js';
 import { remember } from '@haatbaat/domain/remember.js';
@@ -11,7 +12,7 @@ const OVERLAP = 15 * SECOND;
 // This also picks up an edit made by hand in Firestore, which carries no mark.
 const READ_AFRESH_AFTER = HOUR;
 
-const keepers = new WeakMap();
+const keeperOf = rememberWeakly(() => ({}));
 
 function shelfOf(productsById) {
   // The oldest come first and retired ones keep their place, so that no change shifts the other pages.
@@ -52,8 +53,7 @@ async function catchUp({ db, now }, last) {
 
 /** The shelf as of now. It stays the same object until a card changes. Callers at one moment share a query. */
 export async function readShelf(context) {
-  if (!keepers.has(context.db)) keepers.set(context.db, {});
-  const keeper = keepers.get(context.db);
+  const keeper = keeperOf(context.db);
   keeper.underWay ??= catchUp(context, keeper.last)
     .then((state) => (keeper.last = state))
     .finally(() => (keeper.underWay = null));

@@ -1,12 +1,12 @@
 // One account's calls: it listens for them, and holds the one that is on screen.
 import { isOpen } from '@haatbaat/domain/calls/rules.js';
+import { rememberWeakly } from '@haatbaat/domain/rememberWeakly.js';
 import { SECOND } from '@haatbaat/domain/time.js';
 import { createStore } from 'zustand/vanilla';
 import { chatOf } from '../chat/index.js';
 import { loadPeople } from '../chat/people.js';
 import { letPass, listen } from '../chat/remote.js';
 import { loadCallKit } from '../device/loadCallKit.js';
-import { perSession } from '../session/perSession.js';
 import { createCall } from './call.js';
 import { noteFinishedCall } from './history.js';
 import { createLine } from './line.js';
@@ -110,4 +110,4 @@ function createSwitchboard(session) {
   };
 }
 
-export const switchboardOf = perSession(createSwitchboard);
+export const switchboardOf = rememberWeakly(createSwitchboard);

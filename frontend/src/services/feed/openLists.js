@@ -1,13 +1,9 @@
 // One post can be in several lists at once: the feed, a group's, a member's. Each that is open
 // hears of what the member has just sent, so none has to be fetched again to show it.
+import { rememberWeakly } from '@haatbaat/domain/rememberWeakly.js';
 import { postPage } from './resources.js';
 
-const listsBySession = new WeakMap();
-
-function listsOf(session) {
-  if (!listsBySession.has(session)) listsBySession.set(session, new Set());
-  return listsBySession.get(session);
-}
+const listsOf = rememberWeakly(() => new Set());
 
 /** `getList()` gives a usePaged result with its `key` and `belongs(post)`. Gives the function that ends it. */
 export function openList(session, getList) {

@@ -1,8 +1,8 @@
 // The episode or station that goes on across screens, and where the member stopped in each episode.
+import { rememberWeakly } from '@haatbaat/domain/rememberWeakly.js';
 import { createStore } from 'zustand/vanilla';
 import { openAudio } from '../playback/audioOutput.js';
 import { createPlayer } from '../playback/player.js';
-import { perSession } from '../session/perSession.js';
 
 /** A list of `{ id, position, duration, finished }`, latest first. */
 export const BOOKMARKS = 'media/bookmarks';
@@ -55,4 +55,4 @@ function createListening({ cache }) {
   return { store, toggle, close };
 }
 
-export const listeningOf = perSession(createListening);
+export const listeningOf = rememberWeakly(createListening);

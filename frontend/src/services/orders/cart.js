@@ -1,6 +1,7 @@
 // The cart: the server's copy with the member's unsent changes laid over it. A line also has
 // `addedPaise`, the price at which it was put in.
 import { checkedLines, lineFor, withChanges } from '@haatbaat/domain/orders/lines.js';
+import { rememberWeakly } from '@haatbaat/domain/rememberWeakly.js';
 import { deleteField, doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { createStore } from 'zustand/vanilla';
 
@@ -12,21 +13,16 @@ export const savedCart = (language) => ({ key: CART, route: 'orders.cart', input
 const linesWith = (session, changes = {}) =>
   withChanges(session.cache.peek(CART)?.value.lines ?? [], Object.values(changes));
 
-const stores = new WeakMap();
-
-export function cartStore(session) {
-  if (!stores.has(session)) {
-    const current = () => ({ lines: linesWith(session, session.queue.find(CART)?.payload) });
-    const store = createStore(current);
-    const follow = () => store.setState(current());
-    const waitingIn = ({ items }) => items.find(({ id }) => id === CART);
-    session.cache.subscribe(CART, follow);
-    session.queue.store.subscribe((now, before) => waitingIn(now) !== waitingIn(before) && follow());
-    session.cache.read(CART);
-    stores.set(session, store);
-  }
-  return stores.get(session);
-}
+export const cartStore = rememberWeakly((session) => {
+  const current = () => ({ lines: linesWith(session, session.queue.find(CART)?.payload) });
+  const store = createStore(current);
+  const follow = () => store.setState(current());
+  const waitingIn = ({ items }) => items.find(({ id }) => id === CART);
+  session.cache.subscribe(CART, follow);
+  session.queue.store.subscribe((now, before) => waitingIn(now) !== waitingIn(before) && follow());
+  session.cache.read(CART);
+  return store;
+});
 
 /** `change(lineOf)` gives the wanted lines. It runs in the queue's turn, so quick taps all count. */
 async function changeCart(session, change) {

@@ -1,4 +1,5 @@
 // The full Firestore client, for listeners only. It is large: reach this file through import().
+import { rememberWeakly } from '@haatbaat/domain/rememberWeakly.js';
 import {
   connectFirestoreEmulator,
   disableNetwork,
@@ -7,11 +8,7 @@ import {
   terminate,
 } from 'firebase/firestore';
 
-const clients = new WeakMap();
-
-export function liveFirestore(session) {
-  if (clients.has(session)) return clients.get(session);
-
+export const liveFirestore = rememberWeakly((session) => {
   const db = getFirestore(session.app);
   const { emulators } = session.settings;
   if (emulators) connectFirestoreEmulator(db, emulators.host, emulators.firestorePort);
@@ -24,6 +21,5 @@ export function liveFirestore(session) {
     stopFollowing();
     return terminate(db);
   });
-  clients.set(session, db);
   return db;
-}
+});
