@@ -17,6 +17,9 @@ export function formatDay(t, day, today) {
   return near ? t(near) : formatDate(t, day, today);
 }
 
+/** `formatDay` for the day of a time. */
+export const formatDayOf = (t, time, now) => formatDay(t, indianDay(time), indianDay(now));
+
 export const formatWeekday = (t, day) => t(`common.weekdays.${new Date(day).getUTCDay()}`);
 
 function partOfDay(hour) {
@@ -36,6 +39,12 @@ export function formatClock(t, time) {
 export function formatMoment(t, time, now) {
   const [day, today] = [indianDay(time), indianDay(now)];
   return day === today ? formatClock(t, time) : `${formatDay(t, day, today)}, ${formatClock(t, time)}`;
+}
+
+/** `4:05 pm` for a time today, and only its day otherwise. */
+export function formatWhen(t, time, today) {
+  const day = indianDay(time);
+  return day === today ? formatClock(t, time) : formatDay(t, day, today);
 }
 
 /** `3:07` or `1:03:07`. */

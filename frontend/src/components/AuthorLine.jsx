@@ -1,4 +1,4 @@
-import { formatClock, formatDay } from '@haatbaat/domain/dates.js';
+import { formatWhen } from '@haatbaat/domain/dates.js';
 import { placeOf } from '@haatbaat/domain/friends/place.js';
 import { indianDay } from '@haatbaat/domain/time.js';
 import { useNavigation } from '@react-navigation/native';
@@ -12,11 +12,6 @@ import { Row, Stack } from './Layout.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
-function formatWhen(t, time, now) {
-  const [day, today] = [indianDay(time), indianDay(now)];
-  return day === today ? formatClock(t, time) : formatDay(t, day, today);
-}
-
 export function ExpertBadge({ style }) {
   const t = useT();
   return <Pill tone="info" icon="ribbon" label={t('common.expert')} style={style} />;
@@ -29,7 +24,7 @@ export function AuthorLine({ uid, member, time, compact, after }) {
   const { now } = useSession();
   const name = member?.name ?? t('common.formerMember');
   const place = member && placeOf(t, member);
-  const when = time && formatWhen(t, time, now());
+  const when = time && formatWhen(t, time, indianDay(now()));
   return (
     <Row gap="none" align="flex-start">
       <Touchable

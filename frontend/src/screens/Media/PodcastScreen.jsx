@@ -1,5 +1,4 @@
-import { formatDay, formatDuration } from '@haatbaat/domain/dates.js';
-import { indianDay } from '@haatbaat/domain/time.js';
+import { formatDayOf, formatDuration } from '@haatbaat/domain/dates.js';
 import { Artwork } from '../../components/Artwork.jsx';
 import {
   Card,
@@ -47,10 +46,7 @@ function EpisodeCard({ episode, show }) {
         <Stack grow gap="none">
           <Text bold>{episode.title}</Text>
           <Text variant="caption" color="secondary">
-            {factLine(
-              formatDay(t, indianDay(episode.publishedAt), indianDay(now())),
-              lengthAndCost(t, episode),
-            )}
+            {factLine(formatDayOf(t, episode.publishedAt, now()), lengthAndCost(t, episode))}
           </Text>
         </Stack>
         <PlayButton phase={phase} of={episode.title} onPress={toggle} />

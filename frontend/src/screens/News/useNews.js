@@ -1,6 +1,5 @@
-import { formatDay } from '@haatbaat/domain/dates.js';
+import { formatDayOf } from '@haatbaat/domain/dates.js';
 import { stateName } from '@haatbaat/domain/places/index.js';
-import { indianDay } from '@haatbaat/domain/time.js';
 import { useCached } from '../../hooks/useCached.js';
 import { useMember } from '../../hooks/useMember.js';
 import { usePaged } from '../../hooks/usePaged.js';
@@ -33,6 +32,6 @@ export function useDateline({ publishedAt, stateIds }) {
   const { now } = useSession();
   const { stateId } = useMember().profile;
   const place = stateIds.includes(stateId) ? stateId : stateIds[0];
-  const day = formatDay(t, indianDay(publishedAt), indianDay(now()));
+  const day = formatDayOf(t, publishedAt, now());
   return `${day} · ${place ? stateName(t, place) : t('news.allIndia')}`;
 }

@@ -1,7 +1,6 @@
-import { formatDay } from '@haatbaat/domain/dates.js';
+import { formatDayOf } from '@haatbaat/domain/dates.js';
 import { formatRupees } from '@haatbaat/domain/money.js';
 import { awaitsPayment, formatOrderNumber } from '@haatbaat/domain/orders/status.js';
-import { indianDay } from '@haatbaat/domain/time.js';
 import { Button, Card, PagedList, Row, Screen, Stack, Text } from '../../components/index.js';
 import { ProductPicture } from '../../components/ProductPicture.jsx';
 import { usePaged } from '../../hooks/usePaged.js';
@@ -37,7 +36,7 @@ function OrderCard({ order, onOpen }) {
           <Text
             variant="caption"
             color="secondary"
-          >{`${numbered} · ${formatDay(t, indianDay(order.createdAt), indianDay(now()))}`}</Text>
+          >{`${numbered} · ${formatDayOf(t, order.createdAt, now())}`}</Text>
         </Stack>
       </Row>
       <Stepper order={order} />
