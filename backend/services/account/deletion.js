@@ -3,6 +3,7 @@
 import { AppError } from '@haatbaat/domain/errors.js';
 import { HOUR } from '@haatbaat/domain/time.js';
 import { openOrdersOf } from '../orders/openOrders.js';
+import { barNumber } from '../signIn/barredNumbers.js';
 import { ERASERS } from './erasers.js';
 
 export async function closeAccount(context, uid) {
@@ -13,9 +14,10 @@ export async function closeAccount(context, uid) {
   if (account.get('role') === 'operator') throw new AppError('account/operator');
   if ((await openOrdersOf(context, uid)).length > 0) throw new AppError('account/open-orders');
 
+  const batch = db.batch();
+  if (account.get('suspended')) barNumber(context, batch, account.get('phone'));
   // With the account gone, the rules and the routes refuse every write in its name.
-  await db
-    .batch()
+  await batch
     .set(db.doc(`deletions/${uid}`), { startedAt: new Date(now()) })
     .delete(account.ref)
     .delete(db.doc(`phoneNumbers/${account.get('phone')}`))

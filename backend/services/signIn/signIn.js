@@ -1,5 +1,6 @@
 import { readOwnMember } from '../profile/members.js';
 import { retryOnConflict } from '../store/conflicts.js';
+import { takeOverBar } from './barredNumbers.js';
 import { spendCode } from './codes.js';
 
 /** Adds the server's two documents of a new account to `batch`. */
@@ -21,7 +22,9 @@ export async function proveNumber(context, { phone, code }) {
     const known = await findUidByPhone(context, phone);
     if (known) return known;
     const uid = context.db.collection('accounts').doc().id;
-    await addAccount(context, context.db.batch(), { uid, phone }).commit();
+    const batch = context.db.batch();
+    const suspended = await takeOverBar(context, batch, phone);
+    await addAccount(context, batch, { uid, phone, suspended }).commit();
     return uid;
   });
 }
