@@ -1,5 +1,5 @@
 import { moveOrder } from '@haatbaat/backend/services/orders/fulfil.js';
-import { takeCallback } from '@haatbaat/backend/services/orders/payments.js';
+import { startPayment, takeCallback } from '@haatbaat/backend/services/orders/payments.js';
 import { retryRefunds } from '@haatbaat/backend/services/orders/refunds.js';
 import { readShopFor } from '@haatbaat/backend/services/orders/shop.js';
 import { countWork } from '@haatbaat/backend/services/orders/find.js';
@@ -200,4 +200,20 @@ test('with no adapter there is only cash on delivery', async () => {
   const bare = { ...context, payments: undefined };
   expect((await readShopFor(bare, ADDRESS.districtId)).payOnline).toBe(false);
   await refuses(orderOnline(bare), 'payment/off');
+});
+
+test("the gateway's page leads back only to the app", async () => {
+  const live = { ...context, settings: { appUrl: 'https://app.example' } };
+  async function leadsTo(returnUrl) {
+    const { url } = await startPayment(live, uid, { orderId: order.id, returnUrl });
+    return JSON.parse(new URL(url).searchParams.get('attempt')).returnUrl;
+  }
+  for (const own of ['https://app.example/cart', 'haatbaat://orders', 'http://127.0.0.1:8081/orders'])
+    expect(await leadsTo(own)).toBe(own);
+  for (const other of [
+    'https://other.example/',
+    'https://app.example.other.example/',
+    'http://localhost:1@other.example/',
+  ])
+    expect(await leadsTo(other)).toBe(`https://app.example/orders/${order.id}`);
 });

@@ -1,4 +1,5 @@
 import { AppError } from '@haatbaat/domain/errors.js';
+import { linkTo } from '@haatbaat/domain/links.js';
 import { startAttempt, switchToCash, takeAnswer } from '@haatbaat/domain/orders/payment.js';
 import { admitOrder } from './openOrders.js';
 import { readShop } from './shop.js';
@@ -6,6 +7,14 @@ import { changeOrder, orderIdOf } from './store.js';
 
 /** An attempt is known to the gateway as `<order number>-P<attempt>`. */
 const REFERENCE = /^(\d{8})-P(\d+)$/;
+
+const ON_THIS_DEVICE = /^(haatbaat:|exp:|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?\/)/;
+
+/** A payment page can be passed to somebody else, so it must not lead on to a site of the buyer's choosing. */
+function safeReturnUrl({ settings }, { orderId, returnUrl }) {
+  const isOurs = ON_THIS_DEVICE.test(returnUrl) || returnUrl.startsWith(linkTo(settings, ''));
+  return isOurs ? returnUrl : linkTo(settings, `orders/${orderId}`);
+}
 
 /** Opens another attempt to pay, and gives `{ url }`, the gateway's page for it. */
 export async function startPayment(context, uid, { orderId, returnUrl, language }) {
@@ -22,7 +31,7 @@ export async function startPayment(context, uid, { orderId, returnUrl, language 
       reference,
       amountPaise: totalPaise,
       expiresAt: holdUntil,
-      returnUrl,
+      returnUrl: safeReturnUrl(context, { orderId, returnUrl }),
       language,
     });
     return { url };
