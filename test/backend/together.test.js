@@ -6,6 +6,7 @@ import { triggers } from '@haatbaat/backend/triggers/index.js';
 import { directId } from '@haatbaat/domain/chat/ids.js';
 import { DAY, MINUTE } from '@haatbaat/domain/time.js';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { storeBlock } from '../support/friends.js';
 import { addMember } from '../support/members.js';
 import { ADDRESS, stockOf } from '../support/orders.js';
 import { addProduct } from '../support/products.js';
@@ -47,6 +48,11 @@ test('only people who were sent it can open it, and they do not get the host’s
   await refuses(act(bina, 'start', { address: ADDRESS, hours: 3 }), 'access/denied');
   for (const sender of [host, anil])
     await refuses(act(sender, 'sentTo', { conversationId: directId(anil.uid, bina.uid) }), 'access/denied');
+});
+
+test('somebody whom the host has blocked cannot open or join it, and is not told why', async () => {
+  await storeBlock(context, host.uid, anil.uid);
+  for (const action of ['get', 'join']) await refuses(act(anil, action), 'together/not-sent');
 });
 
 test('in a group, those who were members when it was sent can open it', async () => {

@@ -3,6 +3,7 @@ import { directMembers, isDirect } from '@haatbaat/domain/chat/ids.js';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { MAX_CHATS, MAX_PEOPLE, phaseOf } from '@haatbaat/domain/together/rules.js';
 import { membershipPath } from '../chat/documents.js';
+import { blockedEitherWay } from '../friends/sides.js';
 import { changeAsHost, changeShared } from './store.js';
 
 /** Somebody who joined a group later was not sent what is older than that. */
@@ -12,11 +13,14 @@ async function wasInChat({ db }, uid, { conversationId, at }) {
   return membership.exists && membership.get('joinedAt').toMillis() <= at;
 }
 
-export async function checkMayOpen(context, uid, { peopleIds, removedIds, sentTo }) {
+export async function checkMayOpen(context, uid, { hostId, peopleIds, removedIds, sentTo }) {
   if (peopleIds.includes(uid)) return;
   if (removedIds.includes(uid)) throw new AppError('together/removed');
-  const reached = await Promise.all(sentTo.map((sending) => wasInChat(context, uid, sending)));
-  if (!reached.includes(true)) throw new AppError('together/not-sent');
+  const [blocked, ...reached] = await Promise.all([
+    blockedEitherWay(context, uid),
+    ...sentTo.map((sending) => wasInChat(context, uid, sending)),
+  ]);
+  if (blocked.has(hostId) || !reached.includes(true)) throw new AppError('together/not-sent');
 }
 
 export async function noteSentTo(context, uid, { sharedId, conversationId }) {
