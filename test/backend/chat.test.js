@@ -177,14 +177,14 @@ test('needs are listed once, closed only by a full grant, and listed again once 
 
 test('a member who makes many keys does not multiply the work of the others', async () => {
   await db.doc(`profiles/${bala}`).update({ publicKey: newDevice(bala).publicKey });
-  const keyIds = Array.from({ length: 8 }, (_, index) => `1_${chetan}_${index}`);
+  const keyIds = Array.from({ length: 21 }, (_, index) => `1_${chetan}_${10 + index}`);
   for (const keyId of keyIds) {
     await within('groupKeys').doc(keyId).set({ epoch: 1 });
     await listNeedsOfKey(context, conversationId, keyId);
   }
   expect((await within('keyNeeds').get()).size).toBe(5);
   expect((await act(bala, 'sendState')).keyIds).toEqual(keyIds.slice(0, 5));
-  expect((await act(chetan, 'sendState')).keyIds).toEqual(keyIds);
+  expect((await act(chetan, 'sendState')).keyIds).toEqual(keyIds.slice(0, 20));
 });
 
 test('an erased member leaves nothing but messages and the keys that open them', async () => {

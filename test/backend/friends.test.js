@@ -1,7 +1,8 @@
 import { eraseMember } from '@haatbaat/backend/services/friends/erase.js';
 import { blockedEitherWay, friendsAmong } from '@haatbaat/backend/services/friends/sides.js';
 import { DAY } from '@haatbaat/domain/time.js';
-import { expect, test } from 'vitest';
+import { Transaction } from 'firebase-admin/firestore';
+import { expect, test, vi } from 'vitest';
 import { addMembers, makeFriends } from '../support/friends.js';
 import { testBackend } from '../support/backend.js';
 import { addMember, unusedPhone } from '../support/members.js';
@@ -65,6 +66,16 @@ test('a request is declined, accepted and removed, and asking again does not pes
   await step(asha, 'remove', bala);
   expect(await tiesOf(bala)).toEqual({});
   await expect(step(asha, 'request', 'nobody')).rejects.toThrow('friends/gone');
+});
+
+test('accepting a friend again rewrites none of their posts', async () => {
+  const [asha, bala] = await addMembers(context, 2);
+  await makeFriends(context, asha, bala);
+  await addPost(context, bala);
+  const update = vi.spyOn(Transaction.prototype, 'update');
+  expect(await step(asha, 'accept', bala)).toBe('accepted');
+  expect(update).not.toHaveBeenCalled();
+  update.mockRestore();
 });
 
 test('two requests at the same moment make one friendship', async () => {

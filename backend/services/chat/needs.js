@@ -14,6 +14,7 @@ import { epochOf, headOf, membersOf, requireMember } from './documents.js';
 const NEED_KEPT_FOR = 30 * DAY;
 // An epoch usually has one key. Whoever makes many must not multiply everybody's work.
 const KEYS_OFFERED = 5;
+const OWN_KEYS_READ = 20;
 
 export async function devicesOf(db, uids) {
   const profiles = await readAll(
@@ -43,7 +44,7 @@ export async function currentKeys(db, conversationId) {
 async function keysMadeBy(db, conversationId, epoch, uid) {
   const keys = headOf(db, conversationId).collection('groupKeys').orderBy(FieldPath.documentId());
   const own = keys.startAt(`${epoch}_${uid}_`).endAt(`${epoch}_${uid}_~`);
-  return (await own.select().get()).docs.map(({ id }) => id);
+  return (await own.select().limit(OWN_KEYS_READ).get()).docs.map(({ id }) => id);
 }
 
 /**

@@ -43,7 +43,7 @@ export async function changeFriendship(context, uid, otherId, step) {
   } = await moveSides(context, pairs, step);
 
   // A trigger does this too, in case we stop here. Doing it now shows in the very next feed page.
-  if (before[0] === 'accepted' || mine === 'accepted') {
+  if (mine !== before[0] && [before[0], mine].includes('accepted')) {
     await Promise.all(pairs.map((pair) => alignReader(context, ...pair)));
   }
   if (theirs !== before[1] && NOTICES[theirs]) {
