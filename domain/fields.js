@@ -15,12 +15,16 @@ export const fault =
 const typedText = (tidy) =>
   yup.string().transform((_, typed) => (typeof typed === 'string' ? tidy(typed) : typed));
 
+// A field's maximum can cut an emoji in two, and Firestore refuses text with one half in it.
+const withoutHalves = (typed) =>
+  typed.replace(/[\ud800-\udbff][\udc00-\udfff]|([\ud800-\udfff])/g, (found, half) => (half ? '' : found));
+
 /**
  * Text a member typed, trimmed. `min` counts code points; `max` counts UTF-16 units, as the
  * security rules' `size()` does. With no `min` it may be empty.
  */
 export function text({ min = 0, max, multiline = false }) {
-  return typedText((typed) => (multiline ? typed : typed.replace(/\s+/g, ' ')).trim())
+  return typedText((typed) => withoutHalves(multiline ? typed : typed.replace(/\s+/g, ' ')).trim())
     .default('')
     .test('required', fault('field/required'), (value) => min === 0 || Boolean(value))
     .max(max, fault('field/too-long', { max }))
@@ -74,6 +78,8 @@ export function parse(schema, input) {
   try {
     return schema.validateSync(input, { stripUnknown: true });
   } catch (error) {
+    // yup casts before it checks, and a cast can trip over a value of the wrong type.
+    if (error instanceof TypeError) throw new AppError('input/invalid', {}, { cause: error });
     if (!yup.ValidationError.isError(error)) throw error;
     const { code, values } = faultOf(error);
     throw new AppError(code, { ...values, field: error.path });

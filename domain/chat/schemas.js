@@ -1,4 +1,4 @@
-import { array, object, string } from 'yup';
+import { array, object } from 'yup';
 import { documentId, text } from '../fields.js';
 import { MEMBERS_PER_REQUEST } from './limits.js';
 
@@ -13,5 +13,5 @@ export const groupNameSchema = object({ name: text({ min: 1, max: 60 }) });
 
 export const groupSchema = groupNameSchema.shape({
   conversationId: groupId(),
-  photoUrl: string().max(1000).nullable().default(null),
+  photoUrl: text({ max: 1000 }).nullable().default(null),
 });

@@ -138,6 +138,15 @@ describe('asking and answering', () => {
     await refused(answer('ravi', questionId, { body: ' ' }), 'forums/empty');
   });
 
+  test('half an emoji is dropped, and no name, score or badge is taken from the author', async () => {
+    const forged = { body: 'Look 🌾🌾'.slice(0, -1), authorId: 'expert', score: 50, isExpert: true };
+    const questionId = await ask('asha', forged);
+    const answerId = await answer('ravi', questionId, forged);
+    const kept = { body: 'Look 🌾', score: 0 };
+    expect(await stored(`questions/${questionId}`)).toMatchObject({ ...kept, authorId: 'asha' });
+    expect(await stored(`answers/${answerId}`)).toMatchObject({ ...kept, authorId: 'ravi', isExpert: false });
+  });
+
   test('posting stops at the rate limit', async () => {
     const { uid } = await addMember(context);
     await ask(uid);
