@@ -155,7 +155,7 @@ describe('the import command', () => {
     const later = await run([PRICE_HEADER, row('Onion', 1500), row('Spinach', 7)]);
     expect([later.exitCode, later.stderr]).toEqual([
       0,
-      expect.stringContaining('Line 3: The modal price ₹7'),
+      expect.stringContaining('Line 3: Spinach, Maur: The modal price ₹7'),
     ]);
     expect((await quotesOf('Bathinda')).map(({ commodity }) => commodity)).toEqual(['Wheat', 'Onion']);
   });
