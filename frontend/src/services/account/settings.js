@@ -1,4 +1,6 @@
 import { chooseLanguage } from '../../i18n/language.js';
+import { attachmentBytes, clearAttachments } from '../chat/attachments.js';
+import { chatOf } from '../chat/index.js';
 import { clearDownloads, downloadedBytes } from '../device/downloads';
 import { updateInHousehold } from '../family/household.js';
 import { saveProfile } from '../profile/member.js';
@@ -10,7 +12,11 @@ export async function changeLanguage(session, language) {
 }
 
 /** What can be fetched again. Drafts, unsent items and keys are not counted, and never cleared. */
-export const clearableBytes = async (session) =>
-  (await session.cache.clearableBytes()) + (await downloadedBytes());
+export async function clearableBytes(session) {
+  const chat = chatOf(session);
+  await chat.ready;
+  return (await session.cache.clearableBytes()) + (await downloadedBytes()) + attachmentBytes(chat);
+}
 
-export const clearStorage = (session) => Promise.all([session.cache.trim(0), clearDownloads()]);
+export const clearStorage = (session) =>
+  Promise.all([session.cache.trim(0), clearDownloads(), clearAttachments(chatOf(session))]);
