@@ -1,5 +1,5 @@
 // A page is a list of blocks, each drawn by the template of its name in views/.
-// An entry is `{ label, value?, details?, badge? }`, with an `href` if it is a link.
+// An entry is `{ label, value?, details?, badge? }`, and a link also has `{ href, key?, language?, isMain? }`.
 
 /** Links on the keys 1 to 8, in order. */
 export const menu = (entries) => ({

@@ -1,8 +1,9 @@
-import { AppError } from '@haatbaat/domain/errors.js';
+import { AppError, isPassing } from '@haatbaat/domain/errors.js';
 import { newSecret } from '../services/lite/sessions.js';
+import { menu } from './blocks.js';
 import { checkFormToken, formTokenOf } from './cookie.js';
 import { describeFailure } from './failures.js';
-import { goTo, HOME } from './links.js';
+import { goTo, HOME, linkTo } from './links.js';
 import { PAGES } from './pages/index.js';
 import { identifyVisitor, openVisit, textsIn } from './visit.js';
 
@@ -48,17 +49,22 @@ async function answer(visit, name, posted) {
   return posted ? submit(visit, page, posted) : page.show(visit);
 }
 
+function failedPage(visit, name, error) {
+  const { t, query } = visit;
+  const failure = describeFailure(visit, error);
+  const retry = menu([{ label: t('common.retry'), href: linkTo(name, query) }]);
+  return { title: t('common.notLoaded'), failure, blocks: [isPassing(failure) && retry] };
+}
+
 export async function servePage(site, request, response) {
   const name = request.params.page?.join('/') ?? HOME;
   const isPublic = PAGES.get(name)?.access === 'public';
   const visit = await openVisit(site, request, response, { isPublic });
   const { t, cookie } = visit;
   const posted = request.method === 'POST' && textsIn(request.is('urlencoded') ? request.body : {});
-  const { redirect, ...page } = await answer(visit, name, posted).catch((error) => ({
-    title: t('common.notLoaded'),
-    blocks: [],
-    failure: describeFailure(visit, error),
-  }));
+  const { redirect, ...page } = await answer(visit, name, posted).catch((error) =>
+    failedPage(visit, name, error),
+  );
   if (redirect)
     return response
       .status(303)

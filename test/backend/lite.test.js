@@ -161,6 +161,28 @@ describe('an order', () => {
   });
 });
 
+test('a member asks a neighbour by number, blocks them, and leaves their group', async () => {
+  const [asha, bala] = [await newMember(), await newMember({ name: 'Bala Patil' })];
+  const sideOf = async ({ uid }, other) => (await call(uid, 'friends.member', { uid: other.uid })).status;
+  expect((await asha.browser.post('add-friend', { phone: unusedPhone() })).text).toContain(
+    'Nobody with this number',
+  );
+  const { address } = await asha.browser.post('add-friend', { phone: bala.phone });
+  await asha.browser.post(address, { step: 'request' });
+  expect(await sideOf(bala, asha)).toBe('received');
+
+  await call(bala.uid, 'friends.accept', { uid: asha.uid });
+  await call(bala.uid, 'chat.createGroup', {
+    conversationId: 'left',
+    name: 'Growers',
+    memberIds: [asha.uid],
+  });
+  await asha.browser.post(`block?id=${bala.uid}`);
+  expect(await sideOf(asha, bala)).toBe('blocked');
+  expect((await asha.browser.post('leave?id=left')).text).toContain('No chats yet');
+  expect((await asha.browser.open('chat?id=left')).text).toContain('not in this group');
+});
+
 test('a suspended member can read, and write nothing', async () => {
   const { browser } = await newMember({ suspended: true });
   const product = await addProduct(context);

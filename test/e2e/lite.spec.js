@@ -40,7 +40,7 @@ const log = (page) => page.getByRole('log');
 
 async function say(page, text) {
   await field(page, 'Message').fill(text);
-  await tap(page, /^(2 )?Send$/);
+  await button(page, 'Send').click();
 }
 
 test('lite: with JavaScript off, a new member reads prices and weather, signs in, orders and cancels', async ({
@@ -170,7 +170,7 @@ test('lite: a feature phone and the app exchange Hindi text, direct and in a gro
     await expect(keypad.getByText('Not sent. Could not connect.')).toBeVisible();
     await Promise.all([
       keypad.waitForEvent('requestfailed', (request) => request.postDataJSON().name === 'send'),
-      tap(keypad, '2 Send'),
+      tap(keypad, 'Send'),
     ]);
     await keypad.reload();
     await expect(field(keypad, 'Message')).toHaveValue(texts[2]);
@@ -196,7 +196,7 @@ test('lite: a feature phone and the app exchange Hindi text, direct and in a gro
     await button(app, 'Share in chat').click();
     await app.getByRole('checkbox', { name: bala.name }).click();
     await button(app, 'Send').click();
-    await follow(keypad, 'Shared Compost, ₹600');
+    await follow(keypad, /^Shared Compost.*₹600$/);
     await expect(button(keypad, 'Add to cart')).toBeVisible();
   });
 
@@ -237,6 +237,40 @@ test('lite: a feature phone and the app exchange Hindi text, direct and in a gro
   ]);
   expect(requests.filter((request) => spellings.some((text) => request.includes(text)))).toEqual([]);
   expect(await placesHolding(backend, spellings)).toEqual([]);
+});
+
+test('lite: two feature phones page through a chat, and one sees that the other was replaced', async ({
+  backend,
+  newKeypad,
+}) => {
+  const [asha, bala] = await Promise.all([addMember(backend), addMember(backend, { name: 'Bala Patil' })]);
+  await makeFriends(backend, asha.uid, bala.uid);
+  async function openChat(member, firstLine) {
+    const page = await newKeypad();
+    await signInOnKeypad(page, member);
+    await page.goto(`${LITE_URL}chat?id=${directId(asha.uid, bala.uid)}`);
+    await expect(log(page)).toContainText(firstLine);
+    return page;
+  }
+  const writer = await openChat(asha, 'No messages yet');
+  await say(writer, '<b>1</b>');
+  await expect(writer.getByText('has not opened chat yet')).toBeVisible();
+
+  const reader = await openChat(bala, 'No messages yet');
+  for (let number = 1; number <= 7; number += 1) {
+    await say(writer, `<b>${number}</b>`);
+    await expect(field(writer, 'Message')).toBeEmpty();
+  }
+  await follow(reader, 'Earlier messages');
+  await expect(log(reader).locator('p')).toHaveText([/^<b>1<\/b>/]);
+
+  const newPhone = await openChat(bala, 'cannot be opened here');
+  await expect(log(newPhone).locator('p')).toHaveCount(1);
+  await say(writer, 'To the new phone');
+  await expect(log(writer)).toContainText('Security key changed: Bala Patil');
+  await expect(log(newPhone)).toContainText('To the new phone');
+  await follow(reader, 'Check for new messages');
+  await expect(reader.getByText('Please sign in again')).toBeVisible();
 });
 
 test('lite: a browser that cannot keep a key to itself is told why chat is closed', async ({

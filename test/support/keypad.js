@@ -7,10 +7,15 @@ import { codeSentTo } from './inbox.js';
 export const LITE_URL = `${addresses.functionsUrl}/lite/`;
 export const KEYPAD_SCREEN = { width: 240, height: 320 };
 
+const ALT = 1;
+
 /** Follows a link by its number key. */
 export async function press(page, name) {
   const key = await page.getByRole('link', { name }).getAttribute('accesskey');
-  await Promise.all([page.waitForEvent('load'), page.keyboard.press(`Alt+${key}`)]);
+  // Playwright's keyboard sends no character while Alt is down, and an access key needs one.
+  const chromium = await page.context().newCDPSession(page);
+  const stroke = { type: 'keyDown', modifiers: ALT, key, text: key, unmodifiedText: key };
+  await Promise.all([page.waitForEvent('load'), chromium.send('Input.dispatchKeyEvent', stroke)]);
 }
 
 export async function submit(page, label, typed = {}) {

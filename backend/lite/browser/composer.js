@@ -15,7 +15,7 @@ export function startComposer(chat) {
   const save = () => storage.write(name, { text: box.value, tried: draft.tried });
 
   function showButton(label, isBusy) {
-    byId('send').textContent = isBusy ? label : `2 ${label}`;
+    showText('state', label);
     byId('send').disabled = isBusy;
   }
 

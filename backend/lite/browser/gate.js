@@ -2,7 +2,8 @@
 // A browser that is too old to parse this stops before the first.
 
 // Opera Mini runs a page's scripts on its maker's servers, where a key would be no secret.
-if (!window.operamini && window.Promise && window.TextEncoder && [].includes) {
+const { operamini, TextEncoder } = window;
+if (!operamini && TextEncoder && [].includes) {
   crypto.getRandomValues(new Uint8Array(1));
   localStorage.setItem('lite', '1');
 

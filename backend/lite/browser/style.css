@@ -57,6 +57,11 @@ kbd {
   color: #fff;
   background: #15803d;
 }
+button kbd {
+  margin-right: -22px;
+  color: #15803d;
+  background: #fff;
+}
 a kbd {
   margin-left: -28px;
 }

@@ -37,7 +37,7 @@ export const cart = {
       blocks: [
         rows([totalEntry(t, totals)]),
         menu([
-          { label: t('orders.cart.checkout'), href: 'checkout' },
+          { label: t('orders.cart.checkout'), href: 'checkout', isMain: true },
           {
             label: t('lite.addMore'),
             details: [short > 0 && t('orders.delivery.short', { amount: formatRupees(short) })],

@@ -10,8 +10,8 @@ import {
   nameOfChat,
   recentChats,
 } from '../../services/lite/chatList.js';
-import { menu, paragraph, shortcut } from '../blocks.js';
-import { linkTo } from '../links.js';
+import { menu, paragraph, redForm, shortcut } from '../blocks.js';
+import { goTo, linkTo } from '../links.js';
 import { MENU_SIZE, pageNumber, pageOf } from '../paging.js';
 
 const LIST_TEXTS = { unreachable: 'errors.network/unreachable' };
@@ -92,10 +92,25 @@ export const chat = {
     return {
       title: await titleOf(visit, { id }),
       blocks: [scripted(visit, linkTo('chat', { id }), CONVERSATION_TEXTS, id)],
-      last:
-        isDirect(id) &&
-        shortcut({ label: t('chat.viewProfile'), href: linkTo('person', { id: peerOf(id, uid) }) }),
+      last: shortcut(
+        isDirect(id)
+          ? { label: t('chat.viewProfile'), href: linkTo('person', { id: peerOf(id, uid) }) }
+          : { label: t('chat.leave'), href: linkTo('leave', { id }) },
+      ),
       back: 'chats',
     };
+  },
+};
+
+export const leave = {
+  access: 'member',
+  show: ({ t, query: { id } }) => ({
+    title: t('chat.leave'),
+    blocks: [paragraph(t('lite.leaveHint')), redForm(linkTo('leave', { id }), t('chat.leave'))],
+    back: linkTo('chat', { id }),
+  }),
+  async submit({ call, query }) {
+    await call('chat.leave', { conversationId: query.id });
+    return goTo('chats');
   },
 };

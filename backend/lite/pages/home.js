@@ -10,7 +10,7 @@ import { goTo, publicLink } from '../links.js';
 import { MENU_SIZE } from '../paging.js';
 import { unreadBadge } from './chats.js';
 import { language as languagePage } from './place.js';
-import { degreesOf, readBoard } from './prices.js';
+import { degreesOf, placeAndUnit, readBoard } from './prices.js';
 
 function topPrices({ t, today, profile, preferences }, quotes) {
   const quoted = (profile?.crops ?? []).filter((crop) => quotes.some((quote) => quote.crop === crop));
@@ -19,7 +19,10 @@ function topPrices({ t, today, profile, preferences }, quotes) {
     .map(({ quote }) => ({
       label: commodityName(t, quote.commodity),
       value: formatPrice(quote.modalPaise, 'quintal'),
-      details: [quote.date !== today && formatDay(t, quote.date, today)],
+      details: [
+        quote.marketId === preferences?.market && quote.market,
+        quote.date !== today && formatDay(t, quote.date, today),
+      ],
     }));
 }
 
@@ -49,7 +52,7 @@ export const home = {
     const weather = days.find(({ date }) => date === visit.today);
     return {
       title: t('common.appName'),
-      subtitle: districtName(t, district.id),
+      subtitle: quotes.length > 0 ? placeAndUnit(visit) : districtName(t, district.id),
       blocks: [
         rows(topPrices(visit, quotes)),
         menu([

@@ -1,6 +1,6 @@
 import { HOME } from '../links.js';
 import { cart, checkout } from './cart.js';
-import { chat, chats } from './chats.js';
+import { chat, chats, leave } from './chats.js';
 import { addFriend, block, friends, person } from './friends.js';
 import { home } from './home.js';
 import { directions, market, product, products } from './market.js';
@@ -47,6 +47,7 @@ export const PAGES = new Map(
     cancel,
     chats,
     chat,
+    leave,
     friends,
     'add-friend': addFriend,
     person,

@@ -2,7 +2,7 @@ import { commodityName } from '@haatbaat/domain/crops/commodities.js';
 import { cropsForWord } from '@haatbaat/domain/crops/index.js';
 import { formatDay, formatWeekday } from '@haatbaat/domain/dates.js';
 import { districtName } from '@haatbaat/domain/places/index.js';
-import { commodityLists, identify, isOld } from '@haatbaat/domain/prices/board.js';
+import { commodityLists, identify, isOld, memberPrices } from '@haatbaat/domain/prices/board.js';
 import { unpackQuotes } from '@haatbaat/domain/prices/packing.js';
 import { changeInWords, formatPrice, kindOf, rangeInWords } from '@haatbaat/domain/prices/words.js';
 import { nameKey } from '@haatbaat/domain/text/nameKey.js';
@@ -24,6 +24,9 @@ export async function readBoard({ context, district, today }) {
   return { quotes: identify(unpackQuotes(quotes)), days: daysAhead(unpackForecast(forecast), today) };
 }
 
+export const placeAndUnit = ({ t, district }) =>
+  `${districtName(t, district.id)} · ₹${t(`prices.per.${unit}`)}`;
+
 export const degreesOf = ({ minC, maxC }) => `${formatDegrees(maxC)}/${formatDegrees(minC)}`;
 
 const dayOf = ({ t, today }, quote) =>
@@ -39,11 +42,17 @@ function matching(t, search) {
     [commodity, commodityName(t, commodity)].some((name) => nameKey(name).includes(nameKey(search)));
 }
 
+/** A crop is listed at the price that the first page shows for it, and anything else at its newest. */
+const leadingQuoteAmong = (quotes) => (list) => {
+  const [{ quote }] = memberPrices(quotes, [list[0].crop]);
+  return list.includes(quote) ? quote : list[0];
+};
+
 function everyCommodity(visit, lists) {
   const { t, query, district } = visit;
   const q = searchedFor(visit);
   const { shown, next } = pageOf(q ? lists.filter(matching(t, q)) : lists, query);
-  const entryOf = ([quote]) => ({
+  const entryOf = (quote) => ({
     label: commodityName(t, quote.commodity),
     value: formatPrice(quote.modalPaise, unit),
     details: [`${quote.market} · ${dayOf(visit, quote)}`],
@@ -51,7 +60,7 @@ function everyCommodity(visit, lists) {
   });
   return {
     title: t('prices.title'),
-    blocks: [shown.length > 0 ? menu(shown.map(entryOf)) : noMatch(t)],
+    blocks: [shown.length > 0 ? menu(shown.map(leadingQuoteAmong(lists.flat())).map(entryOf)) : noMatch(t)],
     more: next && publicLink(visit, 'prices', { q, p: next }),
     last: searchBox(visit, 'prices', t('profile.searchCrops'), { l: t.language, d: district.id }),
     back: q && publicLink(visit, 'prices'),
@@ -90,7 +99,7 @@ export const prices = {
     }
     const chosen = lists.find(([quote]) => linkIdOf(quote) === query.c);
     return {
-      subtitle: `${place} · ₹${t(`prices.per.${unit}`)}`,
+      subtitle: placeAndUnit(visit),
       ...(chosen ? oneCommodity(visit, chosen) : everyCommodity(visit, lists)),
     };
   },
