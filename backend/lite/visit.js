@@ -1,3 +1,4 @@
+import { documentId } from '@haatbaat/domain/fields.js';
 import { findLanguage } from '@haatbaat/domain/languages.js';
 import { findDistrict } from '@haatbaat/domain/places/index.js';
 import { indianDay } from '@haatbaat/domain/time.js';
@@ -37,5 +38,5 @@ export async function openVisit({ context, path }, request, response, { isPublic
 /** Sets `visit.uid` if the cookie holds a session that still stands. */
 export async function identifyVisitor(visit) {
   const { context, cookie } = visit;
-  if (cookie.uid && (await hasSession(context, cookie))) visit.uid = cookie.uid;
+  if (documentId().isValidSync(cookie.uid) && (await hasSession(context, cookie))) visit.uid = cookie.uid;
 }
