@@ -1,13 +1,13 @@
 import { pageCursor } from '@haatbaat/domain/feed/schema.js';
-import { choice, documentId } from '@haatbaat/domain/fields.js';
-import { LANGUAGE_CODES } from '@haatbaat/domain/languages.js';
+import { documentId } from '@haatbaat/domain/fields.js';
+import { replyLanguage } from '@haatbaat/domain/text/fields.js';
 import { object } from 'yup';
 import { readFeed, readGroupPosts, readMemberPosts } from '../services/feed/pages.js';
 import { readPost, readRestOfPost } from '../services/feed/post.js';
 import { deletePost } from '../services/feed/removal.js';
 
 const onePost = { postId: documentId() };
-const paging = { language: choice(LANGUAGE_CODES).default('en'), after: pageCursor() };
+const paging = { language: replyLanguage(), after: pageCursor() };
 
 const route = (access, fields, service) => ({
   access,

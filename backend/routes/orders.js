@@ -1,11 +1,7 @@
 import { documentId } from '@haatbaat/domain/fields.js';
-import {
-  complaintSchema,
-  pageCursor,
-  placeOrderSchema,
-  replyLanguage,
-} from '@haatbaat/domain/orders/schemas.js';
-import { districtChoice } from '@haatbaat/domain/orders/shop.js';
+import { complaintSchema, pageCursor, placeOrderSchema } from '@haatbaat/domain/orders/schemas.js';
+import { knownDistrict } from '@haatbaat/domain/places/fields.js';
+import { replyLanguage } from '@haatbaat/domain/text/fields.js';
 import { HOUR } from '@haatbaat/domain/time.js';
 import { object, string } from 'yup';
 import { raiseComplaint } from '../services/orders/complaints.js';
@@ -42,7 +38,7 @@ const changing = (input, change) => ({
 export default {
   shop: {
     access: 'anyone',
-    input: object({ districtId: districtChoice() }),
+    input: object({ districtId: knownDistrict() }),
     run: (context, _, { districtId }) => readShopFor(context, districtId),
   },
   cart: reading(inLanguage, readCart),

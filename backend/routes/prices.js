@@ -1,6 +1,7 @@
 import { CROP_IDS } from '@haatbaat/domain/crops/index.js';
 import { choice, text } from '@haatbaat/domain/fields.js';
-import { calendarDay, knownDistrict } from '@haatbaat/domain/prices/fields.js';
+import { knownDistrict } from '@haatbaat/domain/places/fields.js';
+import { calendarDay } from '@haatbaat/domain/prices/fields.js';
 import { MAX_NAME_LENGTH } from '@haatbaat/domain/prices/limits.js';
 import { object } from 'yup';
 import { readAlerts } from '../services/prices/alerts.js';

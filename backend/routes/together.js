@@ -1,6 +1,7 @@
 import { choice, documentId, wholeNumber } from '@haatbaat/domain/fields.js';
-import { pageCursor, replyLanguage } from '@haatbaat/domain/orders/schemas.js';
+import { pageCursor } from '@haatbaat/domain/orders/schemas.js';
 import { PAY_METHODS } from '@haatbaat/domain/orders/status.js';
+import { replyLanguage } from '@haatbaat/domain/text/fields.js';
 import { DAY, HOUR } from '@haatbaat/domain/time.js';
 import { MAX_PEOPLE, openHours, startSchema, TICKS } from '@haatbaat/domain/together/rules.js';
 import { boolean, object } from 'yup';

@@ -1,7 +1,7 @@
 import { array, boolean, object, string } from 'yup';
 import { CROP_IDS } from '../crops/index.js';
 import { choice, documentId, fault, text, wholeNumber } from '../fields.js';
-import { LANGUAGE_CODES } from '../languages.js';
+import { translations } from '../text/fields.js';
 import { parseQuantity, tidyQuantity } from './quantity.js';
 
 export const CATEGORIES = ['fertiliser', 'seed', 'pesticide', 'other'];
@@ -22,14 +22,6 @@ export const productIdOf = (sku) => sku.toUpperCase().replace(/[^A-Z\d]+/g, '-')
 
 export const discountPercent = ({ mrpPaise, pricePaise }) =>
   Math.round(((mrpPaise - pricePaise) * 100) / mrpPaise);
-
-/** English stands in for a language that is left empty, so only English can be required. */
-const inEveryLanguage = ({ min, ...limits }) =>
-  object(
-    Object.fromEntries(
-      LANGUAGE_CODES.map((code) => [code, text({ ...limits, ...(code === 'en' && { min }) })]),
-    ),
-  );
 
 const quantity = ({ min }) =>
   text({ min, max: 30 })
@@ -56,7 +48,7 @@ export const productSchema = object({
     message: fault('product/sku'),
     excludeEmptyString: true,
   }),
-  name: inEveryLanguage({ min: 2, max: 100 }),
+  name: translations({ min: 2, max: 100 }),
   brand: text({ max: 40 }),
   category: choice(CATEGORIES),
   packSize: quantity({ min: 1 }),
@@ -72,8 +64,8 @@ export const productSchema = object({
   /** A small copy of the first picture, for lists and for a slow link. */
   thumbnail: pictureAddress({ min: 0 }),
   crops: array(choice(CROP_IDS)).max(CROP_IDS.length).default([]),
-  description: inEveryLanguage({ max: 2000, multiline: true }),
-  dosageNotes: inEveryLanguage({ max: 1000, multiline: true }),
+  description: translations({ max: 2000, multiline: true }),
+  dosageNotes: translations({ max: 1000, multiline: true }),
   dosePerAcre: quantity({ min: 0 }).test('measure', fault('product/dose-unit'), (_, { parent }) =>
     doseFitsPack(parent),
   ),

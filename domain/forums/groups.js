@@ -1,7 +1,8 @@
 import { boolean, object } from 'yup';
 import { CROP_IDS, cropWords } from '../crops/index.js';
-import { choice, documentId, text } from '../fields.js';
-import { inLanguage, LANGUAGE_CODES } from '../languages.js';
+import { choice, documentId } from '../fields.js';
+import { inLanguage } from '../languages.js';
+import { translations } from '../text/fields.js';
 import { matcherFor } from '../text/fold.js';
 
 /** As many as one Firestore `in` query takes, so a member's groups are always read at one go. */
@@ -30,9 +31,7 @@ export const cropForumId = (cropId) => `crop-${cropId}`;
 export const membershipSchema = object({ groupId: documentId(), joined: boolean().required() });
 
 export const forumSchema = object({
-  name: object(
-    Object.fromEntries(LANGUAGE_CODES.map((code) => [code, text({ min: code === 'en' ? 2 : 0, max: 60 })])),
-  ),
+  name: translations({ min: 2, max: 60 }),
   topic: choice(TOPICS),
   cropId: choice(CROP_IDS).when('topic', { is: 'crop', otherwise: (field) => field.notRequired().strip() }),
 });

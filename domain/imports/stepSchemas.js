@@ -1,7 +1,8 @@
 // What a Function accepts as one step from the console, which reads and checks the file in the browser.
 import { array, number } from 'yup';
 import { parse, text } from '../fields.js';
-import { calendarDay, knownDistrict, pricePaise } from '../prices/fields.js';
+import { knownDistrict } from '../places/fields.js';
+import { calendarDay, pricePaise } from '../prices/fields.js';
 import { MAX_NAME_LENGTH } from '../prices/limits.js';
 import { remember } from '../remember.js';
 import { COLDEST_C, HOTTEST_C, MAX_RAIN_MM, MAX_SUMMARY_LENGTH } from '../weather/limits.js';

@@ -1,13 +1,9 @@
 // Fields that news and media share.
-import { object, string } from 'yup';
-import { documentId, fault, text } from '../fields.js';
-import { LANGUAGE_CODES } from '../languages.js';
+import { string } from 'yup';
+import { documentId, fault } from '../fields.js';
+import { translations } from '../text/fields.js';
 
 const MAX_ADDRESS_LENGTH = 1000;
-
-/** A `{ en, hi, … }` map of optional texts. */
-export const translations = (limits) =>
-  object(Object.fromEntries(LANGUAGE_CODES.map((code) => [code, text(limits)])));
 
 export const withoutGaps = (texts) => Object.fromEntries(Object.entries(texts).filter(([, value]) => value));
 

@@ -1,8 +1,9 @@
 import { object } from 'yup';
 import { choice, documentId, fault, wholeNumber } from '../fields.js';
 import { LANGUAGE_CODES } from '../languages.js';
+import { translations } from '../text/fields.js';
 import { MEDIA_KINDS } from './catalogue.js';
-import { optionalId, title, translations, webAddress } from './fields.js';
+import { optionalId, title, webAddress } from './fields.js';
 
 /** A figure that the operator may not know. Members see a data cost only where one is given. */
 const ifKnown = (max) =>

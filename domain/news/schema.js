@@ -1,12 +1,12 @@
 import { array, object } from 'yup';
 import { choice, fault, text } from '../fields.js';
 import { LANGUAGE_CODES } from '../languages.js';
-import { optionalId, title, translations, webAddress } from '../media/fields.js';
+import { optionalId, title, webAddress } from '../media/fields.js';
+import { knownState } from '../places/fields.js';
 import { STATES } from '../places/index.js';
+import { translations } from '../text/fields.js';
 
 const MAX_NEWS_BODY = 6000;
-
-const stateId = () => choice(STATES.map(({ id }) => id));
 
 const matchesTitles = (bodies, { parent }) =>
   LANGUAGE_CODES.every((code) => Boolean(bodies[code]) === Boolean(parent.title?.[code]));
@@ -20,9 +20,9 @@ export const newsSchema = object({
     fault('news/half-written'),
     matchesTitles,
   ),
-  stateIds: array(stateId()).default([]).max(STATES.length),
+  stateIds: array(knownState()).default([]).max(STATES.length),
   source: text({ max: 80 }),
   thumbUrl: webAddress(),
 });
 
-export const readerSchema = object({ language: choice(LANGUAGE_CODES), stateId: stateId() });
+export const readerSchema = object({ language: choice(LANGUAGE_CODES), stateId: knownState() });

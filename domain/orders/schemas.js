@@ -1,30 +1,22 @@
 import { array, boolean, object, string } from 'yup';
 import { choice, digits, documentId, fault, phone, text, wholeNumber } from '../fields.js';
-import { LANGUAGE_CODES } from '../languages.js';
-import { findDistrict, STATES } from '../places/index.js';
+import { placeFields } from '../places/fields.js';
+import { personName, villageName } from '../profile/schema.js';
+import { replyLanguage } from '../text/fields.js';
 import { MAX_BULK_ORDERS, MAX_CART_LINES, MAX_COMPLAINT_LENGTH, MAX_NOTE_LENGTH, MAX_QTY } from './limits.js';
-import { districtChoice } from './shop.js';
 import { ORDER_LISTS, PAY_METHODS } from './status.js';
 
 export const COMPLAINT_TOPICS = ['late', 'damaged', 'wrong', 'quality', 'money', 'other'];
 export const COMPLAINT_STATUSES = ['open', 'answered', 'closed'];
 
 export const addressSchema = object({
-  name: text({ min: 2, max: 40 }),
+  name: personName(),
   mobile: phone(),
-  village: text({ min: 2, max: 60 }),
+  village: villageName(),
   landmark: text({ max: 100 }),
-  stateId: choice(STATES.map(({ id }) => id)),
-  districtId: districtChoice().test(
-    'state',
-    fault('field/choose'),
-    (id, { parent }) => findDistrict(id)?.stateId === parent.stateId,
-  ),
+  ...placeFields,
   pin: digits(6).test('zone', fault('address/pin'), (pin) => !pin?.startsWith('0')),
 });
-
-/** The language in which a reply names products. */
-export const replyLanguage = () => choice(LANGUAGE_CODES).default('en');
 
 export const pageCursor = () => string().matches(/^\d{1,13}_(?!__)[\w-]{1,128}$/);
 

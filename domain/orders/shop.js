@@ -1,6 +1,7 @@
 // The shop's settings, which the operator keeps.
 import { array, boolean, object } from 'yup';
-import { choice, fault, text, wholeNumber } from '../fields.js';
+import { fault, text, wholeNumber } from '../fields.js';
+import { knownDistrict } from '../places/fields.js';
 import { DISTRICTS } from '../places/index.js';
 import { addDays, indianDay } from '../time.js';
 
@@ -14,7 +15,6 @@ export const NEW_SHOP = {
 
 const GSTIN = /^\d{2}[A-Z]{5}\d{4}[A-Z][A-Z\d]{3}$/;
 
-export const districtChoice = () => choice(DISTRICTS.map(({ id }) => id));
 const deliveryDays = () => wholeNumber({ min: 0, max: 60 });
 
 /** A part that is left out stays as it is. */
@@ -39,7 +39,7 @@ export const shopSchema = object({
   delivery: object({
     days: deliveryDays(),
     onlyListed: boolean().default(false),
-    districts: array(object({ districtId: districtChoice(), days: deliveryDays() }))
+    districts: array(object({ districtId: knownDistrict(), days: deliveryDays() }))
       .max(DISTRICTS.length)
       .default([]),
   }).default(undefined),

@@ -1,11 +1,6 @@
 import { number, string } from 'yup';
-import { findDistrict } from '../places/index.js';
-import { fault } from '../fields.js';
 import { addDays } from '../time.js';
 import { MAX_PRICE_PAISE } from './limits.js';
-
-export const knownDistrict = () =>
-  string().test('district', fault('field/choose'), (id) => Boolean(findDistrict(id)));
 
 export const calendarDay = () =>
   string().test(

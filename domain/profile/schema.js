@@ -1,27 +1,17 @@
-import { array, object, string } from 'yup';
+import { array, object } from 'yup';
 import { CROP_IDS } from '../crops/index.js';
 import { choice, fault, text } from '../fields.js';
-import { findDistrict, STATES } from '../places/index.js';
+import { placeFields } from '../places/fields.js';
 
 export const MAX_CROPS = 20;
 
 export const personName = () => text({ min: 2, max: 40 });
 
-/** The `stateId` and `districtId` fields of any form that names a place. */
-export const placeFields = {
-  stateId: choice(STATES.map(({ id }) => id)),
-  districtId: string()
-    .required(fault('field/choose'))
-    .test(
-      'in-state',
-      fault('field/choose'),
-      (id, { parent }) => findDistrict(id)?.stateId === parent.stateId,
-    ),
-};
+export const villageName = () => text({ min: 2, max: 60 });
 
 export const profileSchema = object({
   name: personName(),
-  village: text({ min: 2, max: 60 }),
+  village: villageName(),
   ...placeFields,
   crops: array(choice(CROP_IDS))
     .default([])

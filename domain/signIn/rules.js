@@ -1,6 +1,6 @@
 import { object } from 'yup';
-import { choice, digits, phone } from '../fields.js';
-import { LANGUAGE_CODES } from '../languages.js';
+import { digits, phone } from '../fields.js';
+import { replyLanguage } from '../text/fields.js';
 import { MINUTE, SECOND } from '../time.js';
 
 export const CODE_LENGTH = 6;
@@ -11,5 +11,5 @@ export const RESEND_GAP = 30 * SECOND;
 export const MAX_CODES_A_DAY = 10;
 
 export const phoneSchema = object({ phone: phone() });
-export const codeRequestSchema = phoneSchema.shape({ language: choice(LANGUAGE_CODES).default('en') });
+export const codeRequestSchema = phoneSchema.shape({ language: replyLanguage() });
 export const codeSchema = phoneSchema.shape({ code: digits(CODE_LENGTH) });

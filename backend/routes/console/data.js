@@ -1,6 +1,6 @@
 import { pageSchema } from '@haatbaat/domain/console/lists.js';
 import { priceStep, weatherStep } from '@haatbaat/domain/imports/stepSchemas.js';
-import { knownDistrict } from '@haatbaat/domain/prices/fields.js';
+import { knownDistrict } from '@haatbaat/domain/places/fields.js';
 import { findDistrict } from '@haatbaat/domain/places/index.js';
 import { array, boolean, object, string } from 'yup';
 import { listDistricts } from '../../services/console/districts.js';
