@@ -1,5 +1,5 @@
-import { pageCursor } from '@haatbaat/domain/feed/schema.js';
 import { documentId } from '@haatbaat/domain/fields.js';
+import { pageCursor } from '@haatbaat/domain/pageCursor.js';
 import { replyLanguage } from '@haatbaat/domain/text/fields.js';
 import { object } from 'yup';
 import { readFeed, readGroupPosts, readMemberPosts } from '../services/feed/pages.js';

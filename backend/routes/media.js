@@ -1,7 +1,7 @@
 import { choice, documentId } from '@haatbaat/domain/fields.js';
 import { LANGUAGE_CODES } from '@haatbaat/domain/languages.js';
 import { MEDIA_KINDS } from '@haatbaat/domain/media/catalogue.js';
-import { pageCursor } from '@haatbaat/domain/media/fields.js';
+import { pageCursor } from '@haatbaat/domain/pageCursor.js';
 import { object } from 'yup';
 import { listEpisodes, listMedia, readMediaItem } from '../services/media/read.js';
 

@@ -1,6 +1,6 @@
 import { documentId } from '@haatbaat/domain/fields.js';
-import { pageCursor } from '@haatbaat/domain/media/fields.js';
 import { readerSchema } from '@haatbaat/domain/news/schema.js';
+import { pageCursor } from '@haatbaat/domain/pageCursor.js';
 import { listNews, readArticle } from '../services/news/read.js';
 
 export default {

@@ -1,5 +1,6 @@
 import { documentId } from '@haatbaat/domain/fields.js';
-import { complaintSchema, pageCursor, placeOrderSchema } from '@haatbaat/domain/orders/schemas.js';
+import { complaintSchema, placeOrderSchema } from '@haatbaat/domain/orders/schemas.js';
+import { pageCursor } from '@haatbaat/domain/pageCursor.js';
 import { knownDistrict } from '@haatbaat/domain/places/fields.js';
 import { replyLanguage } from '@haatbaat/domain/text/fields.js';
 import { HOUR } from '@haatbaat/domain/time.js';

@@ -1,6 +1,6 @@
 import { choice, documentId, wholeNumber } from '@haatbaat/domain/fields.js';
-import { pageCursor } from '@haatbaat/domain/orders/schemas.js';
 import { PAY_METHODS } from '@haatbaat/domain/orders/status.js';
+import { pageCursor } from '@haatbaat/domain/pageCursor.js';
 import { replyLanguage } from '@haatbaat/domain/text/fields.js';
 import { DAY, HOUR } from '@haatbaat/domain/time.js';
 import { MAX_PEOPLE, openHours, startSchema, TICKS } from '@haatbaat/domain/together/rules.js';

@@ -1,4 +1,4 @@
-import { array, mixed, object, string } from 'yup';
+import { array, mixed, object } from 'yup';
 import { documentId, fault, text } from '../fields.js';
 
 export const MAX_POST_LENGTH = 2000;
@@ -21,6 +21,3 @@ export const postSchema = object({
 });
 
 export const commentSchema = object({ text: text({ min: 1, max: MAX_COMMENT_LENGTH, multiline: true }) });
-
-/** Where a page ended: seconds, nanoseconds and the document's id. */
-export const pageCursor = () => string().matches(/^\d{1,11}\.\d{1,9}\.(?!__)[\w-]{1,128}$/);

@@ -22,9 +22,3 @@ export const webAddress = () =>
 
 /** Left out to make a new item. */
 export const optionalId = () => documentId().notRequired();
-
-/** Where the last page ended: a time and an id. */
-export const pageCursor = () =>
-  string()
-    .nullable()
-    .matches(/^\d{1,14} (?!__)[\w-]{1,128}$/);

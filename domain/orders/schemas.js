@@ -1,5 +1,6 @@
 import { array, boolean, object, string } from 'yup';
 import { choice, digits, documentId, fault, phone, text, wholeNumber } from '../fields.js';
+import { pageCursor } from '../pageCursor.js';
 import { placeFields } from '../places/fields.js';
 import { personName, villageName } from '../profile/schema.js';
 import { replyLanguage } from '../text/fields.js';
@@ -17,8 +18,6 @@ export const addressSchema = object({
   ...placeFields,
   pin: digits(6).test('zone', fault('address/pin'), (pin) => !pin?.startsWith('0')),
 });
-
-export const pageCursor = () => string().matches(/^\d{1,13}_(?!__)[\w-]{1,128}$/);
 
 const quantity = () => wholeNumber({ min: 1, max: MAX_QTY });
 const isDistinct = (values) => new Set(values).size === values.length;

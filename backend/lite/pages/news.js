@@ -1,6 +1,6 @@
 import { formatDay } from '@haatbaat/domain/dates.js';
 import { documentId, parse } from '@haatbaat/domain/fields.js';
-import { pageCursor } from '@haatbaat/domain/media/fields.js';
+import { pageCursor } from '@haatbaat/domain/pageCursor.js';
 import { indianDay } from '@haatbaat/domain/time.js';
 import { listNews, readArticle } from '../../services/news/read.js';
 import { emptyState, menu, paragraph } from '../blocks.js';

@@ -1,7 +1,7 @@
 import { choice, documentId } from '@haatbaat/domain/fields.js';
 import { forumSchema } from '@haatbaat/domain/forums/groups.js';
+import { pageCursor } from '@haatbaat/domain/pageCursor.js';
 import { REPORT_STATUSES, reportTargetSchema } from '@haatbaat/domain/reports/schema.js';
-import { pageCursor } from '@haatbaat/domain/feed/schema.js';
 import { object } from 'yup';
 import { suspendedAmong } from '../../services/console/people.js';
 import { createStandardForums, listForums, saveForum } from '../../services/forums/manage.js';

@@ -1,6 +1,6 @@
 // Collections that an operator publishes into and members read newest first: news, media, episodes.
 import { AppError } from '@haatbaat/domain/errors.js';
-import { FieldPath } from 'firebase-admin/firestore';
+import { newestPage } from '../store/newestFirst.js';
 import { plain } from '../store/plain.js';
 
 const itemOf = (document) => ({ id: document.id, ...plain(document.data()) });
@@ -12,16 +12,8 @@ export async function readPublished(collection, id) {
 }
 
 /** `{ items, next }`, each item passed through `present`. */
-export async function pageOfPublished(query, { after, size = 20, present = (item) => item }) {
-  const ordered = query.orderBy('publishedAt', 'desc').orderBy(FieldPath.documentId(), 'desc');
-  const [time, id] = after?.split(' ') ?? [];
-  const { docs } = await (after ? ordered.startAfter(new Date(Number(time)), id) : ordered)
-    .limit(size + 1)
-    .get();
-  const items = docs.slice(0, size).map(itemOf);
-  const last = docs.length > size && items.at(-1);
-  return { items: items.map(present), next: last ? `${last.publishedAt} ${last.id}` : null };
-}
+export const pageOfPublished = (query, { after, size = 20, present = (item) => item }) =>
+  newestPage(query, { by: 'publishedAt', after, size }, (document) => present(itemOf(document)));
 
 /** Creates or replaces an item. A correction keeps its place in the list. */
 export async function publish({ now }, collection, { id, ...fields }) {

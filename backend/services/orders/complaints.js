@@ -3,8 +3,8 @@ import { MAX_COMPLAINT_REPLIES, MAX_COMPLAINTS_PER_ORDER } from '@haatbaat/domai
 import { formatOrderNumber } from '@haatbaat/domain/orders/status.js';
 import { notifyMember } from '../notices/notify.js';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
+import { newestPage } from '../store/newestFirst.js';
 import { plain } from '../store/plain.js';
-import { newestPage } from './pages.js';
 import { changeOrder } from './store.js';
 
 const complaintOf = (snapshot) => ({ id: snapshot.id, ...plain(snapshot.data()) });

@@ -4,8 +4,8 @@ import { compactDigits } from '@haatbaat/domain/text/digits.js';
 import { DAY, startOfIndianDay } from '@haatbaat/domain/time.js';
 import { Filter } from 'firebase-admin/firestore';
 import { findUidByPhone } from '../signIn/signIn.js';
+import { newestPage } from '../store/newestFirst.js';
 import { complaintsAbout } from './complaints.js';
-import { newestPage } from './pages.js';
 import { orderOf, readOrder } from './store.js';
 
 // Firestore bills a count by the thousand.

@@ -1,10 +1,10 @@
 // A member's own cart and orders.
 import { moveTo } from '@haatbaat/domain/orders/lifecycle.js';
 import { expireIfDue } from '@haatbaat/domain/orders/payment.js';
+import { newestPage } from '../store/newestFirst.js';
 import { readAll } from '../store/pages.js';
 import { complaintsAbout } from './complaints.js';
 import { lineIn, priceLines, wantedLines } from './lines.js';
-import { newestPage } from './pages.js';
 import { changeOrder, orderOf, readOrder } from './store.js';
 
 export async function readCart(context, uid, { language }) {

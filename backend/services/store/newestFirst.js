@@ -49,3 +49,9 @@ export async function newestFirst(queries, { by = 'createdAt', size, after, keep
   }
   return { documents, next };
 }
+
+/** `newestFirst` of one query as a reply's `{ items, next }`. */
+export async function newestPage(query, options, itemOf) {
+  const { documents, next } = await newestFirst([query], options);
+  return { items: documents.map(itemOf), next };
+}

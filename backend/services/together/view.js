@@ -1,8 +1,8 @@
 import { expireIfDue } from '@haatbaat/domain/orders/payment.js';
 import { lineIn } from '../orders/lines.js';
-import { newestPage } from '../orders/pages.js';
 import { readOrder } from '../orders/store.js';
 import { readMemberCards } from '../profile/members.js';
+import { newestPage } from '../store/newestFirst.js';
 import { checkMayOpen } from './guests.js';
 import { currentShares, versionOf, withProducts } from './shares.js';
 import { readShareDocuments, sharedOf, sharedPath } from './store.js';
