@@ -7,8 +7,8 @@ import { AppError } from '@haatbaat/domain/errors.js';
 import { inLanguage } from '@haatbaat/domain/languages.js';
 import { remember } from '@haatbaat/domain/remember.js';
 import { rememberWeakly } from '@haatbaat/domain/rememberWeakly.js';
+import { recordOf } from '../store/plain.js';
 import { tagOf } from '../store/tagOf.js';
-import { productOf } from './products.js';
 import { readShelf } from './shelf.js';
 
 // About 50 KB, which GPRS brings well within a request's time.
@@ -45,7 +45,7 @@ export async function readChanges(context, { language, pageTags, soldOutTag }) {
 export async function readProduct({ db }, { productId, language }) {
   const snapshot = await db.doc(`products/${productId}`).get();
   if (!snapshot.exists) throw new AppError('item/gone');
-  const product = productOf(snapshot);
+  const product = recordOf(snapshot);
   const { images, stock, active, dosePerAcre, hazard, waitingDays, manufacturer, registration } = product;
   return {
     ...cardOf(product, language),

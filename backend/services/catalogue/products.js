@@ -9,19 +9,17 @@ import { AppError } from '@haatbaat/domain/errors.js';
 import { parse } from '@haatbaat/domain/fields.js';
 import { FieldPath, GrpcStatus } from 'firebase-admin/firestore';
 import { createdFirst } from '../store/conflicts.js';
-import { plain } from '../store/plain.js';
+import { countOf } from '../store/pages.js';
+import { recordOf } from '../store/plain.js';
 import { changeMark } from './stockFields.js';
 
 const EXPORT_PAGE = 200;
 
-export const productOf = (snapshot) => ({ id: snapshot.id, ...plain(snapshot.data()) });
-
 export const creationMarks = ({ now }) => ({ createdAt: new Date(now()), ...changeMark() });
 
 export async function checkRoomFor({ db }, count) {
-  const stored = await db.collection('products').count().get();
-  if (stored.data().count + count > MAX_PRODUCTS)
-    throw new AppError('product/catalogue-full', { max: MAX_PRODUCTS });
+  const stored = await countOf(db.collection('products'));
+  if (stored + count > MAX_PRODUCTS) throw new AppError('product/catalogue-full', { max: MAX_PRODUCTS });
 }
 
 /** Takes the schema's fields and an opening `stock`. */
@@ -56,5 +54,5 @@ export const setProductActive = (context, { productId, active }) => change(conte
 export async function listProducts({ db }, { after } = {}) {
   const query = db.collection('products').orderBy(FieldPath.documentId()).limit(EXPORT_PAGE);
   const { docs } = await (after ? query.startAfter(after) : query).get();
-  return { products: docs.map(productOf), next: docs[EXPORT_PAGE - 1]?.id ?? null };
+  return { products: docs.map(recordOf), next: docs[EXPORT_PAGE - 1]?.id ?? null };
 }

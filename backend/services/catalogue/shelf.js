@@ -5,7 +5,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { CARD_SOURCE, cardOf } from '@haatbaat/domain/catalogue/cards.js';
 import { remember } from '@haatbaat/domain/remember.js';
 import { HOUR, SECOND } from '@haatbaat/domain/time.js';
-import { productOf } from './products.js';
+import { recordOf } from '../store/plain.js';
 
 // A write carries the time of its request and can become visible a little later.
 const OVERLAP = 15 * SECOND;
@@ -41,7 +41,7 @@ async function catchUp({ db, now }, last) {
   const readAt = found.readTime.toMillis();
 
   const listed = found.docs
-    .map(productOf)
+    .map(recordOf)
     .map(({ stock, ...product }) => ({ ...product, soldOut: stock < 1 }));
   const isKnown = (product) => isDeepStrictEqual(product, last.productsById.get(product.id));
   if (!afresh && listed.every(isKnown)) return { ...last, readAt };

@@ -3,7 +3,7 @@ import { AppError } from '@haatbaat/domain/errors.js';
 import { parse } from '@haatbaat/domain/fields.js';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
 import { readAll } from '../store/pages.js';
-import { plain } from '../store/plain.js';
+import { recordOf } from '../store/plain.js';
 import { stockFields } from './stockFields.js';
 
 const HISTORY_LENGTH = 50;
@@ -37,5 +37,5 @@ export async function listAdjustments({ db }, { productId }) {
     .orderBy('createdAt', 'desc')
     .limit(HISTORY_LENGTH)
     .get();
-  return docs.map((adjustment) => ({ id: adjustment.id, ...plain(adjustment.data()) }));
+  return docs.map(recordOf);
 }

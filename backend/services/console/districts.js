@@ -1,6 +1,6 @@
 import { FRESH_DAYS } from '@haatbaat/domain/prices/limits.js';
 import { addDays, indianDay } from '@haatbaat/domain/time.js';
-import { countOf, readPage } from './lists.js';
+import { cappedCount, readPage } from './lists.js';
 
 const digestsIn = ({ db }) => db.collection('districtDigests');
 
@@ -8,7 +8,7 @@ const digestsIn = ({ db }) => db.collection('districtDigests');
 const staleDigests = (context) =>
   digestsIn(context).where('latestDate', '<', addDays(indianDay(context.now()), -FRESH_DAYS));
 
-export const countStaleDistricts = (context) => countOf(staleDigests(context));
+export const countStaleDistricts = (context) => cappedCount(staleDigests(context));
 
 /** Districts that have prices, the longest silent first. */
 export const listDistricts = (context, { stale, after }) =>

@@ -1,8 +1,7 @@
 import { MAX_COUNTED, PAGE_SIZE } from '@haatbaat/domain/console/lists.js';
 import { AppError } from '@haatbaat/domain/errors.js';
-import { plain } from '../store/plain.js';
-
-const itemOf = (document) => ({ ...plain(document.data()), id: document.id });
+import { countOf } from '../store/pages.js';
+import { recordOf } from '../store/plain.js';
 
 /** One page of `narrow(collection)` as `{ items, next }`. It reads the page and its cursor, and no more. */
 export async function readPage(collection, after, narrow) {
@@ -13,9 +12,9 @@ export async function readPage(collection, after, narrow) {
     query = query.startAfter(last);
   }
   const { docs } = await query.limit(PAGE_SIZE).get();
-  return { items: docs.map(itemOf), next: docs[PAGE_SIZE - 1]?.id ?? null };
+  return { items: docs.map(recordOf), next: docs[PAGE_SIZE - 1]?.id ?? null };
 }
 
-export const countOf = async (query) => (await query.limit(MAX_COUNTED).count().get()).data().count;
+export const cappedCount = (query) => countOf(query.limit(MAX_COUNTED));
 
 export const findsAny = async (query) => !(await query.select().limit(1).get()).empty;

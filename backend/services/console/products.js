@@ -2,16 +2,16 @@ import { LOW_STOCK } from '@haatbaat/domain/catalogue/product.js';
 import { PAGE_SIZE } from '@haatbaat/domain/console/lists.js';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { matcherFor } from '@haatbaat/domain/text/fold.js';
-import { productOf } from '../catalogue/products.js';
 import { readShelf } from '../catalogue/shelf.js';
 import { listAdjustments } from '../catalogue/stock.js';
 import { readAll } from '../store/pages.js';
-import { countOf, readPage } from './lists.js';
+import { recordOf } from '../store/plain.js';
+import { cappedCount, readPage } from './lists.js';
 
 const runningOut = (products) =>
   products.where('active', '==', true).where('stock', '<=', LOW_STOCK).orderBy('stock');
 
-export const countLowStock = ({ db }) => countOf(runningOut(db.collection('products')));
+export const countLowStock = ({ db }) => cappedCount(runningOut(db.collection('products')));
 
 /** The shelf picks the page, so a search reads only what it shows. A search looks past the view. */
 export async function findProducts(context, { view, search, after = '' }) {
@@ -31,7 +31,7 @@ export async function findProducts(context, { view, search, after = '' }) {
     ids.slice(0, PAGE_SIZE).map((id) => `products/${id}`),
   );
   return {
-    items: page.filter(({ exists }) => exists).map(productOf),
+    items: page.filter(({ exists }) => exists).map(recordOf),
     next: ids.length > PAGE_SIZE ? page.at(-1).id : null,
   };
 }
@@ -42,5 +42,5 @@ export async function readWholeProduct(context, { productId }) {
     listAdjustments(context, { productId }),
   ]);
   if (!product.exists) throw new AppError('item/gone');
-  return { ...productOf(product), adjustments };
+  return { ...recordOf(product), adjustments };
 }

@@ -1,6 +1,6 @@
 // Each page is `{ items, members, next }`, newest first.
 import { groupReader, PAGE_SIZE } from '@haatbaat/domain/feed/posts.js';
-import { areFriends, sidesOf } from '../friends/sides.js';
+import { areFriends, countFriendRequests } from '../friends/sides.js';
 import { newestFirst } from '../store/newestFirst.js';
 import { isShownTo, readViewer } from './audience.js';
 import { CARD_FIELDS, cardsOf } from './cards.js';
@@ -22,15 +22,11 @@ async function pageOf(context, viewer, queries, after) {
   return { ...(await cardsOf(context, viewer, documents)), next };
 }
 
-async function countRequests(context, uid) {
-  return (await sidesOf(context, uid).where('status', '==', 'received').count().get()).data().count;
-}
-
 /** The first page also has the number of friend `requests` that wait, which saves the tab a second call. */
 export async function readFeed(context, uid, { language, after }) {
   const [viewer, requests] = await Promise.all([
     readViewer(context, uid, language),
-    after ? undefined : countRequests(context, uid),
+    after ? undefined : countFriendRequests(context, uid),
   ]);
   const queries = postsReaching(context, [uid, ...viewer.groupIds.map(groupReader)]);
   return { ...(await pageOf(context, viewer, queries, after)), requests };

@@ -3,7 +3,7 @@ import { AppError } from '@haatbaat/domain/errors.js';
 import { MAX_FOLLOW_UPS } from '@haatbaat/domain/forums/writing.js';
 import { blockedEitherWay } from '../friends/sides.js';
 import { createdFirst } from '../store/conflicts.js';
-import { deleteAll, readAll } from '../store/pages.js';
+import { countOf, deleteAll, readAll } from '../store/pages.js';
 import { followUpsTo, languageOf, lastExpertAnswerTo, removeUploads } from './documents.js';
 import { tellAbout } from './notices.js';
 import { settleQuestion } from './standing.js';
@@ -17,7 +17,7 @@ async function checkAnswer(context, question, { questionId, authorId, isExpert, 
   ) {
     throw new AppError('item/gone');
   }
-  if (isFollowUp && (await followUpsTo(context, questionId).count().get()).data().count >= MAX_FOLLOW_UPS) {
+  if (isFollowUp && (await countOf(followUpsTo(context, questionId))) >= MAX_FOLLOW_UPS) {
     throw new AppError('forums/too-many-follow-ups', { max: MAX_FOLLOW_UPS });
   }
   if (productId && !isExpert) throw new AppError('access/denied');

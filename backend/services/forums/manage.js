@@ -7,7 +7,7 @@ import { LANGUAGE_CODES } from '@haatbaat/domain/languages.js';
 import { nameKey } from '@haatbaat/domain/text/nameKey.js';
 import { loadTranslator } from '@haatbaat/domain/translator.js';
 import { retryOnConflict } from '../store/conflicts.js';
-import { plain } from '../store/plain.js';
+import { recordOf } from '../store/plain.js';
 
 const STANDARD_FORUMS = new Map([
   ...CROP_IDS.map((cropId) => [cropForumId(cropId), { topic: 'crop', cropId }]),
@@ -25,7 +25,7 @@ const newForum = ({ now }, fields) => ({
 /** Every forum, with its name in every language. */
 export async function listForums({ db }) {
   const { docs } = await db.collection('groups').get();
-  return docs.map((forum) => ({ id: forum.id, ...plain(forum.data()) }));
+  return docs.map(recordOf);
 }
 
 function checkRoom(count) {

@@ -2,6 +2,7 @@
 import { AppError } from '@haatbaat/domain/errors.js';
 import { GENERAL_QUEUE, languagesOf, OVERDUE_AFTER } from '@haatbaat/domain/forums/experts.js';
 import { blockedEitherWay } from '../friends/sides.js';
+import { countOf } from '../store/pages.js';
 import { CARD_FIELDS, notBy, questionsWith, replyOf } from './documents.js';
 import { readOwnLanguagesFirst, readPage } from './paging.js';
 import { settleQuestion } from './standing.js';
@@ -9,8 +10,6 @@ import { settleQuestion } from './standing.js';
 const FIELDS = [...CARD_FIELDS, 'waitingSince'];
 const OPERATOR_FIELDS = [...FIELDS, 'groupId', 'tags', 'queues', 'body', 'photoUrl', 'voiceUrl'];
 const OLDEST_FIRST = { time: 'waitingSince', direction: 'asc' };
-
-const countOf = async (query) => (await query.count().get()).data().count;
 
 /** A page of the expert's `own` queue or of the `general` one. The first page says how many wait in all. */
 export async function listQueue(context, expert, { queue, after }) {

@@ -12,7 +12,7 @@ import {
 import { FieldValue } from 'firebase-admin/firestore';
 import { blockedEitherWay } from '../friends/sides.js';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
-import { readAll } from '../store/pages.js';
+import { countOf, readAll } from '../store/pages.js';
 import { plain } from '../store/plain.js';
 import { answersTo, followUpsTo, lastExpertAnswerTo } from './documents.js';
 
@@ -21,14 +21,14 @@ const NO_REPLIES = { answerCount: 0, followUps: [], acceptedAnswerId: null };
 export const isActiveExpert = (account) => account?.role === 'expert' && !account.suspended;
 
 async function readReplies(context, questionId, { acceptedAnswerId }) {
-  const [answers, followUps, byExpert, [accepted]] = await Promise.all([
-    answersTo(context, questionId).orderBy('createdAt').count().get(),
+  const [answerCount, followUps, byExpert, [accepted]] = await Promise.all([
+    countOf(answersTo(context, questionId).orderBy('createdAt')),
     followUpsTo(context, questionId).get(),
     lastExpertAnswerTo(context, questionId).get(),
     readAll(context.db, acceptedAnswerId ? [`answers/${acceptedAnswerId}`] : []),
   ]);
   return {
-    answerCount: answers.data().count,
+    answerCount,
     followUps: followUps.docs.map((followUp) => plain(followUp.data())),
     expertAnswer: plain(byExpert.docs[0]?.data()),
     acceptedAnswerId: accepted?.get('hidden') === false ? accepted.id : null,

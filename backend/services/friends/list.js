@@ -1,5 +1,6 @@
 import { MINUTE } from '@haatbaat/domain/time.js';
 import { readMemberCards } from '../profile/members.js';
+import { countOf } from '../store/pages.js';
 import { sidesOf, statusOf } from './sides.js';
 
 // A write can become visible a little after the time that it carries.
@@ -20,13 +21,13 @@ async function peopleIn(context, { docs }) {
  */
 export async function listPeople(context, uid, { since } = {}) {
   const sides = sidesOf(context, uid);
-  const [changed, counted] = await Promise.all([
+  const [changed, total] = await Promise.all([
     (since ? sides.where('updatedAt', '>', new Date(since)) : sides).get(),
-    sides.count().get(),
+    countOf(sides),
   ]);
   return {
     people: await peopleIn(context, changed),
-    total: counted.data().count,
+    total,
     since: changed.readTime.toMillis() - OVERLAP,
   };
 }

@@ -1,6 +1,6 @@
 // What other areas ask about friends and blocks. A block ends a friendship, so friends are never blocked.
 import { FieldValue } from 'firebase-admin/firestore';
-import { readAll } from '../store/pages.js';
+import { countOf, readAll } from '../store/pages.js';
 
 export const sidePath = (userId, friendId) => `friendships/${userId}_${friendId}`;
 
@@ -14,6 +14,9 @@ export function writeSide({ db }, writer, userId, friendId, status) {
 }
 
 export const sidesOf = ({ db }, uid) => db.collection('friendships').where('userId', '==', uid);
+
+export const countFriendRequests = (context, uid) =>
+  countOf(sidesOf(context, uid).where('status', '==', 'received'));
 
 const readStatus = async ({ db }, uid, otherId) => statusOf(await db.doc(sidePath(uid, otherId)).get());
 

@@ -1,19 +1,17 @@
 // Collections that an operator publishes into and members read newest first: news, media, episodes.
 import { AppError } from '@haatbaat/domain/errors.js';
 import { newestPage } from '../store/newestFirst.js';
-import { plain } from '../store/plain.js';
-
-const itemOf = (document) => ({ id: document.id, ...plain(document.data()) });
+import { recordOf } from '../store/plain.js';
 
 export async function readPublished(collection, id) {
   const document = await collection.doc(id).get();
   if (!document.exists) throw new AppError('item/gone');
-  return itemOf(document);
+  return recordOf(document);
 }
 
 /** `{ items, next }`, each item passed through `present`. */
 export const pageOfPublished = (query, { after, size = 20, present = (item) => item }) =>
-  newestPage(query, { by: 'publishedAt', after, size }, (document) => present(itemOf(document)));
+  newestPage(query, { by: 'publishedAt', after, size }, (document) => present(recordOf(document)));
 
 /** Creates or replaces an item. A correction keeps its place in the list. */
 export async function publish({ now }, collection, { id, ...fields }) {

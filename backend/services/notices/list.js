@@ -1,5 +1,6 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { readMemberCards } from '../profile/members.js';
+import { countOf } from '../store/pages.js';
 import { plain } from '../store/plain.js';
 
 const PAGE_SIZE = 20;
@@ -32,5 +33,5 @@ export async function listNotices(context, uid, { after }) {
 /** One read, however many there are. */
 export async function countNoticesSince({ db }, uid, { since }) {
   const unseen = noticesOf(db, uid).where('createdAt', '>', new Date(since)).limit(MAX_BADGE);
-  return { since, count: (await unseen.count().get()).data().count };
+  return { since, count: await countOf(unseen) };
 }

@@ -4,10 +4,8 @@ import { formatOrderNumber } from '@haatbaat/domain/orders/status.js';
 import { notifyMember } from '../notices/notify.js';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
 import { newestPage } from '../store/newestFirst.js';
-import { plain } from '../store/plain.js';
+import { recordOf } from '../store/plain.js';
 import { changeOrder } from './store.js';
-
-const complaintOf = (snapshot) => ({ id: snapshot.id, ...plain(snapshot.data()) });
 
 /** Gives the order. A ticket is the order's number and a count, so that one number finds both. */
 export function raiseComplaint(context, uid, { orderId, complaintId, topic, text }) {
@@ -38,12 +36,12 @@ export function raiseComplaint(context, uid, { orderId, complaintId, topic, text
 export async function complaintsAbout({ db }, { id, complaintCount }) {
   if (complaintCount === 0) return [];
   const { docs } = await db.collection('complaints').where('orderId', '==', id).get();
-  return docs.map(complaintOf).sort((a, b) => b.createdAt - a.createdAt);
+  return docs.map(recordOf).sort((a, b) => b.createdAt - a.createdAt);
 }
 
 export function listComplaints({ db }, { status, after, size = 50 }) {
   const all = db.collection('complaints');
-  return newestPage(status ? all.where('status', '==', status) : all, { after, size }, complaintOf);
+  return newestPage(status ? all.where('status', '==', status) : all, { after, size }, recordOf);
 }
 
 const changeComplaint = ({ db }, complaintId, fieldsFor) =>
@@ -52,7 +50,7 @@ const changeComplaint = ({ db }, complaintId, fieldsFor) =>
     if (!stored.exists) throw new AppError('item/gone');
     const fields = fieldsFor(stored.data());
     await setIfUnchanged(db.batch(), stored, fields).commit();
-    return { ...complaintOf(stored), ...fields };
+    return { ...recordOf(stored), ...fields };
   });
 
 export async function replyToComplaint(context, { complaintId, text }) {

@@ -3,13 +3,11 @@ import { normalisePhone, phoneFault } from '@haatbaat/domain/phone.js';
 import { compactDigits } from '@haatbaat/domain/text/digits.js';
 import { DAY, startOfIndianDay } from '@haatbaat/domain/time.js';
 import { Filter } from 'firebase-admin/firestore';
+import { cappedCount } from '../console/lists.js';
 import { findUidByPhone } from '../signIn/signIn.js';
 import { newestPage } from '../store/newestFirst.js';
 import { complaintsAbout } from './complaints.js';
 import { orderOf, readOrder } from './store.js';
-
-// Firestore bills a count by the thousand.
-const COUNTED_UP_TO = 1000;
 
 /** A mobile number is the buyer's own or the one on the parcel. A ticket starts with its order's number. */
 async function matching(context, search) {
@@ -50,9 +48,6 @@ export async function countWork({ db }) {
     refundFailed: inList('refundFailed'),
     openComplaints: db.collection('complaints').where('status', '==', 'open'),
   };
-  const counted = async ([name, query]) => [
-    name,
-    (await query.limit(COUNTED_UP_TO).count().get()).data().count,
-  ];
+  const counted = async ([name, query]) => [name, await cappedCount(query)];
   return Object.fromEntries(await Promise.all(Object.entries(queries).map(counted)));
 }

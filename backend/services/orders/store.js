@@ -4,13 +4,13 @@ import { expireIfDue } from '@haatbaat/domain/orders/payment.js';
 import { nextRefundTime } from '@haatbaat/domain/orders/refunds.js';
 import { listsOf } from '@haatbaat/domain/orders/status.js';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
-import { plain } from '../store/plain.js';
+import { recordOf } from '../store/plain.js';
 import { countSales } from './sales.js';
 import { putStockBack } from './stock.js';
 
 export function orderOf(snapshot) {
-  const { lists, refundDueAt, ...fields } = plain(snapshot.data());
-  return { id: snapshot.id, ...fields };
+  const { lists, refundDueAt, ...order } = recordOf(snapshot);
+  return order;
 }
 
 /** With an `owner`, another member's order is as good as missing. */

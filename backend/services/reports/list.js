@@ -1,8 +1,8 @@
 import { isStanding } from '../feed/audience.js';
 import { readMemberCards } from '../profile/members.js';
 import { newestFirst } from '../store/newestFirst.js';
-import { readAll } from '../store/pages.js';
-import { plain } from '../store/plain.js';
+import { countOf, readAll } from '../store/pages.js';
+import { recordOf } from '../store/plain.js';
 import { targetPath } from './targets.js';
 
 const PAGE_SIZE = 30;
@@ -16,9 +16,7 @@ function contentOf(kind, stored) {
   return { title, text: text ?? body ?? '', photoUrls, videoUrl: video?.url, voiceUrl, hidden };
 }
 
-export async function countOpenReports(context) {
-  return (await reportsThatAre(context, 'open').count().get()).data().count;
-}
+export const countOpenReports = (context) => countOf(reportsThatAre(context, 'open'));
 
 /** A page of reports, the latest first. `content` is null for a member, and for what its author has deleted. */
 export async function listReports(context, { status = 'open', after } = {}) {
@@ -27,7 +25,7 @@ export async function listReports(context, { status = 'open', after } = {}) {
     size: PAGE_SIZE,
     after,
   });
-  const reports = documents.map((report) => ({ id: report.id, ...plain(report.data()) }));
+  const reports = documents.map(recordOf);
   const [targets, members] = await Promise.all([
     readAll(context.db, reports.map(targetPath)),
     readMemberCards(

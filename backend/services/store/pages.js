@@ -19,6 +19,8 @@ export async function writeEach(query, write) {
 
 export const deleteAll = (query) => writeEach(query, (batch, { ref }) => batch.delete(ref));
 
+export const countOf = async (query) => (await query.count().get()).data().count;
+
 /** The documents at `paths`, in order, in one round trip. */
 export async function readAll(db, paths) {
   return paths.length > 0 ? db.getAll(...paths.map((path) => db.doc(path))) : [];

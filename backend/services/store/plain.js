@@ -7,3 +7,5 @@ export function plain(value) {
   if (value?.constructor !== Object) return value ?? null;
   return Object.fromEntries(Object.entries(value).map(([key, field]) => [key, plain(field)]));
 }
+
+export const recordOf = (document) => ({ ...plain(document.data()), id: document.id });

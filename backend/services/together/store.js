@@ -2,14 +2,14 @@ import { AppError } from '@haatbaat/domain/errors.js';
 import { canBePlaced } from '@haatbaat/domain/together/rules.js';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
 import { readAll } from '../store/pages.js';
-import { plain } from '../store/plain.js';
+import { recordOf } from '../store/plain.js';
 
 export const sharedPath = (sharedId) => `sharedOrders/${sharedId}`;
 export const sharePath = (sharedId, uid) => `${sharedPath(sharedId)}/shares/${uid}`;
 
 export function sharedOf(snapshot) {
   if (!snapshot.exists) throw new AppError('item/gone');
-  return { id: snapshot.id, ...plain(snapshot.data()) };
+  return recordOf(snapshot);
 }
 
 /** One document for each person who joined, in the order of joining. It may be missing. */
