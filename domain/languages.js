@@ -15,3 +15,7 @@ export const findLanguage = (code) => LANGUAGES.find((language) => language.code
 
 /** One text out of a `{ en, hi, … }` map, such as a product's name. A gap shows English. */
 export const inLanguage = (texts, language) => texts?.[language] || texts?.en || '';
+
+/** The same for an item that need not have been written in English either. */
+export const inAnyLanguage = (texts = {}, language) =>
+  inLanguage(texts, language) || Object.values(texts).find(Boolean);

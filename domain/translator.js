@@ -1,6 +1,7 @@
 import { I18n } from 'i18n-js';
 import { findLanguage } from './languages.js';
 import english from './locales/en/index.js';
+import { remember } from './remember.js';
 
 /** Each area's file may hold `errors`. They are pooled, so that a code alone finds its wording. */
 const poolErrors = (areas) => ({
@@ -35,3 +36,8 @@ export async function loadTranslator(language, loadMore = async () => ({})) {
     [language]: { ...own, ...(await loadMore(language)) },
   });
 }
+
+const loadOnce = remember(loadTranslator);
+
+/** For the server, which words notices in each member's own language. */
+export const translatorFor = (language) => loadOnce(findLanguage(language)?.code ?? 'en');

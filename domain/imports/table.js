@@ -1,7 +1,7 @@
 // Reads a CSV, Excel, HTML or JSON table into rows of named text. Every importer starts here.
 import { readGrids } from './formats/index.js';
 import { bestHeader, findHeader } from './header.js';
-import { checkFileSize, MAX_ROWS, tooManyRows } from './limits.js';
+import { checkImportSize, MAX_ROWS, tooManyRows } from './limits.js';
 import { FileError, problem } from './problems.js';
 
 const UNIT = /^[([]?((rs\.?|₹|inr)( ?(\/|per) ?[\w .]+)?|(°|deg) ?[cf]|mm|cm|kg|%)[)\]]?$/i;
@@ -89,7 +89,7 @@ function readBody(header, columns, supplied) {
  * `headings` by field, and the `unrecognised` column names. Throws a FileError.
  */
 export function readTable(bytes, columns, { pointed = {}, supplied = {} } = {}) {
-  checkFileSize(bytes.length);
+  checkImportSize(bytes.length);
   const choices = { pointed, supplied };
   const headers = readGrids(bytes).map((grid) => findHeader(grid, columns, pointed));
   const header = bestHeader(headers);

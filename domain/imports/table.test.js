@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { templateFor, toCsv } from './csv.js';
-import { MAX_FILE_BYTES, MAX_ROWS } from './limits.js';
+import { MAX_IMPORT_BYTES, MAX_ROWS } from './limits.js';
 import { FileError } from './problems.js';
 import { readTable } from './table.js';
 
@@ -93,7 +93,7 @@ describe('a table', () => {
     ['damaged', '{ "records": ['],
     ['damaged', workbook({ Data: SHEET }).slice(0, 300)],
     ['not-text', new Uint8Array([0xff, 0xfe, 0x4e, 0x00])],
-    ['too-large', new Uint8Array(MAX_FILE_BYTES + 1)],
+    ['too-large', new Uint8Array(MAX_IMPORT_BYTES + 1)],
     ['too-many-rows', `Name,Modal price${'\na,1'.repeat(MAX_ROWS + 1)}`],
   ])('is refused as %s', (code, file) => {
     expect(refusal(file).code).toBe(code);

@@ -37,6 +37,11 @@ export const refundedPaise = ({ refunds }) =>
 export const refundableQty = ({ refunds }, line) =>
   line.qty - sumOf(refunds, ({ productId, qty }) => (productId === line.productId ? qty : 0));
 
+export const canRefundLines = (order) =>
+  order.status === 'delivered' &&
+  order.paidPaise > 0 &&
+  order.lines.some((line) => refundableQty(order, line) > 0);
+
 /** The statuses that an order passes through when all goes well. */
 export const usualPath = (order) => [
   'placed',

@@ -1,8 +1,8 @@
 import { choice, documentId, text } from '@haatbaat/domain/fields.js';
+import { inAnyLanguage } from '@haatbaat/domain/languages.js';
 import { MEDIA_KINDS } from '@haatbaat/domain/media/catalogue.js';
 import { episodeSchema, mediaItemSchema } from '@haatbaat/domain/media/schema.js';
 import { newsSchema } from '@haatbaat/domain/news/schema.js';
-import { inAnyLanguage } from '@haatbaat/domain/console/texts.js';
 import { pageCursor } from '@haatbaat/domain/pageCursor.js';
 import { object } from 'yup';
 import * as media from '../../services/media/manage.js';

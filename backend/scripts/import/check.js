@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { checkFileSize } from '@haatbaat/domain/imports/limits.js';
+import { checkImportSize } from '@haatbaat/domain/imports/limits.js';
 import { FileError } from '@haatbaat/domain/imports/problems.js';
 import { indianDay } from '@haatbaat/domain/time.js';
 
@@ -10,7 +10,7 @@ async function readBytes(file) {
   const unreadable = (error) => {
     throw new FileError('no-file', `${file} cannot be read (${error.code}).`);
   };
-  checkFileSize((await stat(path).catch(unreadable)).size);
+  checkImportSize((await stat(path).catch(unreadable)).size);
   return readFile(path).catch(unreadable);
 }
 

@@ -1,17 +1,15 @@
-import { inLanguage } from '@haatbaat/domain/languages.js';
+import { inAnyLanguage } from '@haatbaat/domain/languages.js';
 import { withoutGaps } from '@haatbaat/domain/media/fields.js';
 import { pageOfPublished, readPublished } from './published.js';
 
 export const mediaIn = ({ db }) => db.collection('media');
 export const episodesOf = (context, showId) => mediaIn(context).doc(showId).collection('episodes');
 
-const bestText = (texts = {}, language) => inLanguage(texts, language) || Object.values(texts)[0];
-
 const cardIn = (language) => (item) =>
   withoutGaps({
     ...item,
-    title: bestText(item.title, language),
-    description: bestText(item.description, language),
+    title: inAnyLanguage(item.title, language),
+    description: inAnyLanguage(item.description, language),
   });
 
 /** One kind of media, worded in `language`. `spoken` keeps only what is in that language. */

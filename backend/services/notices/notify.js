@@ -1,20 +1,12 @@
 // A notice is `{ kind, text, values, link }`: one of NOTICE_KINDS, the key of a `{ title, body }`
 // pair in the locale files with its values, and the path of the screen that it opens.
 // A notice about a person names them by id in `from`; their name of the day fills in `{{name}}`.
-import { findLanguage } from '@haatbaat/domain/languages.js';
 import { DAY } from '@haatbaat/domain/time.js';
-import { loadTranslator } from '@haatbaat/domain/translator.js';
+import { translatorFor } from '@haatbaat/domain/translator.js';
 import { createdFirst } from '../store/conflicts.js';
 import { readAll } from '../store/pages.js';
 
 const KEPT_FOR = 90 * DAY;
-const translators = new Map();
-
-export function translatorFor(language) {
-  const code = findLanguage(language)?.code ?? 'en';
-  if (!translators.has(code)) translators.set(code, loadTranslator(code));
-  return translators.get(code);
-}
 
 /** Pushes in the member's language, unless they switched that kind off. It never fails its caller. */
 export async function pushNotice({ db, notifier, log }, uid, { kind, text, values, from, link }) {

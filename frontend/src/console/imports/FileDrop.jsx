@@ -1,4 +1,4 @@
-import { checkFileSize } from '@haatbaat/domain/imports/limits.js';
+import { checkImportSize } from '@haatbaat/domain/imports/limits.js';
 import { useRef } from 'react';
 import { IconDisc, Text } from '../../components/index.js';
 import { colors, radius, space } from '../../constants/theme.js';
@@ -13,7 +13,7 @@ export function FileDrop({ kind, onFile }) {
   const picker = useRef();
   const reading = useAction(async ([file]) => {
     if (!file) return;
-    checkFileSize(file.size);
+    checkImportSize(file.size);
     onFile({ name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) });
   });
   const needed = Object.values(kind.columns).filter(({ required }) => required);

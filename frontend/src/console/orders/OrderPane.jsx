@@ -1,7 +1,8 @@
 import { inLanguage } from '@haatbaat/domain/languages.js';
 import { formatRupees } from '@haatbaat/domain/money.js';
 import { addressLines } from '@haatbaat/domain/orders/address.js';
-import { formatOrderNumber, isUnderWay, listsOf, refundableQty } from '@haatbaat/domain/orders/status.js';
+import { canRefundLines, formatOrderNumber, isUnderWay, listsOf } from '@haatbaat/domain/orders/status.js';
+import { linePaise } from '@haatbaat/domain/orders/totals.js';
 import { lineDetail, refundText, stepText } from '@haatbaat/domain/orders/wording.js';
 import { Divider, Notice, Row, Stack, Text } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
@@ -39,7 +40,7 @@ function Details({ order }) {
                 hint={`${line.productId} · ${lineDetail(t, line)}`}
               />
             </Stack>
-            <Text variant="caption">{formatRupees(line.qty * line.pricePaise)}</Text>
+            <Text variant="caption">{formatRupees(linePaise(line))}</Text>
           </Row>
         ))}
         <Divider />
@@ -81,10 +82,6 @@ function Buttons({ order, actions }) {
   const t = useT();
   const lists = listsOf(order);
   const input = { orderId: order.id };
-  const refundable =
-    order.status === 'delivered' &&
-    order.paidPaise > 0 &&
-    order.lines.some((line) => refundableQty(order, line) > 0);
   return (
     <>
       <OrderButtons orders={[order]} actions={actions} />
@@ -101,7 +98,7 @@ function Buttons({ order, actions }) {
       {lists.includes('refundFailed') && (
         <SendAction kind="primary" icon="refresh" route="retryRefunds" input={input} />
       )}
-      {refundable && (
+      {canRefundLines(order) && (
         <Action
           icon="arrow-undo-outline"
           label={t('console.actions.refundLine')}

@@ -1,4 +1,4 @@
-import { inAnyLanguage } from '@haatbaat/domain/console/texts.js';
+import { inAnyLanguage } from '@haatbaat/domain/languages.js';
 import { isLive } from '@haatbaat/domain/media/catalogue.js';
 import { episodeSchema, mediaItemSchema } from '@haatbaat/domain/media/schema.js';
 import { Stack, Text } from '../../components/index.js';

@@ -1,5 +1,4 @@
-import { inAnyLanguage } from '@haatbaat/domain/console/texts.js';
-import { findLanguage } from '@haatbaat/domain/languages.js';
+import { findLanguage, inAnyLanguage } from '@haatbaat/domain/languages.js';
 import { MEDIA_KINDS } from '@haatbaat/domain/media/catalogue.js';
 import { useT } from '../../i18n/language.js';
 import { KIND_LOOKS } from '../../screens/Media/kinds.js';

@@ -1,4 +1,4 @@
-import { inAnyLanguage } from '@haatbaat/domain/console/texts.js';
+import { inAnyLanguage } from '@haatbaat/domain/languages.js';
 import { Row } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
 import { useDialog } from '../hooks/useDialog.jsx';
