@@ -6,7 +6,7 @@ import { Icon } from './Icon.jsx';
 
 function Picture({ url }) {
   return useLightMode() ? null : (
-    <Image source={url} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} />
+    <Image source={url} recyclingKey={url} accessibilityLabel="" style={StyleSheet.absoluteFill} />
   );
 }
 

@@ -21,14 +21,19 @@ export function Avatar({ name, photoUrl, icon = name ? null : 'person', size = 4
         <Text
           bold
           color={ink}
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           style={{ fontSize: size * 0.4, lineHeight: size * 0.7 }}
         >
           {firstSyllable(name).toUpperCase()}
         </Text>
       )}
       {photoUrl ? (
-        <Image source={photoUrl} recyclingKey={photoUrl} alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={photoUrl}
+          recyclingKey={photoUrl}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, TOUCH_TARGET } from '../constants/theme.js';
+import { colors, radius, TOUCH_TARGET } from '../constants/theme.js';
 import { Badge } from './Badge.jsx';
 import { Icon, IconDisc } from './Icon.jsx';
-import { Stack } from './Layout.jsx';
+import { PictureRow } from './PictureRow.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
@@ -10,8 +10,15 @@ import { Touchable } from './Touchable.jsx';
 export function LinkRow({ icon, picture, tone, title, hint, badge, after, style, ...props }) {
   return (
     <Touchable label={[title, hint, badge].filter(Boolean).join(', ')} style={[styles.row, style]} {...props}>
-      {picture ?? <IconDisc name={icon} tone={tone} />}
-      <Stack grow gap="none">
+      <PictureRow
+        picture={picture ?? <IconDisc name={icon} tone={tone} />}
+        after={
+          <>
+            <Badge count={badge} />
+            {after ?? <Icon name="chevron-forward" size={20} color="secondary" />}
+          </>
+        }
+      >
         <Text bold color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
         </Text>
@@ -20,9 +27,7 @@ export function LinkRow({ icon, picture, tone, title, hint, badge, after, style,
             {hint}
           </Text>
         ) : null}
-      </Stack>
-      <Badge count={badge} />
-      {after ?? <Icon name="chevron-forward" size={20} color="secondary" />}
+      </PictureRow>
     </Touchable>
   );
 }
@@ -40,7 +45,7 @@ export function SwitchRow({ value, onChange, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET },
+  row: { justifyContent: 'center', minHeight: TOUCH_TARGET },
   track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.inputBorder },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.green },
   thumb: {

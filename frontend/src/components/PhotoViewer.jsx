@@ -81,7 +81,7 @@ function OpenViewer({ photos, first, error, onClose }) {
             contentFit="contain"
             placeholderContentFit="contain"
             allowDownscaling={false}
-            alt={position}
+            accessibilityLabel={position}
             onLoad={outcome ? undefined : note('loaded')}
             onError={note('failed')}
             style={styles.fill}

@@ -26,7 +26,7 @@ export function ProductPicture({ uri, sharpUri, category, size = 64, large = fal
       placeholder={sharpUri ? { uri } : null}
       placeholderContentFit="contain"
       recyclingKey={uri}
-      alt=""
+      accessibilityLabel=""
       contentFit="contain"
       onLoad={() => setLoaded(uri)}
       style={[StyleSheet.absoluteFill, { top: headroom }]}

@@ -31,7 +31,7 @@ export function DiscountTag({ card, variant = 'small' }) {
   if (percent === 0) return null;
   return (
     <View style={[styles.tag, card.soldOut && styles.greyed]}>
-      <Text bold variant={variant} color={card.soldOut ? 'white' : 'lime'} maxFontSizeMultiplier={1.3}>
+      <Text bold variant={variant} color={card.soldOut ? 'white' : 'lime'} maxFontSizeMultiplier={1.1}>
         {t('catalogue.percentOff', { percent })}
       </Text>
     </View>

@@ -1,7 +1,8 @@
 import { formatPack } from '@haatbaat/domain/catalogue/quantity.js';
 import { describeCard } from '@haatbaat/domain/catalogue/wording.js';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../constants/theme.js';
+import { useTextScale } from '../hooks/useTextScale';
 import { useT } from '../i18n/language.js';
 import { Pill } from './Badge.jsx';
 import { Row, Stack } from './Layout.jsx';
@@ -16,7 +17,7 @@ const FACTS_WIDTH = 140;
 /** One catalogue card as a button: picture, name, pack, brand and price. One that is sold out is grey. */
 export function ProductRow({ card, compact = false, onPress }) {
   const t = useT();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const { name, brand, packSize, category, image, largeImage, soldOut } = card;
   return (
     <Touchable label={describeCard(t, card)} onPress={onPress} style={styles.row}>
@@ -31,7 +32,7 @@ export function ProductRow({ card, compact = false, onPress }) {
         />
         {!compact && <DiscountTag card={card} />}
       </View>
-      <Stack gap="xs" style={[styles.facts, { flexBasis: FACTS_WIDTH * fontScale }]}>
+      <Stack gap="xs" style={[styles.facts, { flexBasis: FACTS_WIDTH * textScale }]}>
         <Text bold color={soldOut ? 'secondary' : 'text'}>
           {name}
         </Text>

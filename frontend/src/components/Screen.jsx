@@ -1,6 +1,7 @@
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, space } from '../constants/theme.js';
+import { colors, MAX_BAR_SCALE, space } from '../constants/theme.js';
 import { useAction } from '../hooks/useAction.js';
+import { MaxTextScale } from './Text.jsx';
 
 /** The gutter and the gap between cards, for a list that scrolls by itself. */
 export const screenContent = { flexGrow: 1, gap: space.md, padding: space.lg };
@@ -21,6 +22,7 @@ export function Screen({ children, footer, scroll = true, onRefresh, style }) {
     <View style={[styles.screen, style]}>
       {scroll ? (
         <ScrollView
+          tabIndex={0}
           contentContainerStyle={screenContent}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
@@ -30,7 +32,11 @@ export function Screen({ children, footer, scroll = true, onRefresh, style }) {
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer}>
+          <MaxTextScale value={MAX_BAR_SCALE}>{footer}</MaxTextScale>
+        </View>
+      )}
     </View>
   );
 }

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../constants/theme.js';
+import { useBarScale } from '../hooks/useBarScale.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** Two to four sections of one screen, as `{ value, label, icon }`, from edge to edge. */
 export function SectionTabs({ options, value, onChange }) {
+  const maxScale = useBarScale();
   return (
     <View role="tablist" style={styles.tabs}>
       {options.map(({ value: option, label, icon }) => {
@@ -21,7 +23,7 @@ export function SectionTabs({ options, value, onChange }) {
             style={[styles.tab, selected && styles.selected]}
           >
             <Icon name={icon} size={20} color={color} />
-            <Text bold center variant="caption" color={color} maxFontSizeMultiplier={1.3}>
+            <Text bold center variant="caption" color={color} maxFontSizeMultiplier={maxScale}>
               {label}
             </Text>
           </Touchable>

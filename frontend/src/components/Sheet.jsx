@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, MAX_APP_WIDTH, radius, space } from '../constants/theme.js';
+import { colors, MAX_APP_WIDTH, MAX_BAR_SCALE, radius, space } from '../constants/theme.js';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen.js';
 import { useT } from '../i18n/language.js';
 import { IconButton } from './Button.jsx';
@@ -33,7 +33,7 @@ export function Sheet({ visible, title, onClose, onDismiss, tall, children }) {
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => onClose()} />
         <Panel tall={tall}>
           <Row spread style={styles.top}>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_BAR_SCALE}>
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />

@@ -1,19 +1,37 @@
+import { createContext, use } from 'react';
 import { Text as NativeText } from 'react-native';
-import { colors, tones, type } from '../constants/theme.js';
+import { colors, MAX_BOLD_SCALE, MAX_TEXT_SCALE, tones, type } from '../constants/theme.js';
+import { scaledText } from '../hooks/useTextScale';
 import { fontStyle } from '../i18n/fonts.js';
 import { useScript } from '../i18n/language.js';
 
 /** A colour's or a tone's name, or a colour itself. */
 export const inkOf = (color) => colors[color] ?? tones[color]?.ink ?? color;
 
+/** How far the text inside may grow, for a part of the screen that does not scroll. */
+export const MaxTextScale = createContext(MAX_TEXT_SCALE);
+
 /** All text, in the font of the member's language. `variant` is a key of `type`. */
-export function Text({ variant = 'body', color = 'text', bold, center, script, style, ...props }) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  bold,
+  center,
+  script,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}) {
   const ownScript = useScript();
-  const { bold: boldByDefault, ...size } = type[variant];
-  const look = { color: inkOf(color), ...(center && { textAlign: 'center' }), flexShrink: 1 };
+  const { bold: boldByDefault, maxScale, ...size } = type[variant];
+  const isBold = bold ?? boldByDefault;
+  const ownLimit = maxFontSizeMultiplier ?? maxScale ?? (isBold ? MAX_BOLD_SCALE : MAX_TEXT_SCALE);
+  const limit = Math.min(ownLimit, use(MaxTextScale));
+  const look = { color: inkOf(color), ...(center && { textAlign: 'center' }), flexShrink: 1, minWidth: 0 };
   return (
     <NativeText
-      style={[size, fontStyle(script ?? ownScript, bold ?? boldByDefault), look, style]}
+      maxFontSizeMultiplier={limit}
+      style={scaledText([size, fontStyle(script ?? ownScript, isBold), look, style], limit)}
       // A phone's Text, unlike its View, ignores aria-live.
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}

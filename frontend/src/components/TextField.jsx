@@ -1,11 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, space, TOUCH_TARGET, type } from '../constants/theme.js';
+import { scaledText } from '../hooks/useTextScale';
 import { fontStyle } from '../i18n/fonts.js';
 import { useScript, useT } from '../i18n/language.js';
 import { IconButton } from './Button.jsx';
 import { Field, fieldStyles } from './Field.jsx';
 import { Icon } from './Icon.jsx';
+import { MaxTextScale } from './Text.jsx';
+
+// Any larger, and a mobile number no longer fits a narrow phone.
+const MAX_INPUT_SCALE = 1.5;
 
 /** A text input. `before` and `after` sit inside its box. With `hideLabel`, only screen readers get the label. */
 export function TextField({
@@ -27,7 +32,7 @@ export function TextField({
   return (
     <Field label={hideLabel ? null : label} icon={icon} hint={hint} error={error} style={style}>
       <View style={[fieldStyles.box, focused && fieldStyles.focused, error && fieldStyles.faulty]}>
-        {before}
+        <MaxTextScale value={MAX_INPUT_SCALE}>{before}</MaxTextScale>
         <TextInput
           aria-label={label}
           value={String(value ?? '')}
@@ -35,10 +40,14 @@ export function TextField({
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           placeholderTextColor={colors.secondary}
-          style={[styles.input, font, props.multiline && styles.multiline, inputStyle]}
+          maxFontSizeMultiplier={MAX_INPUT_SCALE}
+          style={scaledText(
+            [styles.input, font, props.multiline && styles.multiline, inputStyle],
+            MAX_INPUT_SCALE,
+          )}
           {...props}
         />
-        {after}
+        <MaxTextScale value={MAX_INPUT_SCALE}>{after}</MaxTextScale>
       </View>
     </Field>
   );

@@ -68,7 +68,9 @@ export function VideoPlayer({
         )}
         {(!output || phase in CAPTIONS) && (
           <Stack gap="sm" align="center" style={styles.cover}>
-            {posterUrl ? <Image source={posterUrl} alt="" style={StyleSheet.absoluteFill} /> : null}
+            {posterUrl ? (
+              <Image source={posterUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+            ) : null}
             <PlayButton
               phase={phase}
               of={title ?? t('media.video')}

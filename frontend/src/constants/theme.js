@@ -35,14 +35,22 @@ export const tones = {
 
 // Line heights are 1.5 times the size, which leaves room for vowel signs above and below.
 export const type = {
-  display: { fontSize: 36, lineHeight: 52, bold: true },
-  title: { fontSize: 24, lineHeight: 36, bold: true },
+  display: { fontSize: 36, lineHeight: 52, maxScale: 1.25, bold: true },
+  title: { fontSize: 24, lineHeight: 36, maxScale: 1.5, bold: true },
   price: { fontSize: 20, lineHeight: 30, bold: true },
   heading: { fontSize: 17, lineHeight: 26, bold: true },
   body: { fontSize: 16, lineHeight: 24 },
   caption: { fontSize: 14, lineHeight: 21 },
   small: { fontSize: 12, lineHeight: 18 },
 };
+
+// When the member enlarges text, what is bold or large already grows less, so that its words stay whole.
+export const MAX_TEXT_SCALE = 2;
+export const MAX_BOLD_SCALE = 1.6;
+export const MAX_BAR_SCALE = 1.35;
+
+/** From this text scale on, what stood side by side is stacked. */
+export const LARGE_TEXT_SCALE = 1.5;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { chip: 8, control: 14, card: 18, sheet: 22, pill: 999 };

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
 import { ErrorNotice, Header, Logo, Row, Text } from '../components/index.js';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen.js';
 import { useMember } from '../hooks/useMember.js';
@@ -8,6 +9,7 @@ import { TABS } from './routes.js';
 import { screenLayout } from './stack.jsx';
 import { TabBar } from './TabBar.jsx';
 
+const USUAL_WIDTH = 360;
 const Tabs = createBottomTabNavigator();
 
 export function HomeTabs() {
@@ -15,12 +17,19 @@ export function HomeTabs() {
   const { account } = useMember();
   // With the keyboard up, a small screen has no room for the prices or the tabs.
   const typing = useKeyboardOpen();
+  const narrow = useWindowDimensions().width < USUAL_WIDTH;
   return (
     <>
       <Header actions={<AreaParts name="HomeAction" />}>
         <Row>
-          <Logo size={32} />
-          <Text role="heading" variant="price" color="lime" numberOfLines={1} maxFontSizeMultiplier={1}>
+          <Logo size={narrow ? 26 : 32} />
+          <Text
+            role="heading"
+            variant={narrow ? 'heading' : 'price'}
+            color="lime"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+          >
             {t('common.appName')}
           </Text>
         </Row>

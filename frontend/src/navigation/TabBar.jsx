@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, Text, Touchable } from '../components/index.js';
 import { colors, radius, space, TOUCH_TARGET } from '../constants/theme.js';
+import { useBarScale } from '../hooks/useBarScale.js';
 import { useT } from '../i18n/language.js';
 import { TABS } from './routes.js';
 
@@ -27,7 +28,7 @@ function Tab({ label, icon, useBadge = useNoBadge, selected, onPress }) {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={useBarScale()}
       >
         {label}
       </Text>

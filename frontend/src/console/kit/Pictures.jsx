@@ -15,7 +15,7 @@ export function Thumbnail({ url, icon = 'image-outline', size = 36 }) {
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size }]}>
       {url ? (
-        <Image source={url} alt="" style={StyleSheet.absoluteFill} />
+        <Image source={url} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       ) : (
         <Icon name={icon} size={size / 2} color="secondary" />
       )}

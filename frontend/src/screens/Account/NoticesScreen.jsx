@@ -6,10 +6,10 @@ import {
   EmptyState,
   IconDisc,
   PagedList,
+  PictureRow,
   Pill,
   Row,
   Screen,
-  Stack,
   Text,
 } from '../../components/index.js';
 import { useMember } from '../../hooks/useMember.js';
@@ -38,19 +38,16 @@ function NoticeCard({ notice, sender, isNew }) {
   const values = { name: sender?.name ?? t('common.formerMember'), ...notice.values };
   return (
     <Card onPress={() => linkTo(notice.link)}>
-      <Row gap="md" align="flex-start">
-        <IconDisc name={NOTICE_ICONS[notice.kind]} />
-        <Stack grow gap="none">
-          <Text bold>{t(`${notice.text}.title`, values)}</Text>
-          <Text color="body">{t(`${notice.text}.body`, values)}</Text>
-          <Row spread>
-            <Text variant="caption" color="secondary">
-              {formatMoment(t, notice.createdAt, useNow())}
-            </Text>
-            {isNew && <Pill dot tone="good" label={t('account.new')} />}
-          </Row>
-        </Stack>
-      </Row>
+      <PictureRow align="flex-start" picture={<IconDisc name={NOTICE_ICONS[notice.kind]} />}>
+        <Text bold>{t(`${notice.text}.title`, values)}</Text>
+        <Text color="body">{t(`${notice.text}.body`, values)}</Text>
+        <Row spread wrap>
+          <Text variant="caption" color="secondary">
+            {formatMoment(t, notice.createdAt, useNow())}
+          </Text>
+          {isNew && <Pill dot tone="good" label={t('account.new')} />}
+        </Row>
+      </PictureRow>
     </Card>
   );
 }

@@ -24,7 +24,7 @@ export function Thumbnail({ url, file }) {
   return (
     <View style={styles.thumbnail}>
       <Icon name="image-outline" size={28} color="secondary" />
-      <Image source={url ?? keptUri} alt="" style={StyleSheet.absoluteFill} />
+      <Image source={url ?? keptUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
     </View>
   );
 }

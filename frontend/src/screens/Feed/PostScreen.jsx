@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { ErrorNotice, Icon, PagedList, Row, Screen, Stack, Text } from '../../components/index.js';
+import { ErrorNotice, Heading, PagedList, Screen, Stack, Text } from '../../components/index.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useMember } from '../../hooks/useMember.js';
 import { useT } from '../../i18n/language.js';
@@ -38,12 +38,7 @@ export function PostScreen({ route, navigation }) {
           onDeleted={navigation.goBack}
         />
       </Stack>
-      <Row>
-        <Icon name="chatbubbles" size={20} color="green" />
-        <Text role="heading" variant="heading">
-          {t('feed.comments')}
-        </Text>
-      </Row>
+      <Heading icon="chatbubbles" text={t('feed.comments')} />
     </>
   ) : (
     post && <ClosedPost large group={post.group} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text } from '../../components/index.js';
 import { colors, radius, space } from '../../constants/theme.js';
+import { useBarScale } from '../../hooks/useBarScale.js';
 import { useT } from '../../i18n/language.js';
 
 /** Invites a post at the head of a list. */
@@ -17,7 +18,9 @@ export function WritePrompt({ groupId, style }) {
       <View style={styles.disc}>
         <Icon name="camera" color="white" />
       </View>
-      <Text color="body">{t('feed.prompt')}</Text>
+      <Text color="body" maxFontSizeMultiplier={useBarScale()}>
+        {t('feed.prompt')}
+      </Text>
     </Card>
   );
 }

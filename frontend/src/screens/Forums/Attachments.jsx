@@ -36,7 +36,7 @@ export function AttachedPhoto({ photo, onRemove }) {
   const t = useT();
   return (
     <Attached name={t('forums.photo')} onRemove={onRemove}>
-      <Image source={useKeptUri(photo.thumbnail)} alt="" style={styles.photo} />
+      <Image source={useKeptUri(photo.thumbnail)} accessibilityLabel="" style={styles.photo} />
       <Text color="body">{t('forums.photo')}</Text>
     </Attached>
   );

@@ -3,6 +3,7 @@ import { TITLE_LENGTH } from '@haatbaat/domain/forums/writing.js';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import {
+  Heading,
   SavedView,
   Screen,
   screenContent,
@@ -16,7 +17,6 @@ import { useMember } from '../../hooks/useMember.js';
 import { useT } from '../../i18n/language.js';
 import { FoundQuestions } from './FoundQuestions.jsx';
 import { GroupRow } from './GroupRow.jsx';
-import { Heading } from './Heading.jsx';
 import { Shortcuts } from './Shortcuts.jsx';
 import { useGroupSections } from './useGroupSections.js';
 

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { EmptyState, SavedView, Stack } from '../../components/index.js';
+import { EmptyState, Heading, SavedView, Stack } from '../../components/index.js';
 import { useSaved } from '../../hooks/useSaved.js';
 import { useT } from '../../i18n/language.js';
 import { foundQuestions } from '../../services/forums/resources.js';
-import { Heading } from './Heading.jsx';
 import { QuestionCard } from './QuestionCard.jsx';
 import { useSettled } from './useSettled.js';
 

@@ -1,21 +1,22 @@
 import { groupDigits } from '@haatbaat/domain/money.js';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GroupPicture } from '../../components/GroupPicture.jsx';
-import { Button, Card, Row, Stack, Text, Touchable } from '../../components/index.js';
+import { Button, Card, PictureRow, Row, Text, Touchable } from '../../components/index.js';
 import { space } from '../../constants/theme.js';
 import { useSession } from '../../hooks/useSession.js';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useT } from '../../i18n/language.js';
 import { setMembership } from '../../services/forums/groups.js';
 import { Fact } from './Fact.jsx';
 
 // With less room than this for the picture and the name, the button goes below them.
-const NAME_WIDTH = 170;
+const roomFor = (name) => (/\S{12}/.test(name) ? 240 : 170);
 
 /** A forum with its Join or Leave button. `onPress` opens it. */
 export function GroupRow({ group, onPress, children }) {
   const t = useT();
   const session = useSession();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const { id, name, memberCount, questionCount, joined } = group;
   const action = t(joined ? 'forums.leave' : 'forums.join');
   const counts = [
@@ -29,16 +30,15 @@ export function GroupRow({ group, onPress, children }) {
           label={[name, ...counts].join(', ')}
           disabled={!onPress}
           onPress={onPress}
-          style={[styles.group, { flexBasis: NAME_WIDTH * fontScale }]}
+          style={[styles.group, { flexBasis: roomFor(name) * textScale }]}
         >
-          <GroupPicture group={group} />
-          <Stack grow gap="none">
+          <PictureRow picture={<GroupPicture group={group} />}>
             <Text bold>{name}</Text>
             <Row wrap gap="md">
               <Fact icon="people-outline" text={groupDigits(memberCount)} />
               <Fact icon="help-circle-outline" text={groupDigits(questionCount)} />
             </Row>
-          </Stack>
+          </PictureRow>
         </Touchable>
         <Button
           compact
@@ -57,6 +57,6 @@ export function GroupRow({ group, onPress, children }) {
 
 const styles = StyleSheet.create({
   card: { padding: space.md },
-  group: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  group: { flexGrow: 1, flexShrink: 1 },
   button: { alignSelf: 'center', gap: space.xs },
 });

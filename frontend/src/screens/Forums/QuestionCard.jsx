@@ -2,11 +2,12 @@ import { formatDuration, formatMoment } from '@haatbaat/domain/dates.js';
 import { findLanguage } from '@haatbaat/domain/languages.js';
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GroupPicture } from '../../components/GroupPicture.jsx';
 import { Card, Pill, Row, Stack, Text } from '../../components/index.js';
 import { space } from '../../constants/theme.js';
 import { useSession } from '../../hooks/useSession.js';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useT } from '../../i18n/language.js';
 import { Fact } from './Fact.jsx';
 import { WrittenText } from './WrittenText.jsx';
@@ -31,7 +32,7 @@ export function QuestionCard({ question, inQueue, onPress }) {
   const t = useT();
   const navigation = useNavigation();
   const { now } = useSession();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const { id, cropTag, thumbUrl, voiceSec, language, waitingSince, score = 0, answerCount = 0 } = question;
 
   const facts = {
@@ -59,9 +60,9 @@ export function QuestionCard({ question, inQueue, onPress }) {
     >
       <Row wrap gap="md" align="flex-start">
         <GroupPicture group={{ cropId: cropTag }} size={56}>
-          {thumbUrl && <Image source={thumbUrl} alt="" style={StyleSheet.absoluteFill} />}
+          {thumbUrl && <Image source={thumbUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
         </GroupPicture>
-        <Stack gap="none" style={[styles.title, { flexBasis: TITLE_WIDTH * fontScale }]}>
+        <Stack gap="none" style={[styles.title, { flexBasis: TITLE_WIDTH * textScale }]}>
           <WrittenText
             bold
             language={question.deleted ? t.language : language}

@@ -1,6 +1,5 @@
-import { PagedList, Stack } from '../../components/index.js';
+import { Heading, PagedList, Stack } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
-import { Heading } from './Heading.jsx';
 import { QuestionCard } from './QuestionCard.jsx';
 
 /** A PagedList of questions. With `languages`, a heading marks where those in other languages begin. */

@@ -11,13 +11,13 @@ import {
   Text,
   TextField,
 } from '../../components/index.js';
+import { ProductSheet } from '../../components/ProductSheet.jsx';
 import { VoiceRecorder } from '../../components/VoiceRecorder.jsx';
 import { space, TOUCH_TARGET } from '../../constants/theme.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen.js';
 import { useT } from '../../i18n/language.js';
 import { Attached, AttachedPhoto, AttachedVoice } from './Attachments.jsx';
-import { ProductSheet } from './ProductSheet.jsx';
 import { useReplyForm } from './useReplyForm.js';
 
 function DraftAttachments({ form }) {
@@ -91,7 +91,8 @@ function ReplyForm({ label, sendLabel, mayAttachProduct, cropTag, otherActions, 
       )}
       {choosingProduct && (
         <ProductSheet
-          cropTag={cropTag}
+          title={t('forums.attachProduct')}
+          crop={cropTag}
           onPick={form.attachProduct}
           onClose={() => setChoosingProduct(false)}
         />
@@ -110,6 +111,6 @@ export function ReplyBox(props) {
 const styles = StyleSheet.create({
   inputs: { marginLeft: -space.md },
   field: { flex: 1, marginRight: space.sm },
-  input: { minHeight: TOUCH_TARGET, maxHeight: 120 },
+  input: { minHeight: TOUCH_TARGET, maxHeight: 120, fieldSizing: 'content' },
   send: { flexGrow: 1 },
 });

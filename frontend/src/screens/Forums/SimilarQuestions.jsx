@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { LinkRow, Sheet, Stack } from '../../components/index.js';
+import { Heading, LinkRow, Sheet, Stack } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
-import { Heading } from './Heading.jsx';
 import { QuestionCard } from './QuestionCard.jsx';
 
 /** Under the title, for a member who is typing it. */

@@ -1,11 +1,18 @@
-import { EmptyState, ErrorState, Notice, PagedList, SavedView, Screen } from '../../components/index.js';
+import {
+  EmptyState,
+  ErrorState,
+  Heading,
+  Notice,
+  PagedList,
+  SavedView,
+  Screen,
+} from '../../components/index.js';
 import { ReportSheet } from '../../components/ReportSheet.jsx';
 import { useMember } from '../../hooks/useMember.js';
 import { useOnline } from '../../hooks/useNetwork.js';
 import { useT } from '../../i18n/language.js';
 import { toast } from '../../stores/feedback.js';
 import { AnswerCard } from './AnswerCard.jsx';
-import { Heading } from './Heading.jsx';
 import { QuestionPanel } from './QuestionPanel.jsx';
 import { ReplyBox } from './ReplyBox.jsx';
 import { useThreadMenus } from './useThreadMenus.js';

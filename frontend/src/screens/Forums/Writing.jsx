@@ -20,7 +20,7 @@ function Photo({ url, thumbUrl }) {
   return (
     <>
       <Touchable label={t('forums.openPhoto')} onPress={() => setOpen(true)}>
-        <Image source={thumbUrl ?? url} alt="" style={styles.photo} />
+        <Image source={thumbUrl ?? url} accessibilityLabel="" style={styles.photo} />
       </Touchable>
       <PhotoViewer photos={[{ url, thumbUrl }]} index={open ? 0 : null} onClose={() => setOpen(false)} />
     </>

@@ -3,7 +3,7 @@ import { placeOf } from '@haatbaat/domain/friends/place.js';
 import { stateName } from '@haatbaat/domain/places/index.js';
 import { StyleSheet } from 'react-native';
 import { ExpertBadge } from '../../components/AuthorLine.jsx';
-import { Avatar, Card, CropPicture, Icon, Pill, Row, Stack, Text } from '../../components/index.js';
+import { Avatar, Card, CropPicture, Icon, PictureRow, Pill, Row, Text } from '../../components/index.js';
 import { colors, radius, space } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
 
@@ -19,20 +19,17 @@ export function MemberCard({ member }) {
   const { name, photoUrl, expert, status, crops } = member;
   return (
     <Card>
-      <Row gap="lg">
-        <Avatar name={name} photoUrl={photoUrl} size={72} />
-        <Stack grow gap="xs">
-          <Text role="heading" variant="price">
-            {name}
+      <PictureRow gap="xs" picture={<Avatar name={name} photoUrl={photoUrl} size={72} />}>
+        <Text role="heading" variant="price">
+          {name}
+        </Text>
+        <Row gap="xs" align="flex-start">
+          <Icon name="location" size={18} color="green" />
+          <Text variant="caption" color="body">
+            {[placeOf(t, member), stateName(t, member.stateId)].join(', ')}
           </Text>
-          <Row gap="xs" align="flex-start">
-            <Icon name="location" size={18} color="green" />
-            <Text variant="caption" color="body">
-              {[placeOf(t, member), stateName(t, member.stateId)].join(', ')}
-            </Text>
-          </Row>
-        </Stack>
-      </Row>
+        </Row>
+      </PictureRow>
       {expert || status ? (
         <Row wrap>
           {expert && <ExpertBadge />}

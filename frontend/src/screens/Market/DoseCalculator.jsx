@@ -2,10 +2,18 @@ import { AREA_UNITS, MAX_AREA } from '@haatbaat/domain/catalogue/dose.js';
 import { formatPack, formatQuantity } from '@haatbaat/domain/catalogue/quantity.js';
 import { formatRupees } from '@haatbaat/domain/money.js';
 import { StyleSheet } from 'react-native';
-import { Button, ChipRow, IconButton, Notice, Stack, Text, TextField } from '../../components/index.js';
+import {
+  Button,
+  ChipRow,
+  IconButton,
+  Notice,
+  Section,
+  Stack,
+  Text,
+  TextField,
+} from '../../components/index.js';
 import { colors, radius, space, type } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
-import { Section } from './Section.jsx';
 import { useDose } from './useDose.js';
 
 function Need({ need: { size, measure, packs }, card }) {

@@ -2,10 +2,9 @@ import { formatPack } from '@haatbaat/domain/catalogue/quantity.js';
 import { describeUnitPrice } from '@haatbaat/domain/catalogue/wording.js';
 import { formatRupees } from '@haatbaat/domain/money.js';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Stack, Text, Touchable } from '../../components/index.js';
+import { Icon, Row, Section, Stack, Text, Touchable } from '../../components/index.js';
 import { colors, radius, space, TOUCH_TARGET } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
-import { Section } from './Section.jsx';
 
 function PackSize({ card, selected, onPress }) {
   const t = useT();

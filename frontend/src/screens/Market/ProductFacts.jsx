@@ -1,9 +1,8 @@
 import { cropName } from '@haatbaat/domain/crops/index.js';
 import { StyleSheet } from 'react-native';
-import { CropPicture, Row, Stack, Text } from '../../components/index.js';
+import { CropPicture, Row, Section, Stack, Text } from '../../components/index.js';
 import { colors, radius, space } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
-import { Section } from './Section.jsx';
 
 const FACTS = ['ingredient', 'manufacturer', 'registration'];
 

@@ -2,21 +2,23 @@ import { formatPack } from '@haatbaat/domain/catalogue/quantity.js';
 import { describeCard, describeReason } from '@haatbaat/domain/catalogue/wording.js';
 import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, CropPicture, Icon, Row, Stack, Text } from '../../components/index.js';
+import { Card, CropPicture, Heading, Icon, PictureRow, Row, Stack, Text } from '../../components/index.js';
 import { ProductPicture } from '../../components/ProductPicture.jsx';
 import { DiscountTag, ProductPrice } from '../../components/ProductPrice.jsx';
 import { colors, radius, space } from '../../constants/theme.js';
 import { useMember } from '../../hooks/useMember.js';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useT } from '../../i18n/language.js';
 
 const REASON_ICONS = { bought: 'repeat', district: 'people', season: 'sunny', discount: 'pricetag' };
 const PICTURE = 96;
-const TEXT_WIDTH = 156;
+const WIDTH = 280;
 
 function Pick({ pick }) {
   const t = useT();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const { card, crop, reason } = pick;
   const why = describeReason(t, pick, useMember().profile.districtId);
   return (
@@ -24,29 +26,32 @@ function Pick({ pick }) {
       gap="sm"
       label={`${why}: ${describeCard(t, card)}`}
       onPress={() => navigation.navigate('Product', { productId: card.id })}
-      style={[styles.pick, { width: PICTURE + TEXT_WIDTH * fontScale + 3 * space.sm }]}
+      style={[styles.pick, { width: Math.min(WIDTH * textScale, width - 3 * space.lg) }]}
     >
-      <Row align="flex-start" style={styles.product}>
-        <View>
-          <ProductPicture
-            tagged
-            uri={card.image}
-            large={card.largeImage}
-            category={card.category}
-            size={PICTURE}
-          />
-          <DiscountTag card={card} />
-        </View>
-        <Stack grow gap="none">
-          <Text bold variant="caption">
-            {card.name}
-          </Text>
-          <Text variant="caption" color="secondary">
-            {formatPack(t, card.packSize)}
-          </Text>
-          <ProductPrice card={card} />
-        </Stack>
-      </Row>
+      <PictureRow
+        align="flex-start"
+        style={styles.product}
+        picture={
+          <View>
+            <ProductPicture
+              tagged
+              uri={card.image}
+              large={card.largeImage}
+              category={card.category}
+              size={PICTURE}
+            />
+            <DiscountTag card={card} />
+          </View>
+        }
+      >
+        <Text bold variant="caption">
+          {card.name}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {formatPack(t, card.packSize)}
+        </Text>
+        <ProductPrice card={card} />
+      </PictureRow>
       <Row style={styles.why}>
         {crop ? (
           <CropPicture crop={crop} size={22} />
@@ -66,12 +71,7 @@ export function Recommended({ picks }) {
   if (picks.length === 0) return null;
   return (
     <Stack gap="xs" role="group" aria-label={t('catalogue.recommended')}>
-      <Row>
-        <Icon name="sparkles" size={18} color="green" />
-        <Text role="heading" variant="heading">
-          {t('catalogue.recommended')}
-        </Text>
-      </Row>
+      <Heading icon="sparkles" text={t('catalogue.recommended')} />
       <FlatList
         horizontal
         data={picks}

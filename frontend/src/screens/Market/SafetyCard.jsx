@@ -1,11 +1,10 @@
 import { describeWaiting } from '@haatbaat/domain/catalogue/wording.js';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { IconDisc, Row, Text } from '../../components/index.js';
+import { IconDisc, Row, Section, Text } from '../../components/index.js';
 import { HAZARD_COLORS } from '../../constants/catalogue.js';
 import { colors } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
-import { Section } from './Section.jsx';
 
 /** The diamond that is printed on the pack, with its lower half in the hazard's colour. */
 function HazardMark({ hazard }) {

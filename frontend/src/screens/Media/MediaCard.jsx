@@ -1,7 +1,7 @@
 import { findLanguage } from '@haatbaat/domain/languages.js';
 import { useNavigation } from '@react-navigation/native';
 import { Artwork } from '../../components/Artwork.jsx';
-import { Card, Icon, Row, Stack, Text } from '../../components/index.js';
+import { Card, Icon, PictureRow, Text } from '../../components/index.js';
 import { PlayButton } from '../../components/PlayButton.jsx';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
@@ -14,16 +14,15 @@ const factsOf = (t, item) => factLine(findLanguage(item.language).name, lengthAn
 function Summary({ item, children }) {
   const t = useT();
   return (
-    <Row gap="md">
-      <Artwork url={item.thumbUrl} size={56} {...KIND_LOOKS[item.kind]} />
-      <Stack grow gap="none">
-        <Text bold>{item.title}</Text>
-        <Text variant="caption" color="secondary">
-          {factsOf(t, item)}
-        </Text>
-      </Stack>
-      {children}
-    </Row>
+    <PictureRow
+      picture={<Artwork url={item.thumbUrl} size={56} {...KIND_LOOKS[item.kind]} />}
+      after={children}
+    >
+      <Text bold>{item.title}</Text>
+      <Text variant="caption" color="secondary">
+        {factsOf(t, item)}
+      </Text>
+    </PictureRow>
   );
 }
 

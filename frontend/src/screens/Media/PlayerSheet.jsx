@@ -2,7 +2,17 @@ import { formatDuration } from '@haatbaat/domain/dates.js';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Artwork } from '../../components/Artwork.jsx';
-import { Button, ChipRow, ErrorNotice, Pill, Row, Sheet, Stack, Text } from '../../components/index.js';
+import {
+  Button,
+  ChipRow,
+  ErrorNotice,
+  PictureRow,
+  Pill,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+} from '../../components/index.js';
 import { PlayButton } from '../../components/PlayButton.jsx';
 import { SeekBar } from '../../components/SeekBar.jsx';
 import { useT } from '../../i18n/language.js';
@@ -45,16 +55,13 @@ function Controls({ track, player, status }) {
 
   return (
     <>
-      <Row gap="md">
-        <Artwork url={track.thumbUrl} size={80} {...trackLook(track)} />
-        <Stack grow gap="xs">
-          <Text variant="heading">{track.title}</Text>
-          <Row wrap gap="xs">
-            {status && <Pill dot {...status} />}
-            {cost && <Pill icon="cellular" label={cost} />}
-          </Row>
-        </Stack>
-      </Row>
+      <PictureRow gap="xs" picture={<Artwork url={track.thumbUrl} size={80} {...trackLook(track)} />}>
+        <Text variant="heading">{track.title}</Text>
+        <Row wrap gap="xs">
+          {status && <Pill dot {...status} />}
+          {cost && <Pill icon="cellular" label={cost} />}
+        </Row>
+      </PictureRow>
       <ErrorNotice error={error} />
       {!track.live && <Timeline position={position} duration={duration} onSeek={player.seek} />}
       <Row gap="xl" style={styles.transport}>

@@ -4,6 +4,7 @@ import {
   Card,
   EmptyState,
   PagedList,
+  PictureRow,
   Pill,
   ProgressBar,
   Row,
@@ -58,17 +59,17 @@ function EpisodeCard({ episode, show }) {
 
 function About({ show }) {
   return (
-    <Row gap="md" align="flex-start">
-      <Artwork url={show.thumbUrl} size={80} {...KIND_LOOKS.podcast} />
-      <Stack grow gap="none">
-        <Text role="heading" variant="price">
-          {show.title}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {show.description}
-        </Text>
-      </Stack>
-    </Row>
+    <PictureRow
+      align="flex-start"
+      picture={<Artwork url={show.thumbUrl} size={80} {...KIND_LOOKS.podcast} />}
+    >
+      <Text role="heading" variant="price">
+        {show.title}
+      </Text>
+      <Text variant="caption" color="secondary">
+        {show.description}
+      </Text>
+    </PictureRow>
   );
 }
 

@@ -20,7 +20,7 @@ import { toastError } from '../../stores/feedback.js';
 import { useArticle, useDateline } from './useNews.js';
 
 function Photo({ url }) {
-  return useLightMode() ? null : <Image source={url} alt="" style={styles.photo} />;
+  return useLightMode() ? null : <Image source={url} accessibilityLabel="" style={styles.photo} />;
 }
 
 function Article({ article, error, onRetry }) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Artwork } from '../../components/Artwork.jsx';
-import { Card, EmptyState, PagedList, Row, Stack, Text } from '../../components/index.js';
+import { Card, EmptyState, PagedList, PictureRow, Text } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
 import { useDateline, useNews } from './useNews.js';
 
@@ -13,20 +13,23 @@ function NewsCard({ news }) {
       label={`${news.title}, ${dateline}`}
       onPress={() => navigation.navigate('Article', { newsId: news.id })}
     >
-      <Row gap="md" align="flex-start">
-        <Artwork
-          url={news.thumbUrl}
-          icon={local ? 'location' : 'newspaper'}
-          tone={local ? 'warn' : 'info'}
-          size={56}
-        />
-        <Stack grow gap="xs">
-          <Text bold>{news.title}</Text>
-          <Text variant="caption" color="secondary">
-            {dateline}
-          </Text>
-        </Stack>
-      </Row>
+      <PictureRow
+        align="flex-start"
+        gap="xs"
+        picture={
+          <Artwork
+            url={news.thumbUrl}
+            icon={local ? 'location' : 'newspaper'}
+            tone={local ? 'warn' : 'info'}
+            size={56}
+          />
+        }
+      >
+        <Text bold>{news.title}</Text>
+        <Text variant="caption" color="secondary">
+          {dateline}
+        </Text>
+      </PictureRow>
     </Card>
   );
 }

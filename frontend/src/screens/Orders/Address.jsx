@@ -2,9 +2,8 @@ import { addressLines } from '@haatbaat/domain/orders/address.js';
 import { addressSchema } from '@haatbaat/domain/orders/schemas.js';
 import { useState } from 'react';
 import { DeliveryPromise } from '../../components/DeliveryPromise.jsx';
-import { Button, PlaceFields, Stack, Text, TextField } from '../../components/index.js';
+import { Button, PlaceFields, Section, Stack, Text, TextField } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
-import { Section } from './Section.jsx';
 
 export function AddressText({ address }) {
   const [name, ...rest] = addressLines(useT(), address);

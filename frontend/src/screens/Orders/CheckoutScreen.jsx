@@ -1,6 +1,6 @@
 import { shortageText } from '@haatbaat/domain/orders/wording.js';
 import { useNavigation } from '@react-navigation/native';
-import { Button, Divider, ErrorNotice, Loading, Notice, Screen } from '../../components/index.js';
+import { Button, Divider, ErrorNotice, Loading, Notice, Screen, Section } from '../../components/index.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen.js';
 import { useOnline } from '../../hooks/useNetwork.js';
@@ -8,7 +8,7 @@ import { useT } from '../../i18n/language.js';
 import { AddressSection } from './Address.jsx';
 import { EmptyCart } from './NothingYet.jsx';
 import { OrderLine } from './OrderLine.jsx';
-import { Choices, Section } from './Section.jsx';
+import { Choices } from './Choices.jsx';
 import { AmountRow, Totals } from './Totals.jsx';
 import { useCheckout } from './useCheckout.js';
 import { useKnownAddress } from './useKnownAddress.js';

@@ -1,10 +1,9 @@
 import { formatMoment } from '@haatbaat/domain/dates.js';
 import { StyleSheet } from 'react-native';
-import { Pill, Stack, Text } from '../../components/index.js';
+import { Pill, Section, Stack, Text } from '../../components/index.js';
 import { colors, radius, space } from '../../constants/theme.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useT } from '../../i18n/language.js';
-import { Section } from './Section.jsx';
 
 const TONES = { open: 'warn', answered: 'good', closed: 'neutral' };
 

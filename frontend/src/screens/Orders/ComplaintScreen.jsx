@@ -1,7 +1,16 @@
 import { COMPLAINT_TOPICS, complaintSchema } from '@haatbaat/domain/orders/schemas.js';
 import { useNavigation } from '@react-navigation/native';
 import { Linking } from 'react-native';
-import { Card, ErrorNotice, Field, LinkRow, Loading, Screen, TextField } from '../../components/index.js';
+import {
+  Card,
+  ErrorNotice,
+  Field,
+  LinkRow,
+  Loading,
+  Screen,
+  Section,
+  TextField,
+} from '../../components/index.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -10,7 +19,7 @@ import { useT } from '../../i18n/language.js';
 import { actOnOrder } from '../../services/orders/orders.js';
 import { toast, toastError } from '../../stores/feedback.js';
 import { OnlineButton } from './OnlineButton.jsx';
-import { Choices, Section } from './Section.jsx';
+import { Choices } from './Choices.jsx';
 
 const TOPIC_ICONS = {
   late: 'time-outline',

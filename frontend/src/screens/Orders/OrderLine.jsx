@@ -3,7 +3,7 @@ import { isShort } from '@haatbaat/domain/orders/lines.js';
 import { linePaise } from '@haatbaat/domain/orders/totals.js';
 import { lineDetail, shortageText } from '@haatbaat/domain/orders/wording.js';
 import { useNavigation } from '@react-navigation/native';
-import { Pill, Row, Stack, Text, Touchable } from '../../components/index.js';
+import { PictureRow, Pill, Row, Stack, Text, Touchable } from '../../components/index.js';
 import { ProductPicture } from '../../components/ProductPicture.jsx';
 import { QuantityStepper } from '../../components/QuantityStepper.jsx';
 import { useT } from '../../i18n/language.js';
@@ -11,18 +11,15 @@ import { useT } from '../../i18n/language.js';
 function Product({ line, size, amount }) {
   const t = useT();
   return (
-    <Row gap="md">
-      <ProductPicture uri={line.image} category={line.category} size={size} />
-      <Stack grow gap="none">
-        <Text bold>{line.name}</Text>
-        <Row spread wrap gap="none">
-          <Text variant="caption" color="secondary">
-            {lineDetail(t, line)}
-          </Text>
-          {amount && <Text bold>{amount}</Text>}
-        </Row>
-      </Stack>
-    </Row>
+    <PictureRow picture={<ProductPicture uri={line.image} category={line.category} size={size} />}>
+      <Text bold>{line.name}</Text>
+      <Row spread wrap gap="none">
+        <Text variant="caption" color="secondary">
+          {lineDetail(t, line)}
+        </Text>
+        {amount && <Text bold>{amount}</Text>}
+      </Row>
+    </PictureRow>
   );
 }
 

@@ -7,6 +7,7 @@ import {
   LinkRow,
   SavedView,
   Screen,
+  Section,
   Stack,
   Text,
   UpdatedLabel,
@@ -19,7 +20,6 @@ import { OnlineButton } from './OnlineButton.jsx';
 import { OrderLine } from './OrderLine.jsx';
 import { OrderNotices } from './OrderNotices.jsx';
 import { StatusPill, Timeline } from './Progress.jsx';
-import { Section } from './Section.jsx';
 import { Totals } from './Totals.jsx';
 import { useOrder } from './useOrder.js';
 

@@ -1,7 +1,7 @@
 import { formatDayOf } from '@haatbaat/domain/dates.js';
 import { formatRupees } from '@haatbaat/domain/money.js';
 import { awaitsPayment, formatOrderNumber } from '@haatbaat/domain/orders/status.js';
-import { Button, Card, PagedList, Row, Screen, Stack, Text } from '../../components/index.js';
+import { Button, Card, PagedList, PictureRow, Row, Screen, Text } from '../../components/index.js';
 import { ProductPicture } from '../../components/ProductPicture.jsx';
 import { usePaged } from '../../hooks/usePaged.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -25,20 +25,17 @@ function OrderCard({ order, onOpen }) {
           {formatRupees(order.totalPaise)}
         </Text>
       </Row>
-      <Row gap="md">
-        <ProductPicture uri={firstLine.image} category={firstLine.category} size={56} />
-        <Stack grow gap="none">
-          <Text bold>
-            {otherLines > 0
-              ? `${firstLine.name}, ${t('orders.otherLines', { more: otherLines })}`
-              : firstLine.name}
-          </Text>
-          <Text
-            variant="caption"
-            color="secondary"
-          >{`${numbered} · ${formatDayOf(t, order.createdAt, now())}`}</Text>
-        </Stack>
-      </Row>
+      <PictureRow picture={<ProductPicture uri={firstLine.image} category={firstLine.category} size={56} />}>
+        <Text bold>
+          {otherLines > 0
+            ? `${firstLine.name}, ${t('orders.otherLines', { more: otherLines })}`
+            : firstLine.name}
+        </Text>
+        <Text
+          variant="caption"
+          color="secondary"
+        >{`${numbered} · ${formatDayOf(t, order.createdAt, now())}`}</Text>
+      </PictureRow>
       <Stepper order={order} />
       <Arrival order={order} />
       <Refunds order={order} />

@@ -47,7 +47,7 @@ function Slip({ receipt: { title, about, sections } }) {
         <Text center role="heading" variant="price">
           {title}
         </Text>
-        <Text center variant="caption" color="secondary">
+        <Text center variant="caption" color="secondary" maxFontSizeMultiplier={1.5}>
           {about.join('\n')}
         </Text>
       </Stack>

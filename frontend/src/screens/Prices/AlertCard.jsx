@@ -2,7 +2,7 @@ import { commodityName } from '@haatbaat/domain/crops/commodities.js';
 import { formatDay } from '@haatbaat/domain/dates.js';
 import { priceWithUnit } from '@haatbaat/domain/prices/words.js';
 import { indianDay } from '@haatbaat/domain/time.js';
-import { Card, IconButton, IconDisc, PendingWrite, Pill, Row, Stack, Text } from '../../components/index.js';
+import { Card, IconButton, IconDisc, PendingWrite, PictureRow, Pill, Text } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
 import { DIRECTION_ICONS } from './AlertSheet.jsx';
 
@@ -29,23 +29,28 @@ export function AlertCard({ alert, view, onRemove, children }) {
   const title = `${commodityName(t, alert.commodity)}, ${alert.market}`;
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <IconDisc name={DIRECTION_ICONS[alert.direction]} tone={alert.firedAt ? 'neutral' : 'good'} />
-        <Stack grow gap="xs">
-          <Text bold>{title}</Text>
-          <Text color="body">
-            {t(`prices.alerts.target.${alert.direction}`, {
-              price: priceWithUnit(t, alert.targetPaise, view.unit),
-            })}
-          </Text>
-          <Status alert={alert} today={view.today} />
-        </Stack>
-        <IconButton
-          icon="trash-outline"
-          label={`${t('common.remove')}: ${title}`}
-          onPress={() => onRemove(alert)}
-        />
-      </Row>
+      <PictureRow
+        align="flex-start"
+        gap="xs"
+        picture={
+          <IconDisc name={DIRECTION_ICONS[alert.direction]} tone={alert.firedAt ? 'neutral' : 'good'} />
+        }
+        after={
+          <IconButton
+            icon="trash-outline"
+            label={`${t('common.remove')}: ${title}`}
+            onPress={() => onRemove(alert)}
+          />
+        }
+      >
+        <Text bold>{title}</Text>
+        <Text color="body">
+          {t(`prices.alerts.target.${alert.direction}`, {
+            price: priceWithUnit(t, alert.targetPaise, view.unit),
+          })}
+        </Text>
+        <Status alert={alert} today={view.today} />
+      </PictureRow>
       {children}
     </Card>
   );

@@ -9,9 +9,9 @@ import {
   EmptyState,
   IconDisc,
   Notice,
+  PictureRow,
   Row,
   Screen,
-  Stack,
   Text,
   UpdatedLabel,
 } from '../../components/index.js';
@@ -23,21 +23,18 @@ function LaterDay({ day, today }) {
   const t = useT();
   const { icon, tone } = skyLook(skyOf(day));
   return (
-    <Row accessible gap="md">
-      <IconDisc name={icon} tone={tone} size={48} />
-      <Stack grow gap="none">
-        <Row wrap spread align="baseline">
-          <Text bold>{`${formatWeekday(t, day.date)}, ${formatDay(t, day.date, today)}`}</Text>
-          <Text variant="heading">
-            {formatDegrees(day.maxC)}
-            <Text color="secondary">{` / ${formatDegrees(day.minC)}`}</Text>
-          </Text>
-        </Row>
-        <Text variant="caption" color={day.rainMm > 0 ? 'info' : 'secondary'}>
-          {[skyInWords(t, day), rainInWords(t, day)].filter(Boolean).join(' · ')}
+    <PictureRow accessible picture={<IconDisc name={icon} tone={tone} size={48} />}>
+      <Row wrap spread align="baseline">
+        <Text bold>{`${formatWeekday(t, day.date)}, ${formatDay(t, day.date, today)}`}</Text>
+        <Text variant="heading">
+          {formatDegrees(day.maxC)}
+          <Text color="secondary">{` / ${formatDegrees(day.minC)}`}</Text>
         </Text>
-      </Stack>
-    </Row>
+      </Row>
+      <Text variant="caption" color={day.rainMm > 0 ? 'info' : 'secondary'}>
+        {[skyInWords(t, day), rainInWords(t, day)].filter(Boolean).join(' · ')}
+      </Text>
+    </PictureRow>
   );
 }
 

@@ -2,7 +2,7 @@ import { commodityName } from '@haatbaat/domain/crops/commodities.js';
 import { isOld } from '@haatbaat/domain/prices/board.js';
 import { sharedBulletin } from '@haatbaat/domain/prices/bulletin.js';
 import { formatPrice, kindOf, rangeInWords } from '@haatbaat/domain/prices/words.js';
-import { Card, CropPicture, IconButton, Row, Stack, Text } from '../../components/index.js';
+import { Card, CropPicture, IconButton, PictureRow, Row, Text } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
 import { shareText } from '../../services/device/share';
 import { toastError } from '../../stores/feedback.js';
@@ -15,22 +15,21 @@ export function PriceSummary({ districtId, quote, view }) {
     shareText(sharedBulletin(t, { districtId, prices: [{ quote }] }, view)).catch(toastError);
   return (
     <Card gap="xs">
-      <Row gap="md">
-        <CropPicture crop={quote.crop} size={52} />
-        <Stack grow gap="none">
-          <Text role="heading" variant="price">
-            {commodityName(t, quote.commodity)}
-          </Text>
-          <Text variant="caption" color="body">
-            {[quote.market, kindOf(quote)].filter(Boolean).join(' · ')}
-          </Text>
-        </Stack>
-      </Row>
-      <Row spread>
-        <Text variant="display" color={isOld(quote, view.today) ? 'body' : 'green'}>
-          {formatPrice(quote.modalPaise, view.unit)}
-          <Text color="secondary">{` ${t(`prices.per.${view.unit}`)}`}</Text>
+      <PictureRow picture={<CropPicture crop={quote.crop} size={52} />}>
+        <Text role="heading" variant="price">
+          {commodityName(t, quote.commodity)}
         </Text>
+        <Text variant="caption" color="body">
+          {[quote.market, kindOf(quote)].filter(Boolean).join(' · ')}
+        </Text>
+      </PictureRow>
+      <Row spread>
+        <Row grow wrap gap="none" align="baseline">
+          <Text variant="display" color={isOld(quote, view.today) ? 'body' : 'green'}>
+            {formatPrice(quote.modalPaise, view.unit)}
+          </Text>
+          <Text color="secondary">{` ${t(`prices.per.${view.unit}`)}`}</Text>
+        </Row>
         <IconButton icon="share-social" color="green" label={t('common.share')} onPress={share} />
       </Row>
       <Text variant="caption" color="body">

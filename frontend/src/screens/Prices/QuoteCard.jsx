@@ -1,24 +1,21 @@
 import { StyleSheet } from 'react-native';
-import { Card, CropPicture, Row, Stack, Text } from '../../components/index.js';
+import { Card, CropPicture, PictureRow, Text } from '../../components/index.js';
 import { space } from '../../constants/theme.js';
 
 /** A titled card of QuoteRows. */
 export function QuoteCard({ crop, title, hint, children }) {
   return (
     <Card gap="none" style={styles.card}>
-      <Row gap="md" style={styles.top}>
-        <CropPicture crop={crop} size={40} />
-        <Stack grow gap="none">
-          <Text role="heading" variant="heading">
-            {title}
+      <PictureRow style={styles.top} picture={<CropPicture crop={crop} size={40} />}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {hint && (
+          <Text variant="caption" color="secondary">
+            {hint}
           </Text>
-          {hint && (
-            <Text variant="caption" color="secondary">
-              {hint}
-            </Text>
-          )}
-        </Stack>
-      </Row>
+        )}
+      </PictureRow>
       {children}
     </Card>
   );

@@ -109,8 +109,8 @@ const styles = StyleSheet.create({
   card: {
     flex: 1,
     justifyContent: 'center',
-    paddingVertical: 2,
-    paddingLeft: 6,
+    paddingVertical: space.xs,
+    paddingLeft: space.sm,
     paddingRight: 10,
     borderRadius: radius.card,
     backgroundColor: colors.card,

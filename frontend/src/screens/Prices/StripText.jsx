@@ -1,8 +1,5 @@
 import { Text } from '../../components/index.js';
+import { useBarScale } from '../../hooks/useBarScale.js';
 
 /** Home's header never scrolls, so its text grows only a little. Info has all of it at any size. */
-export const MAX_STRIP_SCALE = 1.15;
-
-export const StripText = (props) => (
-  <Text variant="small" maxFontSizeMultiplier={MAX_STRIP_SCALE} {...props} />
-);
+export const StripText = (props) => <Text variant="small" maxFontSizeMultiplier={useBarScale()} {...props} />;

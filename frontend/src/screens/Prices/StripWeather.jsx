@@ -1,18 +1,20 @@
 import { formatDay } from '@haatbaat/domain/dates.js';
 import { skyOf } from '@haatbaat/domain/weather/forecast.js';
 import { dayInWords, formatDegrees, skyInWords, sprayWarning } from '@haatbaat/domain/weather/words.js';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Touchable } from '../../components/index.js';
 import { skyLook } from '../../constants/skies.js';
 import { colors, radius, space, tones } from '../../constants/theme.js';
+import { useBarScale } from '../../hooks/useBarScale.js';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useT } from '../../i18n/language.js';
-import { MAX_STRIP_SCALE, StripText } from './StripText.jsx';
+import { StripText } from './StripText.jsx';
 
 const WIDTH = 94;
 
 export function StripWeather({ days: [day], wetDay, view: { today }, onPress }) {
   const t = useT();
-  const width = WIDTH * Math.min(useWindowDimensions().fontScale, MAX_STRIP_SCALE);
+  const width = WIDTH * Math.min(useTextScale(), useBarScale());
   if (!day) {
     return (
       <Touchable

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { IconButton, Row, Stack, Text } from '../../components/index.js';
 import { colors, radius, space, type } from '../../constants/theme.js';
+import { useBarScale } from '../../hooks/useBarScale.js';
 import { useT } from '../../i18n/language.js';
 
 const HEIGHT = 150;
@@ -59,6 +60,7 @@ function Plot({ trend: { points, runs }, shown, onPick }) {
 export function TrendChart({ trend, view: { unit, today } }) {
   const t = useT();
   const { points, from, until, lowPaise, highPaise } = trend;
+  const maxScale = useBarScale();
   const [picked, setPicked] = useState(null);
   const shown = points.find(({ date }) => date === picked?.date) ?? points.at(-1);
   const [earlier, later] = [-1, 1].map((step) => points[points.indexOf(shown) + step]);
@@ -77,7 +79,7 @@ export function TrendChart({ trend, view: { unit, today } }) {
           <Text center variant="caption" color="body">
             {formatDay(t, shown.date, today)}
           </Text>
-          <Text center bold>
+          <Text center bold maxFontSizeMultiplier={maxScale}>
             {priceWithUnit(t, shown.paise, unit)}
           </Text>
         </Stack>

@@ -1,9 +1,10 @@
 import { CROP_IDS, cropName, cropWords } from '@haatbaat/domain/crops/index.js';
 import { matcherFor } from '@haatbaat/domain/text/fold.js';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CropPicture, Field, Icon, Row, SearchBox, Text, Touchable } from '../../components/index.js';
 import { colors, radius, space } from '../../constants/theme.js';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useT } from '../../i18n/language.js';
 
 const TILE_WIDTH = 90;
@@ -11,7 +12,7 @@ const TILE_WIDTH = 90;
 /** Crops keep the order in which they were tapped, which is the order of the member's prices on Home. */
 export function CropGrid({ value, onChange, error }) {
   const t = useT();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const [query, setQuery] = useState('');
   const matches = matcherFor(query);
   const shown = query ? CROP_IDS.filter((id) => matches(cropWords(id).join(' '))) : CROP_IDS;
@@ -36,7 +37,7 @@ export function CropGrid({ value, onChange, error }) {
               label={cropName(t, id)}
               aria-checked={picked}
               onPress={() => onChange(picked ? value.filter((other) => other !== id) : [...value, id])}
-              style={[styles.tile, { minWidth: TILE_WIDTH * fontScale }, picked && styles.picked]}
+              style={[styles.tile, { minWidth: TILE_WIDTH * textScale }, picked && styles.picked]}
             >
               <CropPicture crop={id} size={48} />
               <Text center variant="caption">

@@ -1,4 +1,4 @@
-import { Avatar, Row, Stack, Text } from '../../components/index.js';
+import { Avatar, PictureRow, Text } from '../../components/index.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { hostText } from './wording.js';
@@ -8,18 +8,15 @@ export function HostLine({ shared }) {
   const { uid } = useSession();
   const host = shared.members[shared.hostId];
   return (
-    <Row gap="md">
-      <Avatar name={host?.name} photoUrl={host?.photoUrl} size={48} />
-      <Stack grow gap="none">
-        <Text role="heading" variant="heading">
-          {hostText(t, shared, uid)}
+    <PictureRow picture={<Avatar name={host?.name} photoUrl={host?.photoUrl} size={48} />}>
+      <Text role="heading" variant="heading">
+        {hostText(t, shared, uid)}
+      </Text>
+      {shared.village ? (
+        <Text variant="caption" color="secondary">
+          {t('together.deliveredTo', { village: shared.village })}
         </Text>
-        {shared.village ? (
-          <Text variant="caption" color="secondary">
-            {t('together.deliveredTo', { village: shared.village })}
-          </Text>
-        ) : null}
-      </Stack>
-    </Row>
+      ) : null}
+    </PictureRow>
   );
 }

@@ -1,6 +1,7 @@
 import { lineFor } from '@haatbaat/domain/orders/lines.js';
 import { useState } from 'react';
-import { Button, Divider, PendingWrite } from '../../components/index.js';
+import { Button, Divider, PendingWrite, Section } from '../../components/index.js';
+import { ProductSheet } from '../../components/ProductSheet.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useCart } from '../../hooks/useCart.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -9,9 +10,7 @@ import { takeFromCart } from '../../services/orders/cart.js';
 import { addToShare } from '../../services/together/sharedOrders.js';
 import { toastError } from '../../stores/feedback.js';
 import { EditableLine, OrderLine } from '../Orders/OrderLine.jsx';
-import { Section } from '../Orders/Section.jsx';
 import { AmountRow } from '../Orders/Totals.jsx';
-import { ProductSheet } from './ProductSheet.jsx';
 
 /** The member's own part of a shared order that is not placed yet. */
 export function OwnLines({ shared, unsent }) {
@@ -24,11 +23,6 @@ export function OwnLines({ shared, unsent }) {
   const Line = open ? EditableLine : OrderLine;
 
   const add = (line) => addToShare(session, shared.id, [line]).catch(toastError);
-
-  function pick(card) {
-    setPicking(false);
-    add(lineFor(card, 1));
-  }
 
   const bringCart = useAction(
     async () => {
@@ -70,7 +64,13 @@ export function OwnLines({ shared, unsent }) {
         </>
       )}
       <PendingWrite item={unsent} />
-      <ProductSheet visible={picking} onClose={() => setPicking(false)} onPick={pick} />
+      {picking && (
+        <ProductSheet
+          title={t('together.addItem')}
+          onClose={() => setPicking(false)}
+          onPick={(card) => add(lineFor(card, 1))}
+        />
+      )}
     </Section>
   );
 }

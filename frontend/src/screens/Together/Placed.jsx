@@ -14,6 +14,7 @@ import {
   Pill,
   Row,
   Screen,
+  Section,
   Text,
   UpdatedLabel,
 } from '../../components/index.js';
@@ -23,7 +24,6 @@ import { tickShare } from '../../services/together/sharedOrders.js';
 import { Arrival } from '../Orders/Arrival.jsx';
 import { OrderLine } from '../Orders/OrderLine.jsx';
 import { StatusPill, Stepper } from '../Orders/Progress.jsx';
-import { Section } from '../Orders/Section.jsx';
 import { AmountRow, Totals } from '../Orders/Totals.jsx';
 import { HostLine } from './HostLine.jsx';
 import { ShareCard } from './ShareCard.jsx';

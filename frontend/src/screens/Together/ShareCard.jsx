@@ -1,5 +1,5 @@
 import { formatRupees } from '@haatbaat/domain/money.js';
-import { Avatar, Card, Divider, Row, Stack, Text } from '../../components/index.js';
+import { Avatar, Card, Divider, PictureRow, Text } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
 import { OrderLine } from '../Orders/OrderLine.jsx';
 import { AmountRow } from '../Orders/Totals.jsx';
@@ -12,16 +12,15 @@ export function ShareCard({ shared, share, after, children }) {
   const name = nameOf(t, shared, share.uid);
   return (
     <Card role="group" aria-label={name}>
-      <Row gap="md">
-        <Avatar name={member?.name} photoUrl={member?.photoUrl} size={48} />
-        <Stack grow gap="none">
-          <Text bold>{name}</Text>
-          <Text variant="price" color="green">
-            {formatRupees(share.totalPaise)}
-          </Text>
-        </Stack>
-        {after}
-      </Row>
+      <PictureRow
+        picture={<Avatar name={member?.name} photoUrl={member?.photoUrl} size={48} />}
+        after={after}
+      >
+        <Text bold>{name}</Text>
+        <Text variant="price" color="green">
+          {formatRupees(share.totalPaise)}
+        </Text>
+      </PictureRow>
       <Divider />
       {share.lines.map((line) => (
         <OrderLine key={line.productId} line={line} />

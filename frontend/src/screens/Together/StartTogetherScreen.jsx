@@ -3,7 +3,7 @@ import { HOUR } from '@haatbaat/domain/time.js';
 import { startSchema } from '@haatbaat/domain/together/rules.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Chip, ErrorNotice, Loading, Notice, Row, Screen, Text } from '../../components/index.js';
+import { Chip, ErrorNotice, Loading, Notice, Row, Screen, Section, Text } from '../../components/index.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -14,7 +14,6 @@ import { savedCart } from '../../services/orders/cart.js';
 import { actOnShared } from '../../services/together/sharedOrders.js';
 import { AddressSection } from '../Orders/Address.jsx';
 import { OnlineButton } from '../Orders/OnlineButton.jsx';
-import { Section } from '../Orders/Section.jsx';
 import { useKnownAddress } from '../Orders/useKnownAddress.js';
 import { hourOptions } from './wording.js';
 

@@ -8,9 +8,8 @@ import {
   Icon,
   IconDisc,
   PagedList,
-  Row,
+  PictureRow,
   Screen,
-  Stack,
   Text,
 } from '../../components/index.js';
 import { usePaged } from '../../hooks/usePaged.js';
@@ -30,12 +29,11 @@ function HowItWorks() {
         {t('together.pitch')}
       </Text>
       {Object.entries(STEP_ICONS).map(([step, icon]) => (
-        <Row key={step} gap="md">
-          <IconDisc name={icon} size={52} />
+        <PictureRow key={step} picture={<IconDisc name={icon} size={52} />}>
           <Text color="body">
             {t(`together.how.${step}`, { amount: formatRupees(FREE_DELIVERY_FROM_PAISE) })}
           </Text>
-        </Row>
+        </PictureRow>
       ))}
     </Card>
   );
@@ -48,16 +46,15 @@ function SharedCard({ shared, onPress }) {
   return (
     <Card onPress={onPress}>
       <PhasePill shared={shared} />
-      <Row gap="md">
-        <Avatar name={host?.name} photoUrl={host?.photoUrl} />
-        <Stack grow gap="none">
-          <Text bold>{hostText(t, shared, uid)}</Text>
-          <Text variant="caption" color="secondary">
-            {formatMoment(t, shared.createdAt, now())}
-          </Text>
-        </Stack>
-        <Icon name="chevron-forward" size={20} color="secondary" />
-      </Row>
+      <PictureRow
+        picture={<Avatar name={host?.name} photoUrl={host?.photoUrl} />}
+        after={<Icon name="chevron-forward" size={20} color="secondary" />}
+      >
+        <Text bold>{hostText(t, shared, uid)}</Text>
+        <Text variant="caption" color="secondary">
+          {formatMoment(t, shared.createdAt, now())}
+        </Text>
+      </PictureRow>
     </Card>
   );
 }

@@ -1,19 +1,4 @@
-import { Card, Icon, LinkRow, Row, Stack, Text } from '../../components/index.js';
-
-/** A card under a pictured heading. */
-export function Section({ icon, title, children }) {
-  return (
-    <Card>
-      <Row>
-        <Icon name={icon} color="green" />
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-      </Row>
-      {children}
-    </Card>
-  );
-}
+import { Icon, LinkRow, Stack } from '../../components/index.js';
 
 /** Pick one of `{ value, icon, title, hint? }`, a row each. */
 export function Choices({ label, options, value, onChange }) {

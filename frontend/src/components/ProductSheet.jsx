@@ -1,0 +1,49 @@
+import { arrangeCards } from '@haatbaat/domain/catalogue/arrange.js';
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { space } from '../constants/theme.js';
+import { useCatalogue, useProductSearch } from '../hooks/useCatalogue.js';
+import { useT } from '../i18n/language.js';
+import { EmptyState } from './EmptyState.jsx';
+import { ProductRow } from './ProductRow.jsx';
+import { SavedView } from './SavedView.jsx';
+import { screenContent } from './Screen.jsx';
+import { Sheet } from './Sheet.jsx';
+import { SearchBox } from './TextField.jsx';
+
+/** Picks one product that is in stock, with those for `crop` first. */
+export function ProductSheet({ title, crop, onPick, onClose }) {
+  const t = useT();
+  const catalogue = useCatalogue();
+  const [query, setQuery] = useState('');
+  const { scores } = useProductSearch(catalogue, query);
+  const cards = useMemo(
+    () =>
+      arrangeCards(catalogue.cards, { scores, ownCrops: crop ? [crop] : [] }).filter(
+        ({ soldOut }) => !soldOut,
+      ),
+    [catalogue.cards, scores, crop],
+  );
+  const nothing = (
+    <EmptyState icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
+  );
+
+  function pick(card) {
+    onClose();
+    onPick(card);
+  }
+  return (
+    <Sheet tall visible title={title} onClose={onClose}>
+      <SearchBox value={query} onChange={setQuery} style={styles.gutter} />
+      <FlatList
+        data={cards}
+        renderItem={({ item }) => <ProductRow compact card={item} onPress={() => pick(item)} />}
+        contentContainerStyle={screenContent}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={<SavedView saved={catalogue}>{() => nothing}</SavedView>}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ gutter: { paddingHorizontal: space.lg } });
