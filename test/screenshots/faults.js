@@ -1,0 +1,23 @@
+import AxeBuilder from '@axe-core/playwright';
+import { findLanguage } from '@haatbaat/domain/languages.js';
+import { pageFaults } from './pageFaults.js';
+
+const textsIn = (tree) => (typeof tree === 'string' ? [tree] : Object.values(tree).flatMap(textsIn));
+
+/** Text that is missing, cut, split or out of its box, and controls with no name or role. */
+export async function layoutFaults({ page, t }) {
+  const locale = await findLanguage(t.language).load();
+  return page.evaluate(pageFaults, textsIn(locale.default).join('\n'));
+}
+
+/** What axe rates serious or critical. */
+export async function axeFaults({ page }) {
+  // The app has no frames, so axe can finish in the page itself, in place of opening a second one.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
+    );
+}
