@@ -7,7 +7,7 @@ import { Row } from './Layout.jsx';
 import { Text } from './Text.jsx';
 
 /** How many of the product called `name`. `onStep` gets 1 or -1; a step down from one removes it. */
-export function QuantityStepper({ name, qty, max = MAX_QTY, onStep, style }) {
+export function QuantityStepper({ name, qty, onStep, style }) {
   const t = useT();
   const last = qty <= 1;
   return (
@@ -26,7 +26,7 @@ export function QuantityStepper({ name, qty, max = MAX_QTY, onStep, style }) {
         icon="add"
         color="green"
         label={`${t('orders.cart.more')}: ${name}`}
-        disabled={qty >= Math.min(max, MAX_QTY)}
+        disabled={qty >= MAX_QTY}
         onPress={() => onStep(1)}
       />
     </Row>

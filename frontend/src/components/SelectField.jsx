@@ -9,24 +9,13 @@ import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** A form field that opens a SelectSheet. */
-export function SelectField({
-  label,
-  icon,
-  hint,
-  error,
-  placeholder,
-  disabled,
-  options,
-  value,
-  onChange,
-  style,
-}) {
+export function SelectField({ label, icon, hint, error, placeholder, disabled, options, value, onChange }) {
   const t = useT();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? placeholder ?? t('common.choose');
   return (
-    <Field label={label} icon={icon} hint={hint} error={error} style={style}>
+    <Field label={label} icon={icon} hint={hint} error={error}>
       <Touchable
         label={`${label}: ${shown}`}
         disabled={disabled}

@@ -9,10 +9,10 @@ import { PlayButton } from './PlayButton.jsx';
 import { SeekBar } from './SeekBar.jsx';
 import { Text } from './Text.jsx';
 
-/** A voice note, from `uri` or from the uri that `load()` gives on the first tap. `onDark` suits a green bubble. */
-export function VoicePlayer({ uri, load, durationSec, onDark = false, style }) {
+/** A voice note, fetched on the first tap. `onDark` suits a green bubble. */
+export function VoicePlayer({ uri, durationSec, onDark = false, style }) {
   const t = useT();
-  const { player, phase, position, duration, error } = usePlayer(openAudio, { uri, load, durationSec });
+  const { player, phase, position, duration, error } = usePlayer(openAudio, { uri, durationSec });
   const ink = onDark ? 'white' : 'green';
   return (
     <Stack gap="xs" style={[styles.player, style]}>
