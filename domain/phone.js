@@ -14,3 +14,5 @@ export function phoneFault(phone) {
 }
 
 export const formatPhone = (phone) => `+91 ${phone.slice(0, 5)} ${phone.slice(5)}`;
+
+export const telLink = (phone) => `tel:${phone.replace(/[ -]/g, '')}`;

@@ -1,3 +1,4 @@
+import { telLink } from '@haatbaat/domain/phone.js';
 import { Linking } from 'react-native';
 import { Card, LinkRow, SavedView, Screen, Text } from '../../components/index.js';
 import { useShop } from '../../hooks/useShop.js';
@@ -17,7 +18,7 @@ function Contact({ contact }) {
         icon="call-outline"
         title={t('account.help.call')}
         hint={phone}
-        onPress={open(`tel:${phone.replaceAll(' ', '')}`)}
+        onPress={open(telLink(phone))}
       />
       {email ? (
         <LinkRow

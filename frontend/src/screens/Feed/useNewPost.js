@@ -1,6 +1,5 @@
 import { MAX_POST_PHOTOS, postSchema } from '@haatbaat/domain/feed/schema.js';
 import { AppError } from '@haatbaat/domain/errors.js';
-import { SECOND } from '@haatbaat/domain/time.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useGroups } from '../../hooks/useGroups.js';
@@ -9,21 +8,10 @@ import { usePhotoPicker } from '../../hooks/usePhotoPicker.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { pickVideo } from '../../services/device/pickers.js';
-import { thumbnailOfVideo } from '../../services/device/videoFrame';
 import { dropAttachments } from '../../services/feed/attachments.js';
+import { keepVideo } from '../../services/feed/keepVideo.js';
 import { publishPost } from '../../services/feed/posts.js';
-import { withDeadline } from '../../services/network/deadline.js';
-import { keepFile } from '../../services/session/uploads.js';
 import { choose } from '../../stores/feedback.js';
-
-const THUMBNAIL_DEADLINE = 10 * SECOND;
-
-async function keepVideo(session, picked) {
-  // A recording may not say how long it is, and one that gives no frame is sent without a thumbnail.
-  const video = { ...picked, durationSec: Number.isFinite(picked.durationSec) ? picked.durationSec : 0 };
-  const frame = await withDeadline(THUMBNAIL_DEADLINE, () => thumbnailOfVideo(video)).catch(() => null);
-  return { ...(await keepFile(session, video)), thumbnail: frame && (await keepFile(session, frame)) };
-}
 
 /** The form of a new post, or of a repost of the card `original`. `groupId` picks the audience to begin with. */
 export function useNewPost({ draft, groupId, original, onPosted }) {

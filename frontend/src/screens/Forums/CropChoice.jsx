@@ -1,5 +1,6 @@
-import { CROP_IDS, cropName, cropWords } from '@haatbaat/domain/crops/index.js';
+import { CROP_IDS, cropName } from '@haatbaat/domain/crops/index.js';
 import { useState } from 'react';
+import { cropOption } from '../../components/cropOption.jsx';
 import { Chip, CropPicture, Field, Row, SelectSheet } from '../../components/index.js';
 import { useMember } from '../../hooks/useMember.js';
 import { useT } from '../../i18n/language.js';
@@ -32,12 +33,7 @@ export function CropChoice({ value, onChange }) {
         onClose={() => setChoosing(false)}
         value={value}
         onChange={onChange}
-        options={[...new Set([...crops, ...CROP_IDS])].map((id) => ({
-          value: id,
-          label: cropName(t, id),
-          words: cropWords(id),
-          picture: <CropPicture crop={id} />,
-        }))}
+        options={[...new Set([...crops, ...CROP_IDS])].map((id) => cropOption(t, id))}
       />
     </Field>
   );

@@ -1,12 +1,12 @@
 import { SORTS } from '@haatbaat/domain/catalogue/arrange.js';
-import { CROP_IDS, cropName, cropWords } from '@haatbaat/domain/crops/index.js';
+import { CROP_IDS, cropName } from '@haatbaat/domain/crops/index.js';
 import { groupDigits } from '@haatbaat/domain/money.js';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { cropOption } from '../../components/cropOption.jsx';
 import {
   Chip,
   ChipRow,
-  CropPicture,
   IconDisc,
   Notice,
   Row,
@@ -36,12 +36,7 @@ function CropFilter({ cards, value, onChange }) {
     const crops = [...new Set([...own, ...CROP_IDS])].filter((id) => sold.has(id));
     return [
       { value: null, label: t('catalogue.allCrops'), picture: <IconDisc name="grid" size={40} /> },
-      ...crops.map((id) => ({
-        value: id,
-        label: cropName(t, id),
-        words: cropWords(id),
-        picture: <CropPicture crop={id} />,
-      })),
+      ...crops.map((id) => cropOption(t, id)),
     ];
   }, [t, cards, own]);
 

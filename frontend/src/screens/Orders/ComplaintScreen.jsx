@@ -1,4 +1,5 @@
 import { COMPLAINT_TOPICS, complaintSchema } from '@haatbaat/domain/orders/schemas.js';
+import { telLink } from '@haatbaat/domain/phone.js';
 import { useNavigation } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import {
@@ -34,7 +35,7 @@ function GrievanceOfficer() {
   const t = useT();
   const officer = useShop().data?.grievance;
   if (!officer) return null;
-  const call = () => Linking.openURL(`tel:${officer.phone.replace(/[ -]/g, '')}`).catch(toastError);
+  const call = () => Linking.openURL(telLink(officer.phone)).catch(toastError);
   return (
     <Card>
       <LinkRow

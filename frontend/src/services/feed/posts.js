@@ -1,6 +1,7 @@
 import { AppError } from '@haatbaat/domain/errors.js';
 import { excerptOf, firstReaders } from '@haatbaat/domain/feed/posts.js';
 import { postDocument } from '../session/postDocument.js';
+import { removeUpload } from '../session/uploads.js';
 import { dropAttachments, uploadAttachments } from './attachments.js';
 import { addToLists, dropFromLists } from './openLists.js';
 import { postPage, restOfPost } from './resources.js';
@@ -27,7 +28,7 @@ export async function deletePost(session, postId) {
   });
   if (!unsent) return;
   for (const url of Object.values(unsent.payload.urls ?? {})) {
-    await queue.add({ id: url, kind: 'removeUpload', payload: { url } });
+    await removeUpload(session, url);
   }
   await dropAttachments(session, unsent.payload);
 }

@@ -2,7 +2,7 @@
 import { isPassing, UNREACHABLE } from '@haatbaat/domain/errors.js';
 import { uploadsOf } from '@haatbaat/domain/forums/writing.js';
 import { MAX_VOICE_SECONDS } from '@haatbaat/domain/media/voice.js';
-import { dropFile, uploadFile } from '../session/uploads.js';
+import { dropFile, removeUpload, uploadFile } from '../session/uploads.js';
 import { leaveQueues } from './marks.js';
 import { dropFromList, ownQuestions, thread, threadKey } from './resources.js';
 
@@ -31,7 +31,7 @@ export async function discardWriting(session, { id, payload, error }) {
   await dropFiles(session, payload);
   // After a fault of the server's, the writing may have been stored all the same.
   for (const url of isPassing(error) ? [] : uploadsOf(payload)) {
-    await session.queue.add({ id: url, kind: 'removeUpload', payload: { url } });
+    await removeUpload(session, url);
   }
 }
 

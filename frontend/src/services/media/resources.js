@@ -1,11 +1,7 @@
 import { MINUTE } from '@haatbaat/domain/time.js';
+import { resourcesOf } from '../storage/resourcesOf.js';
 
-const resource = (action, input) => ({
-  key: ['media', action, ...Object.values(input)].join('/'),
-  route: `media.${action}`,
-  input,
-  freshFor: 30 * MINUTE,
-});
+const resource = resourcesOf('media', 30 * MINUTE);
 
 export const mediaList = (language, kind, spoken) => resource('list', { language, kind, spoken });
 export const mediaItem = (language, itemId) => resource('item', { language, itemId });

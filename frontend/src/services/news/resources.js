@@ -1,17 +1,8 @@
 import { MINUTE } from '@haatbaat/domain/time.js';
+import { resourcesOf } from '../storage/resourcesOf.js';
 
-const freshFor = 15 * MINUTE;
+const resource = resourcesOf('news', 15 * MINUTE);
 
-export const newsList = (language, stateId) => ({
-  key: `news/list/${language}/${stateId}`,
-  route: 'news.list',
-  input: { language, stateId },
-  freshFor,
-});
+export const newsList = (language, stateId) => resource('list', { language, stateId });
 
-export const newsArticle = (language, newsId) => ({
-  key: `news/article/${language}/${newsId}`,
-  route: 'news.article',
-  input: { language, newsId },
-  freshFor,
-});
+export const newsArticle = (language, newsId) => resource('article', { language, newsId });

@@ -1,11 +1,7 @@
 import { MINUTE } from '@haatbaat/domain/time.js';
+import { resourcesOf } from '../storage/resourcesOf.js';
 
-const resource = (action, input) => ({
-  key: ['prices', action, ...Object.values(input)].join('/'),
-  route: `prices.${action}`,
-  input,
-  freshFor: 5 * MINUTE,
-});
+const resource = resourcesOf('prices', 5 * MINUTE);
 
 export const districtDigest = (districtId) => resource('district', { districtId });
 

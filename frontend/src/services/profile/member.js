@@ -1,7 +1,7 @@
 // The member's own record: `{ account, profile, preferences }`.
 import { HOUR } from '@haatbaat/domain/time.js';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
-import { dropFile, uploadFile } from '../session/uploads.js';
+import { dropFile, removeUpload, uploadFile } from '../session/uploads.js';
 
 export const ownMember = { key: 'member', route: 'profile.mine', keep: true, freshFor: HOUR };
 
@@ -39,7 +39,7 @@ async function sendPhoto(session, { photo, uploadedUrl }, { signal, saveProgress
 
   if (photo) await dropFile(session, photo);
   if (replacedUrl && replacedUrl !== photoUrl) {
-    await session.queue.add({ id: replacedUrl, kind: 'removeUpload', payload: { url: replacedUrl } });
+    await removeUpload(session, replacedUrl);
   }
 }
 

@@ -35,3 +35,6 @@ export async function uploadFile(session, file, kind, { onProgress, signal } = {
     }),
   );
 }
+
+export const removeUpload = (session, url) =>
+  session.queue.add({ id: url, kind: 'removeUpload', payload: { url } });
