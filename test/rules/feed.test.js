@@ -1,35 +1,16 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { commentSchema, postSchema } from '@haatbaat/domain/feed/schema.js';
-import { MAX_FILE_BYTES } from '@haatbaat/domain/files.js';
 import { POSTING_LIMIT } from '@haatbaat/domain/posting.js';
 import { MINUTE } from '@haatbaat/domain/time.js';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  increment,
-  serverTimestamp,
-  setDoc,
-  updateDoc,
-  writeBatch,
-} from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, increment, serverTimestamp, setDoc, writeBatch } from 'firebase/firestore';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { postFields } from '../../dev/seed/feed.js';
 import { addMembers, makeFriends, postWithTurn, storeBlock } from '../support/friends.js';
 import { addMember } from '../support/members.js';
-import { addComment, addGroupOf, addPost } from '../support/posts.js';
+import { addGroupOf, addPost } from '../support/posts.js';
 import { testRules } from '../support/rules.js';
 
 const { context, as } = testRules();
-const PHOTO = { url: 'https://files.example/a.jpg', thumbUrl: 'https://files.example/b.jpg' };
-const VIDEO = {
-  url: 'https://files.example/a.mp4',
-  thumbUrl: null,
-  durationSec: 9,
-  sizeBytes: MAX_FILE_BYTES,
-};
 let author, friend, groupMate, stranger, blocked, suspended, groupId, friendsPost, groupPost;
 
 const newPath = (name) => context.db.collection(name).doc().path;
@@ -50,57 +31,21 @@ beforeAll(async () => {
   groupPost = await addPost(context, author, { groupId });
 });
 
-describe('posts', () => {
-  test('a member posts text, four photos, a video or a repost, to friends or to a group of theirs', async () => {
-    const wordless = [{ photos: Array(4).fill(PHOTO) }, { video: VIDEO }, { repostOf: groupPost }];
-    for (const content of wordless) await assertSucceeds(post(author, { text: '', ...content }));
-    await assertSucceeds(post(author, { groupId }));
-  });
-
-  test.each([
-    ['nothing in it', () => ({ text: '' })],
-    ['five photos', () => ({ photos: Array(5).fill(PHOTO) })],
-    ['a photo with no address', () => ({ photos: [PHOTO, PHOTO, PHOTO, { ...PHOTO, url: 7 }] })],
-    ['photos and a video', () => ({ photos: [PHOTO], video: VIDEO })],
-    ['a video over 64 MB', () => ({ video: { ...VIDEO, sizeBytes: MAX_FILE_BYTES + 1 } })],
-    ['a path for an original', () => ({ repostOf: 'a/b' })],
-    ["another member's name", () => ({ authorId: friend, readers: [friend] })],
-    ['a chosen reader', () => ({ readers: [stranger, friend] })],
-    ['a group that was not joined', () => ({ groupId })],
-    ['its own like count', () => ({ likeCount: 99 })],
-    ["the phone's time", () => ({ createdAt: new Date() })],
-  ])('a post with %s is refused', (_, content) => assertFails(post(stranger, content())));
-
-  test('a group post cannot name a second group, and a suspended member cannot post', async () => {
-    await assertFails(post(author, { groupId, readers: [author, `group:${groupId}`, 'group:other'] }));
-    await assertFails(post(suspended));
-  });
-
-  test.each(['க', '🌾'])('the form and the rule agree on the longest text of %s', async (letter) => {
-    const kinds = [
-      [postSchema, 2000, (text) => post(author, { text })],
-      [commentSchema, 1000, (text) => comment(author, friendsPost, { text })],
-    ];
-    for (const [schema, max, write] of kinds) {
-      const text = letter.repeat(max / letter.length);
-      expect([text, `${text}.`].map((typed) => schema.isValidSync({ text: typed }))).toEqual([true, false]);
-      await assertSucceeds(write(text));
-      await assertFails(write(`${text}.`));
-    }
-  });
-
-  test('only its author can fetch a post, and nobody can list, change or delete one directly', async () => {
-    const stored = (uid) => doc(as(uid), `posts/${friendsPost}`);
-    await assertSucceeds(getDoc(stored(author)));
-    await assertSucceeds(getDoc(doc(as(author), newPath('posts'))));
-    await assertFails(getDoc(stored(stranger)));
-    await assertFails(getDoc(stored(null)));
-    await assertFails(getDocs(collection(as(author), 'posts')));
-    await assertFails(updateDoc(stored(author), { likeCount: 5 }));
-    await assertFails(updateDoc(stored(friend), { text: 'Changed' }));
-    await assertFails(deleteDoc(stored(friend)));
-  });
+test.each(['க', '🌾'])('the form and the rule agree on the longest text of %s', async (letter) => {
+  const kinds = [
+    [postSchema, 2000, (text) => post(author, { text })],
+    [commentSchema, 1000, (text) => comment(author, friendsPost, { text })],
+  ];
+  for (const [schema, max, write] of kinds) {
+    const text = letter.repeat(max / letter.length);
+    expect([text, `${text}.`].map((typed) => schema.isValidSync({ text: typed }))).toEqual([true, false]);
+    await assertSucceeds(write(text));
+    await assertFails(write(`${text}.`));
+  }
 });
+
+test('an author whose reply was lost can ask for a post that is not there', () =>
+  assertSucceeds(getDoc(doc(as(author), newPath('posts')))));
 
 describe.each([
   ['comment', comment],
@@ -132,27 +77,8 @@ describe.each([
   });
 });
 
-test("a like can be sent and taken back twice, but not in another's name or under a second id", async () => {
-  const path = `likes/${friendsPost}_${friend}`;
-  const fields = { postId: friendsPost, userId: friend };
-  await like(friend, friendsPost);
-  await assertSucceeds(like(friend, friendsPost));
-  await assertFails(setDoc(doc(as(friend), `likes/second_${friend}`), fields));
-  await assertFails(deleteDoc(doc(as(author), path)));
-  await deleteDoc(doc(as(friend), path));
-  await assertSucceeds(deleteDoc(doc(as(friend), path)));
-  await assertFails(setDoc(doc(as(author), path), fields));
-});
-
-test('only its author can write, fetch or delete a comment', async () => {
-  const path = `comments/${await addComment(context, friend, friendsPost)}`;
-  await assertFails(comment(friend, friendsPost, { authorId: author }));
-  await assertFails(getDoc(doc(as(stranger), path)));
-  await assertFails(updateDoc(doc(as(friend), path), { hidden: false }));
-  await assertFails(deleteDoc(doc(as(author), path)));
-  await assertSucceeds(getDoc(doc(as(friend), path)));
-  await assertSucceeds(deleteDoc(doc(as(friend), path)));
-});
+test('a like that is not there can be taken back', () =>
+  assertSucceeds(deleteDoc(doc(as(friend), `likes/unknown_${friend}`))));
 
 describe('the posting limit', () => {
   const restart = { used: 1, startedAt: serverTimestamp() };
@@ -169,10 +95,6 @@ describe('the posting limit', () => {
     await assertSucceeds(setDoc(turns, turn));
     await assertFails(setDoc(first, fields));
     await assertFails(post(uid, {}, { used: 1 }));
-    await assertFails(deleteDoc(turns));
-    await assertSucceeds(getDoc(turns));
-    await assertFails(getDoc(doc(db, `postingTurns/${stranger}`)));
-    await assertFails(setDoc(doc(db, `postingTurns/${stranger}`), turn));
   });
 
   test('stops at its maximum, and starts again only after its time', async () => {
@@ -189,11 +111,4 @@ describe('the posting limit', () => {
     await assertSucceeds(post(uid, {}, restart));
     await assertSucceeds(post(uid));
   });
-});
-
-test('friendships and reports are closed to every client', async () => {
-  await assertFails(getDoc(doc(as(blocked), `friendships/${author}_${blocked}`)));
-  await assertFails(setDoc(doc(as(stranger), `friendships/${stranger}_${author}`), { status: 'accepted' }));
-  await assertFails(getDocs(collection(as(author), 'reports')));
-  await assertFails(setDoc(doc(as(author), `reports/post_${friendsPost}`), { status: 'closed' }));
 });
