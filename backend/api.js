@@ -2,10 +2,11 @@
 // in a browser, one preflight. Replies are compressed, which a callable Function's are not.
 import { randomBytes } from 'node:crypto';
 import { AppError } from '@haatbaat/domain/errors.js';
-import { SPEED_SAMPLE_BYTES } from '@haatbaat/domain/network.js';
+import { MAX_CALLS_TOGETHER, SPEED_SAMPLE_BYTES } from '@haatbaat/domain/network.js';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
+import { array, object } from 'yup';
 import { identify } from './middleware/identity.js';
 import { runRoute } from './runRoute.js';
 import { tagOf } from './services/store/tagOf.js';
@@ -20,29 +21,49 @@ const STATUS_OF = {
   'server/busy': 503,
 };
 
+const severalCalls = array(object().required()).max(MAX_CALLS_TOGETHER).strict();
+
+/** `have` is the tag of the copy on the phone: an unchanged result is not sent again. */
+async function answer(context, uid, { route, input, have }) {
+  const result = (await runRoute(context, uid, route, input)) ?? null;
+  const tag = tagOf(result);
+  return { tag, ...(tag !== have && { result }) };
+}
+
+function refusal({ log }, { route }, error) {
+  const expected = error instanceof AppError;
+  if (!expected) log.error(`Route ${route} failed`, error);
+  const { code, values } = expected ? error : new AppError('server/failed');
+  return { error: { code, values } };
+}
+
+/** Each call is admitted, limited and answered as if it had come alone. */
+async function answerEach(context, uid, { calls }) {
+  if (!uid) throw new AppError('access/signed-out');
+  if (!severalCalls.isValidSync(calls)) throw new AppError('input/invalid');
+  const replyTo = (call) => answer(context, uid, call).catch((error) => refusal(context, call, error));
+  return { replies: await Promise.all(calls.map(replyTo)) };
+}
+
 export function createApi(context) {
   const api = express().disable('x-powered-by').disable('etag');
   api.use(cors({ maxAge: 86400 }), compression({ threshold: 300 }));
 
   // The app times these two to learn whether the link is back, and how fast it is.
-  api.get('/ping', (_, response) => response.status(204).end());
+  api.get('/ping', (_, response) => response.set('Cache-Control', 'no-store').status(204).end());
   api.get('/speed', (_, response) =>
     response.set('Cache-Control', 'no-store, no-transform').send(randomBytes(SPEED_SAMPLE_BYTES)),
   );
 
   api.post('/', async (request, response) => {
-    const { route, input, have } = request.body ?? {};
+    const body = request.body ?? {};
     try {
       const uid = await identify(context, request.get('Authorization'));
-      const result = (await runRoute(context, uid, route, input)) ?? null;
-      const tag = tagOf(result);
-      // `have` is the tag of the copy on the phone: an unchanged result is not sent again.
-      response.json({ now: context.now(), tag, ...(tag !== have && { result }) });
+      const reply = await (body.calls ? answerEach : answer)(context, uid, body);
+      response.json({ now: context.now(), ...reply });
     } catch (error) {
-      const expected = error instanceof AppError;
-      if (!expected) context.log.error(`Route ${route} failed`, error);
-      const { code, values } = expected ? error : new AppError('server/failed');
-      response.status(STATUS_OF[code] ?? 400).json({ now: context.now(), error: { code, values } });
+      const reply = refusal(context, body, error);
+      response.status(STATUS_OF[reply.error.code] ?? 400).json({ now: context.now(), ...reply });
     }
   });
   return api;

@@ -2,6 +2,7 @@
 import { AppError, UNREACHABLE } from '@haatbaat/domain/errors.js';
 import { SECOND } from '@haatbaat/domain/time.js';
 import { createConnection } from './connection.js';
+import { gatherCalls } from './gather.js';
 import { createSpeedGauge } from './speed.js';
 
 // GPRS brings about 100 KB in this time.
@@ -48,10 +49,18 @@ export function createServer({ functionsUrl, clockOffset = 0, onClockOffset = ()
     speed: createSpeedGauge({ connection, download }),
     /** The server's time, whatever the phone's clock says. */
     now,
-    /** Gives `{ result, tag }`. `result` is left out when `have` is still its tag. */
-    request: (route, input, { getToken, have, timeoutMs = USUAL_TIMEOUT } = {}) =>
+    /** Gives `{ result }`. */
+    request: (route, input, { getToken, timeoutMs = USUAL_TIMEOUT } = {}) =>
       connection.attempt(timeoutMs, async (signal) =>
-        post({ route, input, have }, await getToken?.(), signal),
+        post({ route, input }, await getToken?.(), signal),
+      ),
+    /** One account's `read({ route, input, have })`. It gives `{ result, tag }`, with no `result` if `have` is still its tag. */
+    readerFor: (getToken) =>
+      gatherCalls((takeCalls) =>
+        connection.attempt(USUAL_TIMEOUT, async (signal) => {
+          const token = await getToken();
+          return (await post({ calls: await takeCalls() }, token, signal)).replies;
+        }),
       ),
   };
 }

@@ -14,6 +14,8 @@ const MAX_CACHE_BYTES = 20 * 1024 * 1024;
  */
 export async function openSession({ uid, firebase, server, database, senders, onSignedOut, ...parts }) {
   const { connection, speed, now } = server;
+  const getToken = () => tokenOf(firebase.auth);
+  const read = server.readerFor(getToken);
   const closers = [];
   let closed = false;
 
@@ -41,14 +43,14 @@ export async function openSession({ uid, firebase, server, database, senders, on
     now,
     cache: createCache(storage),
 
-    getToken: () => tokenOf(firebase.auth),
+    getToken,
 
     newId: () => doc(collection(firebase.db, 'ids')).id,
 
-    request: (route, input, options) =>
-      server.request(route, input, { ...options, getToken: session.getToken }).catch(noteSignOut),
+    read: (call) => read(call).catch(noteSignOut),
 
-    call: async (route, input, options) => (await session.request(route, input, options)).result,
+    call: async (route, input, options) =>
+      (await server.request(route, input, { ...options, getToken }).catch(noteSignOut)).result,
 
     /** Runs `work(db)` on the plain-HTTP Firestore client, under a deadline and with our error codes. */
     firestore: (work, { timeoutMs = USUAL_TIMEOUT } = {}) =>

@@ -7,11 +7,11 @@ export function createRefresher(session) {
   const fetchedAt = new Map();
 
   async function fetchInto(resource) {
-    const { key, route, input, load, keep, timeoutMs } = resource;
+    const { key, route, input, load, keep } = resource;
     const saved = await session.cache.read(key);
     const { result = saved.value, tag } = load
       ? { result: (await load(session, saved?.value)) ?? null }
-      : await session.request(route, input, { have: saved?.tag ?? undefined, timeoutMs });
+      : await session.read({ route, input, have: saved?.tag ?? undefined });
     // The member changed it meanwhile, so this answer may be older than what they see.
     if (session.cache.peek(key) !== saved) return fetchInto(resource);
     await session.cache.write(key, result, { tag, keep });
