@@ -6,7 +6,7 @@ import { payments } from '../gateway/payments.js';
 import { devSettings as settings } from './settings.js';
 import { mediaStore, notifier, sms } from './standIns.js';
 
-export { meter } from './meter.js';
+export { meter, meterMarked } from './meter.js';
 
 export const { api, lite, paymentCallback, on } = createFunctions({
   settings,
