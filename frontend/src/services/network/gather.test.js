@@ -10,7 +10,11 @@ function serverAfter(signIn) {
     requests.push([...calls]);
     return calls.map((call) => (call === 'gone' ? { error: { code: 'item/gone' } } : { result: call }));
   });
-  const outcomeOf = (call) => read(call).then(({ result }) => result, ({ code, message }) => code ?? message);
+  const outcomeOf = (call) =>
+    read(call).then(
+      ({ result }) => result,
+      ({ code, message }) => code ?? message,
+    );
   return { requests, outcomeOf };
 }
 

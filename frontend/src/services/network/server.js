@@ -51,9 +51,7 @@ export function createServer({ functionsUrl, clockOffset = 0, onClockOffset = ()
     now,
     /** Gives `{ result }`. */
     request: (route, input, { getToken, timeoutMs = USUAL_TIMEOUT } = {}) =>
-      connection.attempt(timeoutMs, async (signal) =>
-        post({ route, input }, await getToken?.(), signal),
-      ),
+      connection.attempt(timeoutMs, async (signal) => post({ route, input }, await getToken?.(), signal)),
     /** One account's `read({ route, input, have })`. It gives `{ result, tag }`, with no `result` if `have` is still its tag. */
     readerFor: (getToken) =>
       gatherCalls((takeCalls) =>
