@@ -5,6 +5,7 @@ import { dropAttachment } from './attachments.js';
 import { changeConversation, conversationOf, joinedAtOf, markHandled } from './conversations.js';
 import { pathIn } from './describeQuery.js';
 import { CURSOR_ID, findRow, MAX_UNREAD_COUNTED, PAGE_SIZE, reviseHistory } from './history.js';
+import { toRow } from './opening.js';
 import { countOf, readMany } from './remote.js';
 
 /** A server time is taken just before its write is stored, so two writers' documents can land out of order. */
@@ -55,7 +56,7 @@ async function rowsFor(chat, messages) {
       const held = await findRow(chat, message.conversationId, message.id);
       if (message.deletedAt) return held?.status !== 'deleted' && tombstoneOf(message);
       if (held?.provisional) return { ...held, sentAt: message.sentAt, provisional: false };
-      return !held && { ...message, status: 'sealed' };
+      return !held && toRow(chat, message);
     }),
   );
   return rows.filter(Boolean);

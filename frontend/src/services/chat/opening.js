@@ -1,9 +1,10 @@
 // Opening stored messages. The result is kept in SQLite, so each is checked only once.
+import { isDirect } from '@haatbaat/domain/chat/ids.js';
 import { openMessage } from '@haatbaat/domain/chat/open.js';
 import { chunk } from '@haatbaat/domain/chunk.js';
 import { findRow, isUnopened, reviseHistory } from './history.js';
 import { isWaitingForKey, waitForKey } from './keyWaits.js';
-import { findPublicKey, loadPeople } from './people.js';
+import { findPublicKey, knownPublicKey, loadPeople } from './people.js';
 
 // About a screenful, which is drawn before the next is begun.
 const OPENED_AT_ONCE = 7;
@@ -32,7 +33,7 @@ async function openInOrder(chat, conversationId, rows) {
   );
   for (const some of chunk(rows, OPENED_AT_ONCE)) {
     const changed = [];
-    for (const row of await stillUnopened(chat, some)) {
+    for (const row of some) {
       const opened = await open(chat, row);
       if (opened.status !== row.status) changed.push(opened);
     }
@@ -43,14 +44,25 @@ async function openInOrder(chat, conversationId, rows) {
   }
 }
 
-/** Opens those of `rows` that still need it, in the order given. */
+/** A fetched message as a row. A direct one from a known key costs next to nothing, so it is opened at once. */
+export function toRow(chat, message) {
+  const isCheap =
+    isDirect(message.conversationId) && knownPublicKey(chat, message.senderId, message.senderKid);
+  return isCheap ? open(chat, message) : { ...message, status: 'sealed' };
+}
+
+/** Opens those of `rows` that still need it and are not in line already, in the order given. */
 export function openRows(chat, conversationId, rows) {
-  const due = rows.filter(
-    (row) => row.status === 'sealed' || (isUnopened(row) && !isWaitingForKey(chat, row)),
+  const line = chat.openings.get(conversationId) ?? { ids: new Set(), last: Promise.resolve() };
+  const due = rows.filter((row) =>
+    row.status === 'sealed' ? !line.ids.has(row.id) : isUnopened(row) && !isWaitingForKey(chat, row),
   );
   if (due.length === 0) return Promise.resolve();
-  const work = () => openInOrder(chat, conversationId, due);
-  const turn = Promise.resolve(chat.openings.get(conversationId)).then(work, work);
-  chat.openings.set(conversationId, turn);
-  return turn;
+
+  due.forEach(({ id }) => line.ids.add(id));
+  const work = () =>
+    openInOrder(chat, conversationId, due).finally(() => due.forEach(({ id }) => line.ids.delete(id)));
+  line.last = line.last.then(work, work);
+  chat.openings.set(conversationId, line);
+  return line.last;
 }

@@ -68,9 +68,11 @@ export async function loadPeople(chat, uids, freshFor = Infinity) {
   await Promise.all(wanted.map((uid) => chat.lookups.get(uid)));
 }
 
+export const knownPublicKey = (chat, uid, kid) =>
+  personOf(chat, uid)?.keys.find(({ publicKey }) => kidOf(publicKey) === kid)?.publicKey ?? null;
+
 export async function findPublicKey(chat, uid, kid) {
-  const find = () => personOf(chat, uid)?.keys.find(({ publicKey }) => kidOf(publicKey) === kid)?.publicKey;
   await recallPeople(chat, [uid]);
-  if (!find()) await refreshPeople(chat, [uid]);
-  return find() ?? null;
+  if (!knownPublicKey(chat, uid, kid)) await refreshPeople(chat, [uid]);
+  return knownPublicKey(chat, uid, kid);
 }
