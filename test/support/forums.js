@@ -73,3 +73,11 @@ export async function answerFromQueue(expert, title, text) {
   await questionCard(expert.page, title).click();
   await sendAndGoOn(expert, text);
 }
+
+/** Stores `count` copies of a document, each with the fields that `vary(index)` gives. */
+export async function storeCopies({ db }, path, count, vary) {
+  const [original, batch] = [(await db.doc(path).get()).data(), db.batch()];
+  for (let index = 0; index < count; index += 1)
+    batch.set(db.doc(`${path}-${index}`), { ...original, ...vary(index) });
+  await batch.commit();
+}
