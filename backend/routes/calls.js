@@ -6,13 +6,9 @@ import { iceServersFor } from '../services/calls/iceServers.js';
 import { answerCall, declineCall, endCall, renewCall } from '../services/calls/progress.js';
 import { startCall } from '../services/calls/start.js';
 import { isOpen } from '@haatbaat/domain/calls/rules.js';
+import { route } from './route.js';
 
 const oneCall = object({ callId: documentId() });
-
-const step =
-  (service) =>
-  (context, { uid }, input) =>
-    service(context, uid, input);
 
 /** The relay is lent only to somebody who is in a call. */
 const joining =
@@ -34,12 +30,8 @@ export default {
     run: joining(startCall),
   },
   answer: { access: 'member', input: oneCall, run: joining(answerCall) },
-  renew: { access: 'member', input: oneCall, run: step(renewCall) },
-  decline: { access: 'signedIn', input: oneCall, run: step(declineCall) },
-  end: {
-    access: 'signedIn',
-    input: oneCall.shape({ talkedSec: number().integer().min(0) }),
-    run: step(endCall),
-  },
-  history: { access: 'signedIn', input: object({ peerId: documentId() }), run: step(readCallHistory) },
+  renew: route('member', oneCall, renewCall),
+  decline: route('signedIn', oneCall, declineCall),
+  end: route('signedIn', oneCall.shape({ talkedSec: number().integer().min(0) }), endCall),
+  history: route('signedIn', object({ peerId: documentId() }), readCallHistory),
 };

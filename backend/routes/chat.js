@@ -9,18 +9,12 @@ import { joinByInvite, readInvite, setInvite } from '../services/chat/invites.js
 import { addMembers, listMembers } from '../services/chat/members.js';
 import { askForKey, readSendState } from '../services/chat/needs.js';
 import { readPeople } from '../services/chat/people.js';
+import { route } from './route.js';
 
 const group = object({ conversationId: groupId() });
 const invite = object({ code: documentId() });
 const role = () => choice(['admin', 'member']);
 const lastListed = object({ id: memberId(), role: role(), joinedAt: number().required().min(0).max(1e14) });
-
-const route = (access, input, service, limit) => ({
-  access,
-  input,
-  limit,
-  run: (context, { uid }, values) => service(context, uid, values),
-});
 
 export default {
   people: {

@@ -5,21 +5,16 @@ import { object } from 'yup';
 import { readFeed, readGroupPosts, readMemberPosts } from '../services/feed/pages.js';
 import { readPost, readRestOfPost } from '../services/feed/post.js';
 import { deletePost } from '../services/feed/removal.js';
+import { route } from './route.js';
 
-const onePost = { postId: documentId() };
-const paging = { language: replyLanguage(), after: pageCursor() };
-
-const route = (access, fields, service) => ({
-  access,
-  input: object(fields),
-  run: (context, { uid }, input) => service(context, uid, input),
-});
+const onePost = object({ postId: documentId() });
+const paging = object({ language: replyLanguage(), after: pageCursor() });
 
 export default {
   page: route('signedIn', paging, readFeed),
-  ofGroup: route('signedIn', { ...paging, groupId: documentId() }, readGroupPosts),
-  ofMember: route('signedIn', { ...paging, authorId: documentId() }, readMemberPosts),
-  post: route('signedIn', { ...paging, ...onePost }, readPost),
+  ofGroup: route('signedIn', paging.shape({ groupId: documentId() }), readGroupPosts),
+  ofMember: route('signedIn', paging.shape({ authorId: documentId() }), readMemberPosts),
+  post: route('signedIn', paging.concat(onePost), readPost),
   rest: route('signedIn', onePost, readRestOfPost),
   delete: route('member', onePost, deletePost),
 };

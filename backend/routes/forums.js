@@ -16,19 +16,13 @@ import { closeFollowUp, listQueue, skipQuestion } from '../services/forums/queue
 import { findSimilar, searchQuestions } from '../services/forums/search.js';
 import { readThread } from '../services/forums/thread.js';
 import { castVote } from '../services/forums/votes.js';
+import { route } from './route.js';
 
 const TAP_LIMIT = { max: 600, per: HOUR };
 
 const language = choice(LANGUAGE_CODES);
 const questionId = documentId();
 const words = text({ max: TITLE_LENGTH.max });
-
-const route = (access, input, service, limit) => ({
-  access,
-  input,
-  limit,
-  run: (context, { uid }, values) => service(context, uid, values),
-});
 
 export default {
   groups: route('signedIn', object({ language }), listGroups),

@@ -17,15 +17,10 @@ import {
 import { payInCashInstead, startPayment } from '../services/orders/payments.js';
 import { placeOrder } from '../services/orders/place.js';
 import { readShopFor } from '../services/orders/shop.js';
+import { route } from './route.js';
 
 const inLanguage = object({ language: replyLanguage() });
 const oneOrder = inLanguage.shape({ orderId: documentId() });
-
-const reading = (input, read) => ({
-  access: 'signedIn',
-  input,
-  run: (context, { uid }, request) => read(context, uid, request),
-});
 
 /** Answers with the order as it then stands, which saves the phone a round trip. */
 const changing = (input, change) => ({
@@ -42,10 +37,10 @@ export default {
     input: object({ districtId: knownDistrict() }),
     run: (context, _, { districtId }) => readShopFor(context, districtId),
   },
-  cart: reading(inLanguage, readCart),
-  list: reading(inLanguage.shape({ after: pageCursor() }), listOwnOrders),
-  get: reading(oneOrder, readOwnOrder),
-  reprice: reading(oneOrder, repriceOrder),
+  cart: route('signedIn', inLanguage, readCart),
+  list: route('signedIn', inLanguage.shape({ after: pageCursor() }), listOwnOrders),
+  get: route('signedIn', oneOrder, readOwnOrder),
+  reprice: route('signedIn', oneOrder, repriceOrder),
   place: changing(placeOrderSchema, placeOrder),
   cancel: changing(oneOrder, cancelOwnOrder),
   payInCash: changing(oneOrder, payInCashInstead),
