@@ -18,3 +18,8 @@ const PASSING = new Set([UNREACHABLE, 'server/failed', 'server/busy']);
 
 /** Whether the very same request could succeed a little later. */
 export const isPassing = (error) => PASSING.has(error?.code);
+
+export const isPermissionRefusal = ({ code }) => String(code).startsWith('permission/');
+
+/** For `.catch()`: gives a library's failure one of our codes. */
+export const rejectAs = (code) => (cause) => Promise.reject(new AppError(code, {}, { cause }));

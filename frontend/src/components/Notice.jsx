@@ -1,4 +1,4 @@
-import { UNREACHABLE } from '@haatbaat/domain/errors.js';
+import { isPermissionRefusal, UNREACHABLE } from '@haatbaat/domain/errors.js';
 import { StyleSheet } from 'react-native';
 import { radius, space, tones } from '../constants/theme.js';
 import { useT } from '../i18n/language.js';
@@ -40,7 +40,7 @@ export function Notice({ tone = 'info', icon = TONE_ICONS[tone], text, action, s
 export function ErrorNotice({ error, action, style }) {
   const t = useT();
   if (!error) return null;
-  const settings = String(error.code).startsWith('permission/') && {
+  const settings = isPermissionRefusal(error) && {
     label: t('common.openSettings'),
     icon: 'settings-outline',
     onPress: openPermissionSettings,

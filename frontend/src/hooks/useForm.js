@@ -64,5 +64,7 @@ export function useForm({ schema, initialValues, onSubmit, draft, submitWhenVali
     submit: () => submission.run(),
     busy: submission.busy,
     error: submission.error,
+    /** `error`, or else a pointer to faulty fields that may be out of sight. */
+    problem: submission.error ?? (hasFaults && { code: 'form/faults' }),
   };
 }

@@ -1,4 +1,4 @@
-import { AppError, UNREACHABLE } from '@haatbaat/domain/errors.js';
+import { rejectAs, UNREACHABLE } from '@haatbaat/domain/errors.js';
 import { findLanguage } from '@haatbaat/domain/languages.js';
 import { englishTranslator, loadTranslator } from '@haatbaat/domain/translator.js';
 import { create } from 'zustand';
@@ -20,6 +20,6 @@ export async function showLanguage(code, loadMore) {
 }
 
 export async function chooseLanguage(language) {
-  await showLanguage(language).catch((cause) => Promise.reject(new AppError(UNREACHABLE, {}, { cause })));
+  await showLanguage(language).catch(rejectAs(UNREACHABLE));
   useDevice.setState({ language });
 }

@@ -37,7 +37,7 @@ export function FormDialog({ form, submit, onClose, children, ...dialog }) {
     ),
   };
   const usual = {
-    notice: <ErrorNotice error={form.error ?? (form.hasFaults && { code: 'form/faults' })} />,
+    notice: <ErrorNotice error={form.problem} />,
     buttons: (
       <>
         <Action label={t('common.notNow')} onPress={close} />

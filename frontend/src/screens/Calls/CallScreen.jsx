@@ -1,3 +1,4 @@
+import { isPermissionRefusal } from '@haatbaat/domain/errors.js';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -41,11 +42,7 @@ function Notices({ state: { phase, error, video, slow, peerMuted }, onMinimise }
         <Notice tone="warn" icon="videocam-off" text={t('errors.call/voice-only')} />
       )}
       {error && (
-        <Notice
-          tone="warn"
-          text={t.error(error)}
-          action={String(error.code).startsWith('permission/') && toSettings}
-        />
+        <Notice tone="warn" text={t.error(error)} action={isPermissionRefusal(error) && toSettings} />
       )}
     </>
   );

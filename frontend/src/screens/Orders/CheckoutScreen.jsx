@@ -20,7 +20,7 @@ function Refusal({ form, lines }) {
   const navigation = useNavigation();
   const [shortage] = form.error?.values?.shortages ?? [];
   const line = lines.find(({ productId }) => productId === shortage?.productId);
-  if (!line) return <ErrorNotice error={form.error ?? (form.hasFaults && { code: 'form/faults' })} />;
+  if (!line) return <ErrorNotice error={form.problem} />;
   const action = {
     label: t('orders.checkout.editCart'),
     icon: 'cart-outline',

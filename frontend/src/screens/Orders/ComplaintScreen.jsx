@@ -83,7 +83,7 @@ function Form({ orderId, draft }) {
   }));
   const footer = (
     <>
-      <ErrorNotice error={form.error ?? (form.hasFaults && { code: 'form/faults' })} />
+      <ErrorNotice error={form.problem} />
       <OnlineButton
         icon="send"
         label={t('orders.complaint.send')}

@@ -27,7 +27,7 @@ function Form({ draft, submitLabel, onSaved }) {
 
   const footer = (
     <>
-      <ErrorNotice error={form.error ?? (form.hasFaults && { code: 'form/faults' })} />
+      <ErrorNotice error={form.problem} />
       <Button icon="checkmark" label={submitLabel} busy={form.busy} onPress={form.submit} />
     </>
   );

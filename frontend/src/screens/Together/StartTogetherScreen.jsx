@@ -36,7 +36,7 @@ function Form({ address, draft }) {
   const { hours } = form.values;
   const footer = (
     <>
-      <ErrorNotice error={form.error ?? (form.hasFaults && { code: 'form/faults' })} />
+      <ErrorNotice error={form.problem} />
       <OnlineButton
         icon="people-outline"
         label={t('together.begin')}

@@ -1,4 +1,4 @@
-import { AppError } from '@haatbaat/domain/errors.js';
+import { AppError, rejectAs } from '@haatbaat/domain/errors.js';
 
 const PICTURE = { width: 480, height: 360, frameRate: 15 };
 const REFUSALS = ['NotAllowedError', 'SecurityError'];
@@ -39,9 +39,7 @@ export function createCapture({ mediaDevices, releaseStream }) {
 
     /** The other camera is let go first, because a cheap phone cannot hold two. */
     camera: (facingMode) =>
-      take('video', { ...PICTURE, facingMode }).catch((cause) =>
-        Promise.reject(new AppError('permission/call-camera', {}, { cause })),
-      ),
+      take('video', { ...PICTURE, facingMode }).catch(rejectAs('permission/call-camera')),
 
     releaseCamera: () => release('video'),
 

@@ -1,7 +1,6 @@
 import { isPassing } from '@haatbaat/domain/errors.js';
 import { SECOND } from '@haatbaat/domain/time.js';
-
-export const pause = (time) => new Promise((resolve) => setTimeout(resolve, time));
+import { sleep } from '../network/sleep.js';
 
 /**
  * Repeats a request over a bad link while it still matters. The queue is no place for it: it is
@@ -10,6 +9,6 @@ export const pause = (time) => new Promise((resolve) => setTimeout(resolve, time
 export async function insist({ connection }, request, stillMatters) {
   while (stillMatters()) {
     if (!(await request().then(() => false, isPassing))) return;
-    await Promise.all([pause(SECOND), connection.whenOnline()]);
+    await Promise.all([sleep(SECOND), connection.whenOnline()]);
   }
 }

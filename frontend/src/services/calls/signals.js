@@ -4,8 +4,9 @@ import { AppError } from '@haatbaat/domain/errors.js';
 import { DAY, SECOND } from '@haatbaat/domain/time.js';
 import { loadPeople, personOf, refreshPeople } from '../chat/people.js';
 import { letPass, listen, readOne } from '../chat/remote.js';
+import { sleep } from '../network/sleep.js';
 import { createDocument } from '../session/createDocument.js';
-import { insist, pause } from './insist.js';
+import { insist } from './insist.js';
 
 /** Lets an offer and its first candidates share one write. */
 const GATHER_FOR = 150;
@@ -34,7 +35,7 @@ export function openSignals(chat, call, { onMessage, onError }) {
   let closed = false;
 
   async function flush() {
-    await pause(GATHER_FOR);
+    await sleep(GATHER_FOR);
     const place = placeOf(uid, counts.sent++);
     const cipherText = await sealSignal(device, place, await peerKey, outbox.splice(0));
     if (!cipherText) throw new AppError('call/not-private');

@@ -5,6 +5,7 @@ import { grantId, parseGroupKeyId } from '@haatbaat/domain/chat/ids.js';
 import { DEVICES_PER_NEED } from '@haatbaat/domain/chat/limits.js';
 import { MINUTE, SECOND } from '@haatbaat/domain/time.js';
 import { doc, setDoc } from 'firebase/firestore/lite';
+import { sleep } from '../network/sleep.js';
 import { conversationOf, isBehind, markHandled } from './conversations.js';
 import { pathIn } from './describeQuery.js';
 import { acceptRefusal, readMany } from './remote.js';
@@ -49,7 +50,7 @@ export async function answerNeeds(chat, conversationId) {
   const isMaker = parseGroupKeyId(keyIds[0]).makerKid === chat.device.kid;
   if (!isMaker) {
     const spread = Math.min(2 * SECOND + memberCount * 20, MINUTE);
-    await new Promise((resolve) => setTimeout(resolve, SECOND + Math.random() * spread));
+    await sleep(SECOND + Math.random() * spread);
   }
 
   const needs = {

@@ -3,9 +3,10 @@ import { createDevice, createKeyPair, publicKeysOf } from '@haatbaat/domain/chat
 import { safetyNumber } from '@haatbaat/domain/chat/safetyNumber.js';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { doc, serverTimestamp, writeBatch } from 'firebase/firestore/lite';
+import { sleep } from '../network/sleep.js';
 import { loadPeople, personOf, refreshPeople } from './people.js';
 
-const yieldToScreen = () => new Promise((resolve) => setTimeout(resolve));
+const yieldToScreen = () => sleep(0);
 
 export async function loadDevice({ session: { uid }, platform: { keyStore, cipher } }) {
   const { getRandomValues } = cipher;

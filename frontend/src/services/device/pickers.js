@@ -1,4 +1,4 @@
-import { AppError } from '@haatbaat/domain/errors.js';
+import { rejectAs } from '@haatbaat/domain/errors.js';
 import { checkFileSize } from '@haatbaat/domain/files.js';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
@@ -31,9 +31,7 @@ export async function pickVideo(source = 'gallery') {
 
 /** Any file, or null if the member backed out. */
 export async function pickDocument() {
-  const { assets } = await getDocumentAsync({ base64: false }).catch((cause) =>
-    Promise.reject(new AppError('file/unreadable', {}, { cause })),
-  );
+  const { assets } = await getDocumentAsync({ base64: false }).catch(rejectAs('file/unreadable'));
   if (!assets) return null;
   const [{ uri, name, mimeType, size }] = assets;
   return {

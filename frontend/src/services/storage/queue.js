@@ -3,11 +3,11 @@
 import { isPassing, UNREACHABLE } from '@haatbaat/domain/errors.js';
 import { SECOND } from '@haatbaat/domain/time.js';
 import { createStore } from 'zustand/vanilla';
+import { sleep } from '../network/sleep.js';
 
 const MAX_SERVER_FAULTS = 5;
 
-const backOff = (attempt) =>
-  new Promise((resolve) => setTimeout(resolve, Math.min(2 ** attempt - 1, 30) * SECOND));
+const backOff = (attempt) => sleep(Math.min(2 ** attempt - 1, 30) * SECOND);
 
 /**
  * `send(item, { attempt, signal, saveProgress })` must be safe to repeat, because a reply can be

@@ -1,7 +1,7 @@
 // Blobs that exist only while an attachment is being sealed or opened.
-import { AppError, UNREACHABLE } from '@haatbaat/domain/errors.js';
+import { AppError, rejectAs, UNREACHABLE } from '@haatbaat/domain/errors.js';
 
-const unreachable = (cause) => Promise.reject(new AppError(UNREACHABLE, {}, { cause }));
+const unreachable = rejectAs(UNREACHABLE);
 
 function create(type) {
   const parts = [];

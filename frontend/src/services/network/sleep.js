@@ -1,0 +1,1 @@
+export const sleep = (time) => new Promise((resolve) => setTimeout(resolve, time));
