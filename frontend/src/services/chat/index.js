@@ -1,6 +1,6 @@
-import { cipher } from './platform/cipher.js';
-import { keyStore } from './platform/keyStore';
-import { scratchFiles } from './platform/scratchFiles';
+import { cipher } from '../device/cipher.js';
+import { keyStore } from '../device/keyStore';
+import { scratchFiles } from '../device/scratchFiles';
 import { createChats } from './createChat.js';
 
 export const { chatOf, senders, start } = createChats({ cipher, keyStore, scratchFiles });

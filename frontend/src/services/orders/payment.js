@@ -1,5 +1,5 @@
 import { createURL } from 'expo-linking';
-import { openPaymentPage } from './paymentPage';
+import { openPaymentPage } from '../device/paymentPage';
 
 export async function payOnline(session, { orderId, language }) {
   const { url } = await session.call('orders.pay', {
