@@ -1,6 +1,7 @@
 // A page of messages as the chat script gets it. All but the sealed content is worded here, so the
 // script carries no translations and trusts no phone's clock.
 import { kidOf } from '@haatbaat/domain/chat/device.js';
+import { receiptOf } from '@haatbaat/domain/chat/receipts.js';
 import { formatMoment } from '@haatbaat/domain/dates.js';
 
 const nameOf = (t, person) => person.name ?? t('common.formerMember');
@@ -12,11 +13,6 @@ const withWrapFor = (kid, cipherText) =>
     .filter((part, index) => index === 0 || part.startsWith(kid))
     .join('.');
 
-function stateOf({ sentAt }, { readAt, deliveredAt } = {}) {
-  if (sentAt <= readAt) return 'read';
-  return sentAt <= deliveredAt ? 'delivered' : 'sent';
-}
-
 function presentMessage({ t, uid, context }, { people, peerId, peerCursor }, kid, message) {
   const { id, senderId, senderKid, keyId, type, sentAt, deletedAt, cipherText } = message;
   const sender = people.get(senderId);
@@ -27,7 +23,7 @@ function presentMessage({ t, uid, context }, { people, peerId, peerCursor }, kid
     sentAt,
     author: peerId || isOwn ? undefined : nameOf(t, sender),
     kind: type === 'text' ? undefined : t(`chat.types.${type}`),
-    footer: isOwn ? `${time} · ${t(`chat.states.${stateOf(message, peerCursor)}`)}` : time,
+    footer: isOwn ? `${time} · ${t(`chat.states.${receiptOf(message, peerCursor)}`)}` : time,
     message: { id, senderId, senderKid, keyId, type, deletedAt, cipherText: withWrapFor(kid, cipherText) },
   };
 }

@@ -11,6 +11,6 @@ import { loadTranslator } from '@haatbaat/domain/translator.js';
 const TEXTS = { en, gu, hi, kn, pa, ta, te };
 
 /** The app's texts, and the few that only these pages have. */
-export const translatorFor = remember((language) =>
+export const liteTranslatorFor = remember((language) =>
   loadTranslator(language, (code) => ({ lite: TEXTS[code] ?? {} })),
 );

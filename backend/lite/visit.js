@@ -5,7 +5,7 @@ import { indianDay } from '@haatbaat/domain/time.js';
 import { runRoute } from '../runRoute.js';
 import { hasSession } from '../services/lite/sessions.js';
 import { readCookie, writeCookie } from './cookie.js';
-import { translatorFor } from './texts.js';
+import { liteTranslatorFor } from './texts.js';
 
 /** A repeated or bracketed name parses as a list or an object, which no page asks for. */
 export const textsIn = (values) =>
@@ -26,7 +26,7 @@ export async function openVisit({ context, path }, request, response, { isPublic
     language,
     typed: {},
     district: findDistrict(query.d) ?? findDistrict(cookie.districtId),
-    t: await translatorFor(language ?? 'en'),
+    t: await liteTranslatorFor(language ?? 'en'),
     today: indianDay(context.now()),
     uid: null,
     call: (route, input) => runRoute(context, visit.uid, route, { language, ...input }),

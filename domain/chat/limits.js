@@ -12,6 +12,11 @@ export const DEVICES_PER_NEED = 50;
 export const FIRST_GRANT_DEVICES = 20;
 export const EARLIER_KEYS_SEALED = 10;
 
+/** A device passes on only its newest keys. */
+export const KEYS_SERVED = 10;
+/** An answer costs its giver some kilobytes and seconds, so only a key's maker gives all of them. */
+export const NEEDS_PER_HELPER = 4;
+
 /** Above this many members, heads, pushes and key rotation slow down. */
 export const LARGE_GROUP = 300;
 /** Up to this many members, a group shows when everybody has received and read a message. */

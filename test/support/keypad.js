@@ -1,5 +1,5 @@
 // Steps on the feature-phone pages that tests, the benchmark and the screenshots share.
-import { translatorFor } from '@haatbaat/backend/lite/texts.js';
+import { liteTranslatorFor } from '@haatbaat/backend/lite/texts.js';
 import { addresses } from '../../dev/environment.js';
 import { button, field } from './app.js';
 import { codeSentTo } from './inbox.js';
@@ -25,7 +25,7 @@ export async function submit(page, label, typed = {}) {
 
 /** From the page that asks for the number. */
 export async function enterNumberAndCode(page, { phone, language }) {
-  const t = await translatorFor(language);
+  const t = await liteTranslatorFor(language);
   await submit(page, t('signIn.sendCode'), { [t('common.mobile')]: phone });
   await submit(page, t('signIn.verify'), { [t('signIn.code')]: await codeSentTo(phone) });
 }

@@ -2,11 +2,8 @@
 import { grantGroupKey } from '@haatbaat/domain/chat/groupKeys.js';
 import { parseGroupKeyId } from '@haatbaat/domain/chat/ids.js';
 import { createKeyring } from '@haatbaat/domain/chat/keyring.js';
+import { KEYS_SERVED, NEEDS_PER_HELPER } from '@haatbaat/domain/chat/limits.js';
 import { MINUTE } from '@haatbaat/domain/time.js';
-
-const KEYS_SERVED = 10;
-// An answer can take a feature phone several seconds, so only a key's maker gives all of them.
-const NEEDS_PER_HELPER = 4;
 
 export function openKeys({ conversationId, device, server, storage }) {
   const publicKeys = {};

@@ -2,14 +2,9 @@ import { isDirect, peerOf } from '@haatbaat/domain/chat/ids.js';
 import { MAX_TEXT_LENGTH } from '@haatbaat/domain/chat/limits.js';
 import { formatMoment } from '@haatbaat/domain/dates.js';
 import { documentId, parse } from '@haatbaat/domain/fields.js';
+import { countFriendRequests } from '../../services/friends/sides.js';
 import { requireInChat } from '../../services/lite/chatAccess.js';
-import {
-  countFriendRequests,
-  countUnread,
-  MAX_UNREAD_COUNTED,
-  nameOfChat,
-  recentChats,
-} from '../../services/lite/chatList.js';
+import { countUnread, MAX_UNREAD_COUNTED, nameOfChat, recentChats } from '../../services/lite/chatList.js';
 import { menu, paragraph, redForm, shortcut } from '../blocks.js';
 import { goTo, linkTo } from '../links.js';
 import { MENU_SIZE, pageNumber, pageOf } from '../paging.js';

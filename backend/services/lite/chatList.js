@@ -1,6 +1,5 @@
 import { isDirect, peerOf } from '@haatbaat/domain/chat/ids.js';
 import { directChatsOf, groupsOf, headOf } from '../chat/documents.js';
-import { sidesOf } from '../friends/sides.js';
 import { readMemberCards } from '../profile/members.js';
 import { readAll } from '../store/pages.js';
 import { plain } from '../store/plain.js';
@@ -60,6 +59,3 @@ export async function nameOfChat(context, uid, { id, name }) {
   const peerId = peerOf(id, uid);
   return (await readMemberCards(context, [peerId]))[peerId]?.name;
 }
-
-export const countFriendRequests = async (context, uid) =>
-  (await sidesOf(context, uid).where('status', '==', 'received').count().get()).data().count;

@@ -4,7 +4,7 @@ import { headOf } from '../chat/documents.js';
 import { readPeople } from '../chat/people.js';
 import { hasBlocked } from '../friends/sides.js';
 import { newestFirst } from '../store/newestFirst.js';
-import { plain } from '../store/plain.js';
+import { plain, recordOf } from '../store/plain.js';
 import { requireInChat } from './chatAccess.js';
 
 const MESSAGES_A_PAGE = 6;
@@ -30,7 +30,7 @@ export async function readThread(context, uid, { conversationId, after }) {
     peerId && conversation.collection('reads').doc(peerId).get(),
   ]);
 
-  const messages = documents.map((message) => ({ ...plain(message.data()), id: message.id }));
+  const messages = documents.map(recordOf);
   const uids = peerId ? [uid, peerId] : messages.map(({ senderId }) => senderId);
   const people = await readPeopleById(context, uid, uids, { markBlocked: !peerId });
   return { messages, next, people, peerId, group: plain(head?.data()), peerCursor: peerCursor?.data() };

@@ -1,7 +1,8 @@
 import { peerOf } from '@haatbaat/domain/chat/ids.js';
+import { receiptOf } from '@haatbaat/domain/chat/receipts.js';
 import { blankConversation, isBehind, joinedAtOf } from './conversations.js';
 import { excerptOf } from './history.js';
-import { stateOf, unsentMessage } from './timeline.js';
+import { unsentMessage } from './timeline.js';
 
 /** The conversations that have begun, newest first. An unsent message counts as the last one. */
 export function buildChatList({ uid, conversations, people, queued }) {
@@ -14,7 +15,7 @@ export function buildChatList({ uid, conversations, people, queued }) {
       !last && isBehind(conversation, 'lastMessageAt') && head.lastMessageAt >= joinedAtOf(conversation);
     if (isOnItsWay) return { status: 'sealed', sentAt: head.lastMessageAt };
     return last?.senderId === uid && last.status === 'open'
-      ? { ...last, state: stateOf(last, others) }
+      ? { ...last, state: receiptOf(last, others) }
       : last;
   }
 

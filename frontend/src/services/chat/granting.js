@@ -2,7 +2,7 @@
 import { toHex } from '@haatbaat/domain/chat/bytes.js';
 import { grantGroupKey } from '@haatbaat/domain/chat/groupKeys.js';
 import { grantId, parseGroupKeyId } from '@haatbaat/domain/chat/ids.js';
-import { DEVICES_PER_NEED } from '@haatbaat/domain/chat/limits.js';
+import { DEVICES_PER_NEED, KEYS_SERVED, NEEDS_PER_HELPER } from '@haatbaat/domain/chat/limits.js';
 import { MINUTE, SECOND } from '@haatbaat/domain/time.js';
 import { doc, setDoc } from 'firebase/firestore/lite';
 import { sleep } from '../network/sleep.js';
@@ -10,10 +10,7 @@ import { conversationOf, isBehind, markHandled } from './conversations.js';
 import { pathIn } from './describeQuery.js';
 import { acceptRefusal, readMany } from './remote.js';
 
-const KEYS_SERVED = 10;
 const NEEDS_PER_READ = 2;
-// Each answer costs its giver some kilobytes. Those who get the key take over the rest.
-const NEEDS_PER_HELPER = 4;
 
 export const grantPath = (conversationId, { needId, granterId }) =>
   pathIn(conversationId, 'grants', grantId(needId, granterId));

@@ -1,12 +1,7 @@
 // What a conversation shows, worked out from its stored rows and its unsent messages.
+import { receiptOf } from '@haatbaat/domain/chat/receipts.js';
 import { indianDay } from '@haatbaat/domain/time.js';
 import { excerptOf, isMessage } from './history.js';
-
-/** `sent`, `delivered` or `read`, for the member's own stored message. */
-export function stateOf({ sentAt, provisional }, { deliveredAt, readAt }) {
-  if (provisional || sentAt > deliveredAt) return 'sent';
-  return sentAt > readAt ? 'delivered' : 'read';
-}
 
 /** A queued item as a message. One that waits for the other person's first key has not failed. */
 export function unsentMessage({ id, payload, state, error, createdAt }, uid) {
@@ -95,7 +90,7 @@ export function buildTimeline({
 
   const describe = (message) => ({
     quote: quoteIn(message, byId),
-    state: message.senderId === uid ? (message.state ?? stateOf(message, conversation.others)) : null,
+    state: message.senderId === uid ? (message.state ?? receiptOf(message, conversation.others)) : null,
   });
   return punctuate([...inOrder.filter((entry) => !isWaiting(entry)), ...waiting.map(entryOf)], {
     uid,
