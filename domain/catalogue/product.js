@@ -93,3 +93,5 @@ export const adjustmentSchema = object({
 });
 
 export const TRANSLATED_FIELDS = ['name', 'description', 'dosageNotes'];
+
+export const LABEL_FACTS = ['ingredient', 'manufacturer', 'registration'];

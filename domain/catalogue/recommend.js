@@ -1,4 +1,5 @@
 import { CROPS } from '../crops/index.js';
+import { sumOf } from '../sumOf.js';
 import { familyOf } from './cards.js';
 import { discountPercent } from './product.js';
 
@@ -47,7 +48,7 @@ export function recommend(cards, { day, count, ...member }) {
     const reasons = card.soldOut ? [] : reasonsFor(card, facts);
     if (reasons.length === 0) return [];
     const { weight: _, ...why } = reasons[0];
-    return { card, family: familyOf(card), why, score: reasons.reduce((sum, { weight }) => sum + weight, 0) };
+    return { card, family: familyOf(card), why, score: sumOf(reasons, ({ weight }) => weight) };
   });
 
   const picks = [];

@@ -2,6 +2,7 @@
 // so an interrupted import is simply run again.
 import { groupBy } from '../groupBy.js';
 import { MAX_SERIES } from '../prices/limits.js';
+import { sumOf } from '../sumOf.js';
 
 /** The fullest day that a district may have fits one step. */
 export const MAX_STEP_ROWS = MAX_SERIES;
@@ -43,7 +44,7 @@ export const NO_COUNTS = { added: 0, changed: 0, unchanged: 0 };
 
 /** Hands each step to `send`, which previews or publishes it, and adds up its `{ added, changed, unchanged }`. */
 export async function runSteps(steps, send, onProgress = () => {}) {
-  const total = steps.reduce((sum, step) => sum + step.length, 0);
+  const total = sumOf(steps, (step) => step.length);
   let counts = NO_COUNTS;
   let done = 0;
   for (const step of steps) {

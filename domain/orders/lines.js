@@ -33,3 +33,6 @@ export function checkedLines(lines, changes) {
 
 /** `left` is known only once the server has seen the line. */
 export const isShort = ({ qty, left = qty }) => left < qty;
+
+export const shortageError = (left, details) =>
+  new AppError(left > 0 ? 'stock/short' : 'stock/out', { left, ...details });

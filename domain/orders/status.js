@@ -1,5 +1,5 @@
 // What an order's fields mean. These work on a stored order and on a member's copy alike.
-import { sumOf } from './totals.js';
+import { sumOf } from '../sumOf.js';
 
 export const STATUSES = [
   'placed',

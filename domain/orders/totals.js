@@ -1,8 +1,7 @@
 import { AppError } from '../errors.js';
 import { formatRupees } from '../money.js';
+import { sumOf } from '../sumOf.js';
 import { DELIVERY_PAISE, FREE_DELIVERY_FROM_PAISE } from './limits.js';
-
-export const sumOf = (items, amountOf) => items.reduce((sum, item) => sum + amountOf(item), 0);
 
 export const linePaise = ({ qty, pricePaise }) => qty * pricePaise;
 

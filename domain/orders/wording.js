@@ -2,6 +2,7 @@
 import { formatPack } from '../catalogue/quantity.js';
 import { formatDate, formatWeekday } from '../dates.js';
 import { formatRupees } from '../money.js';
+import { shortageError } from './lines.js';
 import { awaitsPayment } from './status.js';
 
 export const arrivalText = (t, day) =>
@@ -25,5 +26,4 @@ export const refundText = (t, { state, amountPaise }) =>
 export const lineDetail = (t, { packSize, qty, pricePaise }) =>
   `${formatPack(t, packSize)} · ${qty} × ${formatRupees(pricePaise)}`;
 
-export const shortageText = (t, left) =>
-  t.error({ code: left > 0 ? 'stock/short' : 'stock/out', values: { left } });
+export const shortageText = (t, left) => t.error(shortageError(left));

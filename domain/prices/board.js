@@ -24,7 +24,7 @@ const sorted = (list, ...comparisons) => [...list].sort(inOrder(...comparisons))
 export const isOld = (quote, today) => daysBetween(quote.date, today) > FRESH_DAYS;
 
 /** Quotes with the ids that everything below goes by. */
-export function identify(quotes) {
+export function withQuoteIds(quotes) {
   const seriesId = seriesIdFinder();
   const [ofMarket, ofCommodity, cropOf] = [marketId, commodityId, cropOfCommodity].map(remember);
   return quotes.map((quote) => ({

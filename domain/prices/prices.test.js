@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { STATES } from '../places/index.js';
 import { addDays } from '../time.js';
-import { commodityLists, identify, isOld, rankMarkets, memberPrices } from './board.js';
+import { commodityLists, isOld, memberPrices, rankMarkets, withQuoteIds } from './board.js';
 import { mergeLatest, splitDormant } from './merge.js';
 import { statesNear } from './nearby.js';
 import { packQuotes, unpackQuotes } from './packing.js';
@@ -73,7 +73,7 @@ describe('the latest quotes', () => {
 });
 
 describe('what a member sees', () => {
-  const quotes = identify([
+  const quotes = withQuoteIds([
     quote('Apple', 'Bhagta', 3800),
     quote('Apple', 'Maur', 5500),
     quote('Potato', 'Rampura', 450),

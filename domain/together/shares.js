@@ -1,6 +1,7 @@
 // A share is one person's part of a shared order: `{ uid, lines }`.
 import { groupBy } from '../groupBy.js';
-import { linePaise, sumOf, totalsOf } from '../orders/totals.js';
+import { linePaise, totalsOf } from '../orders/totals.js';
+import { sumOf } from '../sumOf.js';
 
 /** Whole parts in proportion to `weights`. The paise left over go to those who lost most by rounding. */
 function splitInProportion(paise, weights) {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { sumOf, totalsOf } from '../orders/totals.js';
+import { totalsOf } from '../orders/totals.js';
+import { sumOf } from '../sumOf.js';
 import { pooledLines, priceShares, whoChanged } from './shares.js';
 
 const prices = fc.array(fc.oneof(fc.integer({ min: 1, max: 20_00 }), fc.integer({ min: 1, max: 400_00 })), {

@@ -1,6 +1,6 @@
 import { eraseMember } from '@haatbaat/backend/services/chat/erase.js';
 import { announceMessage } from '@haatbaat/backend/services/chat/heads.js';
-import { admit } from '@haatbaat/backend/services/chat/members.js';
+import { admitMembers } from '@haatbaat/backend/services/chat/members.js';
 import { closeNeed, listNeedsOfKey } from '@haatbaat/backend/services/chat/needs.js';
 import { rotateDueKeys } from '@haatbaat/backend/services/chat/rotation.js';
 import { LARGE_GROUP } from '@haatbaat/domain/chat/limits.js';
@@ -109,7 +109,7 @@ test('a leaver passes on admin and has the key changed within a day, and the las
 });
 
 test('a push goes once to each member who has not muted the group or blocked the sender', async () => {
-  await admit(context, conversationId, [stranger]);
+  await admitMembers(context, conversationId, [stranger]);
   await storeBlock(context, stranger, asha);
   await db.doc(`chatMutes/${chetan}`).set({ conversationIds: [conversationId] });
   const message = await storeMessage();
@@ -133,7 +133,7 @@ test('a large group costs the writes of a small one, and its head and pushes slo
   expect(await announce(await storeMessage())).toBe(1);
   pushed();
 
-  await admit(
+  await admitMembers(
     context,
     conversationId,
     Array.from({ length: LARGE_GROUP }, (_, index) => `many-${index}`),

@@ -1,9 +1,9 @@
 // Random orders, callbacks, moves and sweeps, some of them at once, against the real services.
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { randomUUID } from 'node:crypto';
 import { moveOrder, refundLine } from '@haatbaat/backend/services/orders/fulfil.js';
 import { payInCashInstead } from '@haatbaat/backend/services/orders/payments.js';
 import { AppError } from '@haatbaat/domain/errors.js';
-import { sumOf } from '@haatbaat/domain/orders/totals.js';
 import { HOUR, MINUTE } from '@haatbaat/domain/time.js';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';

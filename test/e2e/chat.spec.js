@@ -1,5 +1,5 @@
 import { readFile, truncate, writeFile } from 'node:fs/promises';
-import { admit } from '@haatbaat/backend/services/chat/members.js';
+import { admitMembers } from '@haatbaat/backend/services/chat/members.js';
 import { directId } from '@haatbaat/domain/chat/ids.js';
 import { MAX_FILE_BYTES } from '@haatbaat/domain/files.js';
 import pMap from 'p-map';
@@ -236,7 +236,7 @@ test('check 10: every one of 300 members receives the first message', async ({ b
     profiles.set(backend.db.doc(`profiles/${uid}`), { name: `Grower ${index}`, publicKey }),
   );
   await profiles.commit();
-  await admit(
+  await admitMembers(
     backend,
     id,
     others.map(({ uid }) => uid),

@@ -6,7 +6,7 @@ import { MAX_JOINED_GROUPS } from '@haatbaat/domain/forums/groups.js';
 import { termsIn, wishesIn } from '@haatbaat/domain/forums/search.js';
 import { MAX_BODY_LENGTH, TITLE_LENGTH } from '@haatbaat/domain/forums/writing.js';
 import { MAX_FRIENDS } from '@haatbaat/domain/friends/friendship.js';
-import { sumOf } from '@haatbaat/domain/orders/totals.js';
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { describe, expect, test } from 'vitest';
 import { allowsIn, lookupsOf, withoutComments } from './table/statements.js';
 

@@ -4,6 +4,7 @@ import { formatDay } from '@haatbaat/domain/dates.js';
 import { districtName } from '@haatbaat/domain/places/index.js';
 import { HEADER_PLACES, memberPrices } from '@haatbaat/domain/prices/board.js';
 import { formatPrice } from '@haatbaat/domain/prices/words.js';
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { countFriendRequests } from '../../services/friends/sides.js';
 import { countUnread, recentChats } from '../../services/lite/chatList.js';
 import { menu, rows } from '../blocks.js';
@@ -34,7 +35,7 @@ async function readWaiting({ context, uid }) {
     countFriendRequests(context, uid),
   ]);
   const counts = await Promise.all(chats.map((chat) => countUnread(context, uid, chat)));
-  return { requests, unread: counts.reduce((sum, count) => sum + count, 0) };
+  return { requests, unread: sumOf(counts, Number) };
 }
 
 export const home = {

@@ -1,10 +1,10 @@
-import { CATEGORIES, discountPercent } from '@haatbaat/domain/catalogue/product.js';
+import { CATEGORIES, discountPercent, LABEL_FACTS } from '@haatbaat/domain/catalogue/product.js';
 import { formatPack } from '@haatbaat/domain/catalogue/quantity.js';
 import { describeWaiting } from '@haatbaat/domain/catalogue/wording.js';
-import { AppError } from '@haatbaat/domain/errors.js';
 import { wholeNumber } from '@haatbaat/domain/fields.js';
 import { formatRupees } from '@haatbaat/domain/money.js';
 import { MAX_QTY } from '@haatbaat/domain/orders/limits.js';
+import { shortageError } from '@haatbaat/domain/orders/lines.js';
 import { object } from 'yup';
 import { admit } from '../../middleware/access.js';
 import { findCards } from '../../services/catalogue/browse.js';
@@ -114,7 +114,7 @@ export const product = {
     const { qty } = readForm(quantitySchema, typed);
     const { id, active, stock, pricePaise } = await readProduct(visit);
     const left = active ? stock : 0;
-    if (qty > left) throw new AppError(left > 0 ? 'stock/short' : 'stock/out', { left });
+    if (qty > left) throw shortageError(left);
     await changeCart(context, uid, [{ productId: id, qty, pricePaise }]);
     return goTo('cart');
   },
@@ -133,7 +133,7 @@ export const directions = {
       item.dosePerAcre && t('catalogue.dose.perAcre', { dose: formatPack(t, item.dosePerAcre) }),
       item.dosageNotes,
       `${t('catalogue.packSizes')}: ${formatPack(t, item.packSize)}`,
-      ...['ingredient', 'manufacturer', 'registration'].map(fact),
+      ...LABEL_FACTS.map(fact),
     ];
     const { text, next } = pageOfText(parts, query);
     return {

@@ -9,7 +9,7 @@ import {
   isUnderWay,
   unsettledRefunds,
 } from '@haatbaat/domain/orders/status.js';
-import { linePaise, sumOf } from '@haatbaat/domain/orders/totals.js';
+import { linePaise } from '@haatbaat/domain/orders/totals.js';
 import {
   arrivalText,
   lineDetail,
@@ -17,6 +17,7 @@ import {
   statusText,
   stepText,
 } from '@haatbaat/domain/orders/wording.js';
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { indianDay } from '@haatbaat/domain/time.js';
 import { emptyState, menu, paragraph, redForm, rows } from '../blocks.js';
 import { goTo, linkTo } from '../links.js';

@@ -2,7 +2,7 @@ import { commodityName } from '@haatbaat/domain/crops/commodities.js';
 import { cropsForWord } from '@haatbaat/domain/crops/index.js';
 import { formatDay, formatWeekday } from '@haatbaat/domain/dates.js';
 import { districtName } from '@haatbaat/domain/places/index.js';
-import { commodityLists, identify, isOld, memberPrices } from '@haatbaat/domain/prices/board.js';
+import { commodityLists, isOld, memberPrices, withQuoteIds } from '@haatbaat/domain/prices/board.js';
 import { unpackQuotes } from '@haatbaat/domain/prices/packing.js';
 import { changeInWords, formatPrice, kindOf, rangeInWords } from '@haatbaat/domain/prices/words.js';
 import { nameKey } from '@haatbaat/domain/text/nameKey.js';
@@ -21,7 +21,7 @@ const unit = 'quintal';
 
 export async function readBoard({ context, district, today }) {
   const { quotes, forecast } = await readDistrict(context, district.id);
-  return { quotes: identify(unpackQuotes(quotes)), days: daysAhead(unpackForecast(forecast), today) };
+  return { quotes: withQuoteIds(unpackQuotes(quotes)), days: daysAhead(unpackForecast(forecast), today) };
 }
 
 export const placeAndUnit = ({ t, district }) =>

@@ -1,6 +1,6 @@
 import { createdFirst } from '../store/conflicts.js';
 import { epochOf, headOf, requireAdmin } from './documents.js';
-import { addMembership, admit, requireFriends } from './members.js';
+import { addMembership, admitMembers, requireFriends } from './members.js';
 
 /** The phone makes the id, so a repeated request finishes the same group. */
 export async function createGroup(context, uid, { conversationId, name, photoUrl = null, memberIds }) {
@@ -11,7 +11,7 @@ export async function createGroup(context, uid, { conversationId, name, photoUrl
     .create(headOf(db, conversationId), head)
     .create(epochOf(db, conversationId), { epoch: 1 });
   if (!(await createdFirst(batch.commit()))) await requireAdmin(context, conversationId, uid);
-  await admit(context, conversationId, memberIds);
+  await admitMembers(context, conversationId, memberIds);
 }
 
 export async function editGroup(context, uid, { conversationId, name, photoUrl }) {

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { deleteAll } from '../store/pages.js';
 import { headOf, invitesOf, membershipPath, requireAdmin } from './documents.js';
-import { admit } from './members.js';
+import { admitMembers } from './members.js';
 
 /** `active` makes or revokes the link; without it the link is only read. */
 export async function setInvite(context, uid, { conversationId, active }) {
@@ -33,5 +33,5 @@ export async function readInvite({ db }, uid, { code }) {
 
 export async function joinByInvite(context, uid, input) {
   const { conversationId } = await readInvite(context, uid, input);
-  await admit(context, conversationId, [uid]);
+  await admitMembers(context, conversationId, [uid]);
 }

@@ -41,7 +41,7 @@ async function admitBatch(context, conversationId, uids) {
   await batch.update(headOf(db, conversationId), { memberCount, ...call }).commit();
 }
 
-export async function admit(context, conversationId, uids) {
+export async function admitMembers(context, conversationId, uids) {
   for (const some of chunk([...new Set(uids)], MEMBERS_PER_BATCH)) {
     await retryOnConflict(() => admitBatch(context, conversationId, some));
   }
@@ -55,7 +55,7 @@ export async function requireFriends(context, uid, memberIds) {
 export async function addMembers(context, uid, { conversationId, memberIds }) {
   await requireAdmin(context, conversationId, uid);
   await requireFriends(context, uid, memberIds);
-  await admit(context, conversationId, memberIds);
+  await admitMembers(context, conversationId, memberIds);
 }
 
 export async function listMembers(context, uid, { conversationId, after }) {

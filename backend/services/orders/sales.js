@@ -1,8 +1,8 @@
 // Daily totals, kept as orders change. A month is spread over a few documents, so that a rush of
 // orders does not queue on one, and reading them costs the same however many orders there are.
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { randomInt } from 'node:crypto';
 import { NO_SALES, salesOf } from '@haatbaat/domain/orders/sales.js';
-import { sumOf } from '@haatbaat/domain/orders/totals.js';
 import { addDays, indianDay } from '@haatbaat/domain/time.js';
 import { FieldValue } from 'firebase-admin/firestore';
 import { readAll } from '../store/pages.js';

@@ -1,4 +1,4 @@
-import { AppError } from '@haatbaat/domain/errors.js';
+import { shortageError } from '@haatbaat/domain/orders/lines.js';
 import { stockFields } from '../catalogue/stockFields.js';
 import { setIfUnchanged } from '../store/conflicts.js';
 import { readAll } from '../store/pages.js';
@@ -19,7 +19,7 @@ export function takeStock(batch, products, lines) {
     .filter(({ qty, left }) => left < qty);
   if (shortages.length > 0) {
     const [{ left }] = shortages;
-    throw new AppError(left > 0 ? 'stock/short' : 'stock/out', { left, shortages });
+    throw shortageError(left, { shortages });
   }
   lines.forEach(({ qty }, index) => moveStock(batch, products[index], -qty));
 }

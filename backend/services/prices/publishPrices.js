@@ -1,11 +1,12 @@
 import { groupBy } from '@haatbaat/domain/groupBy.js';
 import { districtDay } from '@haatbaat/domain/imports/steps.js';
 import { findDistrict } from '@haatbaat/domain/places/index.js';
-import { identify, isOld, marketPrices } from '@haatbaat/domain/prices/board.js';
+import { isOld, marketPrices, withQuoteIds } from '@haatbaat/domain/prices/board.js';
 import { mergeDay, mergeLatest, splitDormant } from '@haatbaat/domain/prices/merge.js';
 import { packQuotes, unpackQuotes } from '@haatbaat/domain/prices/packing.js';
 import { marketName, seriesIdFinder } from '@haatbaat/domain/prices/series.js';
 import { remember } from '@haatbaat/domain/remember.js';
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { indianDay } from '@haatbaat/domain/time.js';
 import { FieldValue } from 'firebase-admin/firestore';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
@@ -28,16 +29,14 @@ async function compareWithHistory(db, quotes, seriesId) {
 }
 
 function countsOf(days, total) {
-  const [added, changed] = ['added', 'changed'].map((list) =>
-    days.reduce((sum, day) => sum + day[list].length, 0),
-  );
+  const [added, changed] = ['added', 'changed'].map((list) => sumOf(days, (day) => day[list].length));
   return { added, changed, unchanged: total - added - changed };
 }
 
 function nextDigest(digest, news, seriesId) {
   const kept = [...unpackQuotes(digest.get('quotes')), ...unpackQuotes(digest.get('dormantQuotes'))];
   const { current, dormant } = splitDormant(mergeLatest(kept, news, seriesId));
-  const quotes = identify(current);
+  const quotes = withQuoteIds(current);
   const cropsOldestFirst = quotes.filter(({ crop }) => crop).reverse();
   const cropDates = Object.fromEntries(cropsOldestFirst.map(({ crop, date }) => [crop, date]));
   const fields = {

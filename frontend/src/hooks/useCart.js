@@ -1,4 +1,4 @@
-import { sumOf } from '@haatbaat/domain/orders/totals.js';
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { addToCart, cartStore, stepCart } from '../services/orders/cart.js';

@@ -1,7 +1,7 @@
 import { formatRupees } from '@haatbaat/domain/money.js';
 import { moveOrdersSchema } from '@haatbaat/domain/orders/schemas.js';
 import { formatOrderNumber, isCash, movesFrom } from '@haatbaat/domain/orders/status.js';
-import { sumOf } from '@haatbaat/domain/orders/totals.js';
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { Text } from '../../components/index.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../i18n/language.js';

@@ -1,7 +1,7 @@
 import { commodityName } from '@haatbaat/domain/crops/commodities.js';
 import { formatDate } from '@haatbaat/domain/dates.js';
 import { formatRupees } from '@haatbaat/domain/money.js';
-import { identify } from '@haatbaat/domain/prices/board.js';
+import { withQuoteIds } from '@haatbaat/domain/prices/board.js';
 import { unpackQuotes } from '@haatbaat/domain/prices/packing.js';
 import { matcherFor } from '@haatbaat/domain/text/fold.js';
 import { unpackForecast } from '@haatbaat/domain/weather/merge.js';
@@ -30,7 +30,7 @@ const priceColumn = (t, name) => ({
 const BOARDS = {
   prices: {
     Dialog: PriceDialog,
-    rowsOf: ({ quotes }) => identify(unpackQuotes(quotes)),
+    rowsOf: ({ quotes }) => withQuoteIds(unpackQuotes(quotes)),
     wordsOf: (t, { commodity, variety, market }) =>
       [commodity, commodityName(t, commodity), variety, market].join(' '),
     columnsFor: (t) => [

@@ -1,4 +1,4 @@
-import { adjustmentSchema, TRANSLATED_FIELDS } from '@haatbaat/domain/catalogue/product.js';
+import { adjustmentSchema, LABEL_FACTS, TRANSLATED_FIELDS } from '@haatbaat/domain/catalogue/product.js';
 import { formatPack } from '@haatbaat/domain/catalogue/quantity.js';
 import { inLanguage } from '@haatbaat/domain/languages.js';
 import { formatRupees, groupDigits } from '@haatbaat/domain/money.js';
@@ -52,11 +52,9 @@ function Details({ product }) {
       />
       {missing && <Notice tone="warn" text={missing} />}
       <Stack gap="sm">
-        {['ingredient', 'manufacturer', 'registration']
-          .filter((fact) => product[fact])
-          .map((fact) => (
-            <Fact key={fact} label={t(`catalogue.facts.${fact}`)} value={product[fact]} />
-          ))}
+        {LABEL_FACTS.filter((fact) => product[fact]).map((fact) => (
+          <Fact key={fact} label={t(`catalogue.facts.${fact}`)} value={product[fact]} />
+        ))}
         <Fact label={t('catalogue.mrp')} value={formatRupees(product.mrpPaise)} />
         <Fact label={t('console.products.price')} value={formatRupees(product.pricePaise)} />
         <Fact bold label={t('console.products.stock')} value={groupDigits(product.stock)} />

@@ -1,6 +1,6 @@
 import { formatDate } from '@haatbaat/domain/dates.js';
 import { formatRupees, groupDigits } from '@haatbaat/domain/money.js';
-import { sumOf } from '@haatbaat/domain/orders/totals.js';
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack, Text } from '../../components/index.js';

@@ -1,16 +1,15 @@
+import { LABEL_FACTS } from '@haatbaat/domain/catalogue/product.js';
 import { cropName } from '@haatbaat/domain/crops/index.js';
 import { StyleSheet } from 'react-native';
 import { CropPicture, Row, Section, Stack, Text } from '../../components/index.js';
 import { colors, radius, space } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
 
-const FACTS = ['ingredient', 'manufacturer', 'registration'];
-
 /** Whatever the operator left empty is left out. */
 export function ProductFacts({ details }) {
   const t = useT();
   const { description, dosageNotes, crops } = details;
-  const facts = FACTS.filter((fact) => details[fact]);
+  const facts = LABEL_FACTS.filter((fact) => details[fact]);
   return (
     <>
       {dosageNotes ? (

@@ -1,4 +1,4 @@
-import { identify, memberPrices } from '@haatbaat/domain/prices/board.js';
+import { memberPrices, withQuoteIds } from '@haatbaat/domain/prices/board.js';
 import { unpackQuotes } from '@haatbaat/domain/prices/packing.js';
 import { daysAhead, noSprayDay } from '@haatbaat/domain/weather/forecast.js';
 import { unpackForecast } from '@haatbaat/domain/weather/merge.js';
@@ -16,7 +16,7 @@ export function useDistrict(chosenId) {
   const view = useView();
   const { quotes: packedQuotes, forecast } = saved.data ?? {};
 
-  const quotes = useMemo(() => identify(unpackQuotes(packedQuotes)), [packedQuotes]);
+  const quotes = useMemo(() => withQuoteIds(unpackQuotes(packedQuotes)), [packedQuotes]);
   const prices = useMemo(
     () => memberPrices(quotes, profile.crops, preferences.market),
     [quotes, profile.crops, preferences.market],

@@ -1,7 +1,7 @@
 // A shared order once it is placed: what each person owes, and the host's hand-out list.
 import { formatRupees } from '@haatbaat/domain/money.js';
 import { awaitsPayment, isSale } from '@haatbaat/domain/orders/status.js';
-import { sumOf } from '@haatbaat/domain/orders/totals.js';
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { TICKS } from '@haatbaat/domain/together/rules.js';
 import { useNavigation } from '@react-navigation/native';
 import {

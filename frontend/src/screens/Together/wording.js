@@ -1,5 +1,5 @@
 import { formatRupees } from '@haatbaat/domain/money.js';
-import { sumOf } from '@haatbaat/domain/orders/totals.js';
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { OPEN_HOURS } from '@haatbaat/domain/together/rules.js';
 
 export const nameOf = (t, { members }, uid) => members[uid]?.name ?? t('common.formerMember');

@@ -2,6 +2,7 @@
 import { openFile, sealedSize, sealFile } from '@haatbaat/domain/chat/attachment.js';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { checkFileSize } from '@haatbaat/domain/files.js';
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { dropFile, keepFile, uploadFile } from '../session/uploads.js';
 
 const MAX_KEPT_BYTES = 256 * 1024 * 1024;
@@ -44,7 +45,7 @@ export function dropAttachment(chat, message) {
 }
 
 export const attachmentBytes = (chat) =>
-  Object.values(chat.store.getState().files).reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  sumOf(Object.values(chat.store.getState().files), ({ sizeBytes }) => sizeBytes);
 
 /** Of one conversation, or of all. Each can be downloaded again. */
 export async function clearAttachments(chat, conversationId) {

@@ -1,4 +1,5 @@
 // A post's photos and video, from the picker to the media store. Each is a kept file with a kept `thumbnail`.
+import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { createStore } from 'zustand/vanilla';
 import { dropFile, uploadFile } from '../session/uploads.js';
 
@@ -14,7 +15,7 @@ export const dropAttachments = (session, post) =>
 /** Uploads whatever an earlier try did not, and gives `{ photos, video }` as they are stored. */
 export async function uploadAttachments(session, post, { id, signal, saveProgress }) {
   const files = filesOf(post);
-  const totalBytes = files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  const totalBytes = sumOf(files, ({ sizeBytes }) => sizeBytes);
   let { urls = {} } = post;
   let sentBytes = 0;
   for (const file of files) {

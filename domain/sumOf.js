@@ -1,0 +1,1 @@
+export const sumOf = (items, amountOf) => items.reduce((sum, item) => sum + amountOf(item), 0);
