@@ -3,13 +3,13 @@ import { placeOf } from '@haatbaat/domain/friends/place.js';
 import { indianDay } from '@haatbaat/domain/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { space, TOUCH_TARGET } from '../constants/theme.js';
+import { LARGE_TEXT_SCALE, space, TOUCH_TARGET } from '../constants/theme.js';
 import { useSession } from '../hooks/useSession.js';
 import { useT } from '../i18n/language.js';
 import { Avatar } from './Avatar.jsx';
 import { Pill } from './Badge.jsx';
 import { Row, Stack } from './Layout.jsx';
-import { Text } from './Text.jsx';
+import { MaxTextScale, Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
 export function ExpertBadge({ style }) {
@@ -35,24 +35,26 @@ export function AuthorLine({ uid, member, time, compact, after }) {
       >
         <Avatar name={member?.name} photoUrl={member?.photoUrl} size={compact ? 36 : 44} />
         <Stack grow gap="none">
-          <Row wrap gap="none" style={styles.line}>
-            <Text bold color={member ? 'text' : 'secondary'}>
-              {name}
-            </Text>
-            {member?.expert && <ExpertBadge style={styles.badge} />}
-          </Row>
-          <Row wrap gap="none" align="baseline" style={styles.line}>
-            {place ? (
-              <Text variant="caption" color="secondary">
-                {place}
+          <MaxTextScale value={LARGE_TEXT_SCALE}>
+            <Row wrap gap="none" style={styles.line}>
+              <Text bold color={member ? 'text' : 'secondary'}>
+                {name}
               </Text>
-            ) : null}
-            {when ? (
-              <Text variant="small" color="secondary">
-                {when}
-              </Text>
-            ) : null}
-          </Row>
+              {member?.expert && <ExpertBadge style={styles.badge} />}
+            </Row>
+            <Row wrap gap="none" align="baseline" style={styles.line}>
+              {place ? (
+                <Text variant="caption" color="secondary">
+                  {place}
+                </Text>
+              ) : null}
+              {when ? (
+                <Text variant="small" color="secondary">
+                  {when}
+                </Text>
+              ) : null}
+            </Row>
+          </MaxTextScale>
         </Stack>
       </Touchable>
       {after}

@@ -2,7 +2,6 @@ import { SECOND } from '@haatbaat/domain/time.js';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { colors, MAX_APP_WIDTH, radius, shadows, space } from '../constants/theme.js';
-import { useT } from '../i18n/language.js';
 import { useFeedback } from '../stores/feedback.js';
 import { Button } from './Button.jsx';
 import { Icon } from './Icon.jsx';
@@ -42,7 +41,6 @@ function Toast({ toast }) {
 }
 
 function Question({ question }) {
-  const t = useT();
   const { title, message, options, cancelLabel, answer } = question;
   const [closing, setClosing] = useState(null);
 
@@ -52,7 +50,7 @@ function Question({ question }) {
   }
   // iOS shows no camera or second sheet until this one has left the screen.
   const pick = Platform.OS === 'ios' ? (value) => setClosing({ question, value }) : finish;
-  const [only] = options.length === 1 ? options : [];
+  const [only] = options.length === 1 && cancelLabel ? options : [];
 
   return (
     <Sheet
@@ -70,7 +68,7 @@ function Question({ question }) {
             label={only.label}
             onPress={() => pick(only.value)}
           />
-          <Button kind="neutral" label={cancelLabel ?? t('common.notNow')} onPress={() => pick(null)} />
+          <Button kind="neutral" label={cancelLabel} onPress={() => pick(null)} />
         </>
       ) : (
         options.map(({ value, label, hint, icon, danger }) => (

@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     backgroundColor: colors.forest,
   },
-  middle: { flex: 1, minHeight: 54, justifyContent: 'center', paddingHorizontal: space.xs },
+  middle: { flex: 1, minHeight: 54, justifyContent: 'center', padding: space.xs },
   first: { paddingLeft: space.md },
 });

@@ -7,7 +7,8 @@ import { Touchable } from './Touchable.jsx';
 
 /** Two to four sections of one screen, as `{ value, label, icon }`, from edge to edge. */
 export function SectionTabs({ options, value, onChange }) {
-  const maxScale = useBarScale();
+  const barScale = useBarScale();
+  const maxScale = options.length > 3 ? barScale : 1.25;
   return (
     <View role="tablist" style={styles.tabs}>
       {options.map(({ value: option, label, icon }) => {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors } from '../constants/theme.js';
+import { colors, MAX_INPUT_SCALE } from '../constants/theme.js';
 import { useT } from '../i18n/language.js';
 import { Field, fieldStyles } from './Field.jsx';
 import { Icon } from './Icon.jsx';
@@ -23,7 +23,11 @@ export function SelectField({ label, icon, hint, error, placeholder, disabled, o
         style={[fieldStyles.box, error && fieldStyles.faulty, disabled && styles.disabled]}
       >
         {chosen?.picture}
-        <Text color={chosen ? 'text' : 'secondary'} style={styles.value}>
+        <Text
+          color={chosen ? 'text' : 'secondary'}
+          maxFontSizeMultiplier={MAX_INPUT_SCALE}
+          style={styles.value}
+        >
           {shown}
         </Text>
         <Icon name="chevron-down" size={20} color="secondary" />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, space, TOUCH_TARGET, type } from '../constants/theme.js';
+import { colors, MAX_INPUT_SCALE, space, TOUCH_TARGET, type } from '../constants/theme.js';
 import { scaledText } from '../hooks/useTextScale';
 import { fontStyle } from '../i18n/fonts.js';
 import { useScript, useT } from '../i18n/language.js';
@@ -8,9 +8,6 @@ import { IconButton } from './Button.jsx';
 import { Field, fieldStyles } from './Field.jsx';
 import { Icon } from './Icon.jsx';
 import { MaxTextScale } from './Text.jsx';
-
-// Any larger, and a mobile number no longer fits a narrow phone.
-const MAX_INPUT_SCALE = 1.5;
 
 /** A text input. `before` and `after` sit inside its box. With `hideLabel`, only screen readers get the label. */
 export function TextField({

@@ -47,6 +47,7 @@ export const type = {
 // When the member enlarges text, what is bold or large already grows less, so that its words stay whole.
 export const MAX_TEXT_SCALE = 2;
 export const MAX_BOLD_SCALE = 1.6;
+export const MAX_INPUT_SCALE = 1.5;
 export const MAX_BAR_SCALE = 1.35;
 
 /** From this text scale on, what stood side by side is stacked. */

@@ -18,7 +18,10 @@ export const choose = ({ title, message, options, cancelLabel }) =>
   });
 
 export async function confirm({ label, icon = 'checkmark', danger = false, ...question }) {
-  return (await choose({ ...question, options: [{ value: true, label, icon, danger }] })) === true;
+  const cancelLabel = currentTranslator()('common.notNow');
+  return (
+    (await choose({ cancelLabel, ...question, options: [{ value: true, label, icon, danger }] })) === true
+  );
 }
 
 export const clearFeedback = () => useFeedback.setState({ toast: null, question: null });

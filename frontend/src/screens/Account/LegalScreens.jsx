@@ -1,4 +1,4 @@
-import { Card, IconDisc, Row, Screen, Text } from '../../components/index.js';
+import { Card, IconDisc, PictureRow, Screen, Text } from '../../components/index.js';
 import { ListenButton } from '../../components/ListenButton.jsx';
 import { useT } from '../../i18n/language.js';
 
@@ -14,12 +14,11 @@ function Clauses({ page, icons }) {
       <ListenButton text={clauses.map(({ title, body }) => `${title}. ${body}`).join('\n')} />
       {clauses.map(({ icon, title, body }) => (
         <Card key={icon} gap="sm">
-          <Row gap="md">
-            <IconDisc name={icon} size={40} />
+          <PictureRow picture={<IconDisc name={icon} size={40} />}>
             <Text role="heading" variant="heading">
               {title}
             </Text>
-          </Row>
+          </PictureRow>
           <Text color="body">{body}</Text>
         </Card>
       ))}

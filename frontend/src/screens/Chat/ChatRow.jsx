@@ -2,15 +2,20 @@ import { isDirect } from '@haatbaat/domain/chat/ids.js';
 import { formatClock, formatDay } from '@haatbaat/domain/dates.js';
 import { indianDay } from '@haatbaat/domain/time.js';
 import { StyleSheet } from 'react-native';
-import { Avatar, Badge, Icon, Row, Stack, Text, Touchable } from '../../components/index.js';
-import { space } from '../../constants/theme.js';
+import { Avatar, Badge, Icon, MaxTextScale, Row, Stack, Text, Touchable } from '../../components/index.js';
+import { MAX_BAR_SCALE, space } from '../../constants/theme.js';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useT } from '../../i18n/language.js';
 import { wordsFor } from './messageWords.js';
 import { Ticks } from './Ticks.jsx';
 import { useAppearance, usePersonName } from './useChat.js';
 
+// With less room than this for the name, the time goes below it.
+const NAME_WIDTH = 120;
+
 export function ChatRow({ conversation, today, isFromBlocked, onPress }) {
   const t = useT();
+  const textScale = useTextScale();
   const { id, last, at, unread, muted } = conversation;
   const appearance = useAppearance(conversation);
   const sender = usePersonName(last?.senderId);
@@ -31,30 +36,37 @@ export function ChatRow({ conversation, today, isFromBlocked, onPress }) {
   return (
     <Touchable label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       <Avatar size={52} {...appearance} />
-      <Stack grow gap="none">
-        <Row align="baseline">
-          <Text bold numberOfLines={2} style={styles.fill}>
-            {appearance.name}
-          </Text>
-          <Text variant="small" bold={unread > 0} color={unread > 0 ? 'green' : 'secondary'}>
-            {time}
-          </Text>
-        </Row>
-        <Row gap="xs">
-          <Ticks state={last?.state} />
-          {icon && <Icon name={icon} size={16} color="secondary" />}
-          <Text
-            variant="caption"
-            color={unread > 0 ? 'text' : 'secondary'}
-            numberOfLines={1}
-            style={styles.fill}
-          >
-            {preview}
-          </Text>
-          {muted && <Icon name="notifications-off" size={16} color="secondary" />}
-          <Badge count={unread} color={muted ? 'secondary' : 'green'} />
-        </Row>
-      </Stack>
+      <MaxTextScale value={MAX_BAR_SCALE}>
+        <Stack grow gap="none">
+          <Row wrap gap="xs" align="baseline">
+            <Text bold numberOfLines={2} style={{ flexGrow: 1, flexBasis: NAME_WIDTH * textScale }}>
+              {appearance.name}
+            </Text>
+            <Text
+              variant="small"
+              bold={unread > 0}
+              color={unread > 0 ? 'green' : 'secondary'}
+              maxFontSizeMultiplier={1.15}
+            >
+              {time}
+            </Text>
+          </Row>
+          <Row gap="xs">
+            <Ticks state={last?.state} />
+            {icon && <Icon name={icon} size={16} color="secondary" />}
+            <Text
+              variant="caption"
+              color={unread > 0 ? 'text' : 'secondary'}
+              numberOfLines={last ? 1 : 2}
+              style={styles.fill}
+            >
+              {preview}
+            </Text>
+            {muted && <Icon name="notifications-off" size={16} color="secondary" />}
+            <Badge count={unread} color={muted ? 'secondary' : 'green'} />
+          </Row>
+        </Stack>
+      </MaxTextScale>
     </Touchable>
   );
 }

@@ -1,7 +1,14 @@
 import { indianDay } from '@haatbaat/domain/time.js';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Button, EmptyState, SavedView, SearchBox, UpdatedLabel } from '../../components/index.js';
-import { colors, radius, shadows, space, TOUCH_TARGET } from '../../constants/theme.js';
+import {
+  Button,
+  EmptyState,
+  MaxTextScale,
+  SavedView,
+  SearchBox,
+  UpdatedLabel,
+} from '../../components/index.js';
+import { colors, MAX_BAR_SCALE, radius, shadows, space, TOUCH_TARGET } from '../../constants/theme.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePeopleSearch } from '../../hooks/usePeopleSearch.js';
 import { useT } from '../../i18n/language.js';
@@ -52,12 +59,14 @@ export function ChatsScreen({ navigation }) {
         }
         ListEmptyComponent={<SavedView saved={list}>{() => nothing}</SavedView>}
       />
-      <Button
-        icon="chatbubble-ellipses"
-        label={t('chat.newChat')}
-        onPress={() => navigation.navigate('NewChat')}
-        style={styles.start}
-      />
+      <MaxTextScale value={MAX_BAR_SCALE}>
+        <Button
+          icon="chatbubble-ellipses"
+          label={t('chat.newChat')}
+          onPress={() => navigation.navigate('NewChat')}
+          style={styles.start}
+        />
+      </MaxTextScale>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Avatar, Header, IconButton, Stack, Text, Touchable } from '../../components/index.js';
 import { space, TOUCH_TARGET } from '../../constants/theme.js';
+import { useBarScale } from '../../hooks/useBarScale.js';
 import { useOnline } from '../../hooks/useNetwork.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
@@ -15,6 +16,7 @@ export function ConversationHeader({
   const t = useT();
   const navigation = useNavigation();
   const { uid } = useSession();
+  const maxScale = useBarScale();
   const online = useOnline();
   const openInfo = () => navigation.navigate('ChatInfo', { conversationId: id });
   // The call buttons leave a direct chat's name less room.
@@ -46,12 +48,12 @@ export function ConversationHeader({
             variant={isLong ? 'caption' : 'heading'}
             color="lime"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={maxScale}
           >
             {name}
           </Text>
           {(!isLong || !online) && (
-            <Text variant="small" color="onForestSoft" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text variant="small" color="onForestSoft" numberOfLines={1} maxFontSizeMultiplier={maxScale}>
               {online ? about : t('common.offline')}
             </Text>
           )}

@@ -6,7 +6,7 @@ import {
   ErrorNotice,
   IconDisc,
   Notice,
-  Row,
+  PictureRow,
   SavedView,
   Screen,
   Text,
@@ -52,10 +52,9 @@ export function InviteScreen({ route }) {
           link ? (
             <>
               <Card>
-                <Row gap="md">
-                  <IconDisc name="link" />
+                <PictureRow picture={<IconDisc name="link" />}>
                   <Text variant="heading">{head.name}</Text>
-                </Row>
+                </PictureRow>
                 <Text selectable script="Latin" color="green">
                   {link}
                 </Text>

@@ -1,7 +1,7 @@
 import { describeWaiting } from '@haatbaat/domain/catalogue/wording.js';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { IconDisc, Row, Section, Text } from '../../components/index.js';
+import { IconDisc, PictureRow, Section, Text } from '../../components/index.js';
 import { HAZARD_COLORS } from '../../constants/catalogue.js';
 import { colors } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
@@ -31,16 +31,14 @@ export function SafetyCard({ details: { hazard, waitingDays } }) {
   return (
     <Section icon="shield-checkmark" title={t('catalogue.safety')}>
       {hazard && (
-        <Row gap="md">
-          <HazardMark hazard={hazard} />
+        <PictureRow picture={<HazardMark hazard={hazard} />}>
           <Text bold>{t(`catalogue.hazards.${hazard}`)}</Text>
-        </Row>
+        </PictureRow>
       )}
       {waitingDays !== null && (
-        <Row gap="md">
-          <IconDisc name="calendar-outline" tone="warn" />
+        <PictureRow picture={<IconDisc name="calendar-outline" tone="warn" />}>
           <Text>{describeWaiting(t, waitingDays)}</Text>
-        </Row>
+        </PictureRow>
       )}
       <Text variant="caption" color="secondary">
         {t('catalogue.safetyHint')}

@@ -79,7 +79,11 @@ export function Timeline({ order }) {
               {next && <View style={[styles.down, !next.at && styles.ahead]} />}
             </Stack>
             <Row grow spread wrap gap="none" align="baseline" style={[styles.entry, next && styles.spaced]}>
-              <Text bold={Boolean(entry.at)} color={entry.at ? 'text' : 'secondary'}>
+              <Text
+                bold={Boolean(entry.at)}
+                color={entry.at ? 'text' : 'secondary'}
+                maxFontSizeMultiplier={1.4}
+              >
                 {stepText(t, entry)}
               </Text>
               {entry.at && (

@@ -76,7 +76,7 @@ export function TrendChart({ trend, view: { unit, today } }) {
           onPress={() => setPicked(earlier)}
         />
         <Stack grow accessible gap="none" role="status" aria-live="polite">
-          <Text center variant="caption" color="body">
+          <Text center variant="caption" color="body" maxFontSizeMultiplier={maxScale}>
             {formatDay(t, shown.date, today)}
           </Text>
           <Text center bold maxFontSizeMultiplier={maxScale}>
