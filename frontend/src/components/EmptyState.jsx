@@ -25,6 +25,11 @@ export function EmptyState({ icon, tone, title, hint, action }) {
   );
 }
 
+export function NoMatch() {
+  const t = useT();
+  return <EmptyState icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />;
+}
+
 export function ErrorState({ error, onRetry }) {
   const t = useT();
   const offline = error.code === UNREACHABLE;

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 import { useFriends } from '../hooks/useFriends.js';
 import { usePeopleSearch } from '../hooks/usePeopleSearch.js';
 import { useT } from '../i18n/language.js';
-import { EmptyState } from './EmptyState.jsx';
+import { EmptyState, NoMatch } from './EmptyState.jsx';
 import { Icon } from './Icon.jsx';
 import { Stack } from './Layout.jsx';
 import { PersonRow } from './PersonRow.jsx';
@@ -14,8 +14,7 @@ import { SearchBox } from './TextField.jsx';
 function Nobody({ searching, hasFriends }) {
   const t = useT();
   const navigation = useNavigation();
-  if (searching)
-    return <EmptyState icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />;
+  if (searching) return <NoMatch />;
   return (
     <EmptyState
       icon="people-outline"

@@ -3,8 +3,7 @@ import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { space } from '../constants/theme.js';
 import { useCatalogue, useProductSearch } from '../hooks/useCatalogue.js';
-import { useT } from '../i18n/language.js';
-import { EmptyState } from './EmptyState.jsx';
+import { NoMatch } from './EmptyState.jsx';
 import { ProductRow } from './ProductRow.jsx';
 import { SavedView } from './SavedView.jsx';
 import { screenContent } from './Screen.jsx';
@@ -13,7 +12,6 @@ import { SearchBox } from './TextField.jsx';
 
 /** Picks one product that is in stock, with those for `crop` first. */
 export function ProductSheet({ title, crop, onPick, onClose }) {
-  const t = useT();
   const catalogue = useCatalogue();
   const [query, setQuery] = useState('');
   const { scores } = useProductSearch(catalogue, query);
@@ -23,9 +21,6 @@ export function ProductSheet({ title, crop, onPick, onClose }) {
         ({ soldOut }) => !soldOut,
       ),
     [catalogue.cards, scores, crop],
-  );
-  const nothing = (
-    <EmptyState icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
   );
 
   function pick(card) {
@@ -40,7 +35,7 @@ export function ProductSheet({ title, crop, onPick, onClose }) {
         renderItem={({ item }) => <ProductRow compact card={item} onPress={() => pick(item)} />}
         contentContainerStyle={screenContent}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<SavedView saved={catalogue}>{() => nothing}</SavedView>}
+        ListEmptyComponent={<SavedView saved={catalogue}>{() => <NoMatch />}</SavedView>}
       />
     </Sheet>
   );

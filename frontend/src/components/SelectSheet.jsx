@@ -2,8 +2,7 @@ import { matcherFor } from '@haatbaat/domain/text/fold.js';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { colors, space } from '../constants/theme.js';
-import { useT } from '../i18n/language.js';
-import { EmptyState } from './EmptyState.jsx';
+import { NoMatch } from './EmptyState.jsx';
 import { Icon } from './Icon.jsx';
 import { Stack } from './Layout.jsx';
 import { Sheet } from './Sheet.jsx';
@@ -12,7 +11,6 @@ import { SearchBox } from './TextField.jsx';
 import { Touchable } from './Touchable.jsx';
 
 function Options({ options, value, onPick }) {
-  const t = useT();
   const [query, setQuery] = useState('');
   const matches = matcherFor(query);
   const shown = query
@@ -25,9 +23,7 @@ function Options({ options, value, onPick }) {
         data={shown}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          <EmptyState icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
-        }
+        ListEmptyComponent={<NoMatch />}
         renderItem={({ item }) => (
           <Touchable
             role="radio"

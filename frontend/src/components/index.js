@@ -5,7 +5,7 @@ export { Button, IconButton } from './Button.jsx';
 export { Card } from './Card.jsx';
 export { Chip, ChipRow } from './Chip.jsx';
 export { CropPicture } from './CropPicture.jsx';
-export { EmptyState, ErrorState, Loading } from './EmptyState.jsx';
+export { EmptyState, ErrorState, Loading, NoMatch } from './EmptyState.jsx';
 export { Field } from './Field.jsx';
 export { Header } from './Header.jsx';
 export { Icon, IconDisc } from './Icon.jsx';

@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   EmptyState,
+  NoMatch,
   SavedView,
   Screen,
   screenContent,
@@ -54,7 +55,7 @@ export function FriendsScreen({ navigation }) {
     );
   }
   const nobody = query ? (
-    <EmptyState icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
+    <NoMatch />
   ) : (
     <>
       <EmptyState icon="people-outline" title={t('friends.none')} hint={t('friends.noneHint')} />
