@@ -1,9 +1,9 @@
 // What a message says once it is open. No server can check it, so each reader does.
 import { MAX_QUOTE_LENGTH, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from './limits.js';
 
-export const ATTACHMENT_TYPES = ['voice', 'photo', 'video', 'file'];
+const ATTACHMENT_TYPES = ['voice', 'photo', 'video', 'file'];
 export const CARD_TYPES = ['product', 'post', 'question', 'together'];
-export const MESSAGE_TYPES = ['text'].concat(ATTACHMENT_TYPES, CARD_TYPES);
+const MESSAGE_TYPES = ['text'].concat(ATTACHMENT_TYPES, CARD_TYPES);
 
 const isText = (value, maxLength) => typeof value === 'string' && value.length <= maxLength;
 const isId = (value) => typeof value === 'string' && /^[\w-]{1,128}$/.test(value);

@@ -5,9 +5,6 @@ import { concat, fromBase64, toBase64, toHex } from './bytes.js';
 
 const KID_BYTES = 16;
 
-/** The profile field that holds the current key of each slot. */
-export const SLOT_FIELDS = { app: 'publicKey', lite: 'litePublicKey' };
-
 export const publicKeysOf = (profile) => [profile.publicKey, profile.litePublicKey].filter(Boolean);
 
 export const isPublicKey = (text) => fromBase64(text).length === 2 * KEY_BYTES;

@@ -4,8 +4,8 @@ import { useFriends } from '../hooks/useFriends.js';
 import { usePeopleSearch } from '../hooks/usePeopleSearch.js';
 import { useT } from '../i18n/language.js';
 import { EmptyState, NoMatch } from './EmptyState.jsx';
-import { Icon } from './Icon.jsx';
 import { Stack } from './Layout.jsx';
+import { CheckRow } from './LinkRow.jsx';
 import { PersonRow } from './PersonRow.jsx';
 import { SavedView } from './SavedView.jsx';
 import { screenContent } from './Screen.jsx';
@@ -45,16 +45,10 @@ export function FriendPicker({ onPick, value, onChange, exclude = [], header }) 
     const checked = picked.has(friend.uid);
     return (
       <PersonRow
-        role="checkbox"
-        aria-checked={checked}
+        as={CheckRow}
+        checked={checked}
         person={friend}
-        after={
-          <Icon
-            name={checked ? 'checkbox' : 'square-outline'}
-            size={28}
-            color={checked ? 'green' : 'secondary'}
-          />
-        }
+
         onPress={() => onChange(checked ? value.filter((uid) => uid !== friend.uid) : [...value, friend.uid])}
       />
     );

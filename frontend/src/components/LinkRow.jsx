@@ -32,6 +32,13 @@ export function LinkRow({ icon, picture, tone, title, hint, badge, after, style,
   );
 }
 
+export function CheckRow({ checked, ...props }) {
+  const box = (
+    <Icon name={checked ? 'checkbox' : 'square-outline'} size={28} color={checked ? 'green' : 'secondary'} />
+  );
+  return <LinkRow role="checkbox" aria-checked={checked} after={box} {...props} />;
+}
+
 /** The whole row is the switch, which is easier to hit than the system's small one. */
 export function SwitchRow({ value, onChange, ...props }) {
   const track = (

@@ -5,6 +5,9 @@ import { usePhone } from './usePhone.js';
 
 export const useOnline = () => useStore(usePhone().server.connection.store, ({ online }) => online);
 
+export const useInForeground = () =>
+  useStore(usePhone().server.connection.store, ({ inForeground }) => inForeground);
+
 /**
  * True with data saver on or on a slow link: nothing large loads or plays until it is tapped.
  * It may set off the 3 KB speed test, so use it only where something large is about to load.

@@ -1,4 +1,4 @@
-import { MINUTE } from '@haatbaat/domain/time.js';
+import { indianDay, MINUTE } from '@haatbaat/domain/time.js';
 import { useEffect, useReducer } from 'react';
 import { usePhone } from './usePhone.js';
 
@@ -11,3 +11,5 @@ export function useNow(interval = MINUTE) {
   }, [interval]);
   return usePhone().server.now();
 }
+
+export const useToday = () => indianDay(useNow());

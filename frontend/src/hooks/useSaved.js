@@ -1,10 +1,9 @@
 import { AppError, UNREACHABLE } from '@haatbaat/domain/errors.js';
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { useCached } from './useCached.js';
 import { useLatest } from './useLatest.js';
-import { useOnline } from './useNetwork.js';
+import { useInForeground, useOnline } from './useNetwork.js';
 import { useSession } from './useSession.js';
 
 const OFFLINE = new AppError(UNREACHABLE);
@@ -18,7 +17,7 @@ export function useSaved(resource) {
   const session = useSession();
   const navigation = useContext(NavigationContext);
   const online = useOnline();
-  const inForeground = useStore(session.connection.store, (state) => state.inForeground);
+  const inForeground = useInForeground();
   const key = resource?.key;
   const entry = useCached(key);
   const latest = useLatest(resource);

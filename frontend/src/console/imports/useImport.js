@@ -1,9 +1,8 @@
 import { addCounts, NO_COUNTS, runSteps } from '@haatbaat/domain/imports/steps.js';
-import { indianDay } from '@haatbaat/domain/time.js';
 import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useId, useMemo, useState } from 'react';
 import { useAction } from '../../hooks/useAction.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useToday } from '../../hooks/useNow.js';
 import { useLeaveWarning } from '../hooks/useLeaveWarning.js';
 import { useAsk } from '../hooks/useServer.js';
 import { checkFile, NO_CHOICES } from './checkFile.js';
@@ -22,7 +21,7 @@ async function previewSteps(steps, preview) {
 /** One file on its way from being read to being published. */
 export function useImport({ kind, file, savedMatches }) {
   const ask = useAsk();
-  const today = indianDay(useNow());
+  const today = useToday();
   const [choices, setChoices] = useState(NO_CHOICES);
   const [progress, setProgress] = useState(0);
   const [published, setPublished] = useState(null);

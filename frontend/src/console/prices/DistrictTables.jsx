@@ -1,9 +1,8 @@
 import { cropName } from '@haatbaat/domain/crops/index.js';
 import { formatDate } from '@haatbaat/domain/dates.js';
 import { isOld } from '@haatbaat/domain/prices/board.js';
-import { indianDay } from '@haatbaat/domain/time.js';
 import { Pill } from '../../components/index.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../i18n/language.js';
 import { toast } from '../../stores/feedback.js';
 import { useLocalPages } from '../hooks/useLocalPages.js';
@@ -13,7 +12,7 @@ import { matchOptions, placeName } from '../kit/options.js';
 
 export function PriceDate({ date }) {
   const t = useT();
-  const today = indianDay(useNow());
+  const today = useToday();
   const old = isOld({ date }, today);
   return (
     <Pill

@@ -1,9 +1,8 @@
 import { AppError } from '@haatbaat/domain/errors.js';
 import { text } from '@haatbaat/domain/fields.js';
 import { findDistrict, findState } from '@haatbaat/domain/places/index.js';
-import { indianDay } from '@haatbaat/domain/time.js';
 import { boolean, object } from 'yup';
-import { useNow } from '../../hooks/useNow.js';
+import { useToday } from '../../hooks/useNow.js';
 import { useSendForm } from '../hooks/useSendForm.js';
 
 const schemaOf = (columns) =>
@@ -19,7 +18,7 @@ const schemaOf = (columns) =>
 
 /** A form for one row of a district. The importer's `read` judges it, as it would a line of a file. */
 export function useTypedRow({ route, columns, read, districtId, values, onDone }) {
-  const today = indianDay(useNow());
+  const today = useToday();
   const district = findDistrict(districtId);
   const cells = Object.entries(values).map(([field, value]) => [field, String(value ?? '')]);
 

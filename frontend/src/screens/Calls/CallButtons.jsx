@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
-import { useDial, usePeer } from './useCall.js';
+import { usePerson } from '../Chat/useChat.js';
+import { useDial } from './useCall.js';
 
 export function CallButtons({ peerId }) {
   const t = useT();
   const dial = useDial();
-  const peer = usePeer(peerId);
+  const peer = usePerson(peerId);
   const voice = { icon: 'call', size: 22, color: 'lime', onPress: () => dial({ peerId, video: false }) };
 
   // It still dials, because they may have got the app since we last heard.

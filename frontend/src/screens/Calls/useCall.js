@@ -6,9 +6,9 @@ import { useNow } from '../../hooks/useNow.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { switchboardOf } from '../../services/calls/switchboard.js';
-import { chatOf } from '../../services/chat/index.js';
 import { explainError } from '../../services/device/explainError.js';
 import { ownPeople } from '../../services/friends/people.js';
+import { usePerson } from '../Chat/useChat.js';
 
 /** `{ call, minimised }`, with the switchboard's actions. */
 export function useSwitchboard() {
@@ -25,13 +25,10 @@ export function useDial() {
 export const outcomeText = (t, outcome, outgoing) =>
   t(`calls.status.${outgoing && outcome === 'missed' ? 'unanswered' : outcome}`);
 
-/** The other person as chat knows them, or undefined until it does. */
-export const usePeer = (peerId) => useStore(chatOf(useSession()).store, ({ people }) => people[peerId]);
-
 /** A friend's first call rings before chat has fetched them, so the saved friends stand in. */
 export function usePeerCard(peerId) {
   const friend = useCached(ownPeople.key)?.value.people.find(({ uid }) => uid === peerId);
-  return usePeer(peerId) ?? friend ?? {};
+  return usePerson(peerId) ?? friend ?? {};
 }
 
 /** "Ringing…", "3:07" or how it ended. */

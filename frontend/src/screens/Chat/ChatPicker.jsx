@@ -6,10 +6,9 @@ import { FlatList } from 'react-native';
 import {
   Avatar,
   Button,
+  CheckRow,
   EmptyState,
   ErrorNotice,
-  Icon,
-  LinkRow,
   SavedView,
   Screen,
   screenContent,
@@ -74,19 +73,12 @@ export function ChatPicker({ header, onSend }) {
   function drawDestination({ item: { id, name, photoUrl, icon, hint } }) {
     const checked = picked.includes(id);
     return (
-      <LinkRow
-        role="checkbox"
-        aria-checked={checked}
+      <CheckRow
+        checked={checked}
         picture={<Avatar name={name} photoUrl={photoUrl} icon={icon} />}
         title={name}
         hint={hint}
-        after={
-          <Icon
-            name={checked ? 'checkbox' : 'square-outline'}
-            size={28}
-            color={checked ? 'green' : 'secondary'}
-          />
-        }
+
         onPress={() => toggle(id)}
       />
     );

@@ -2,7 +2,7 @@ import { isDirect } from '@haatbaat/domain/chat/ids.js';
 import { formatClock } from '@haatbaat/domain/dates.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, IconButton, PendingWrite, Row, Text, Touchable } from '../../components/index.js';
+import { IconButton, PendingWrite, Remark, Row, Text, Touchable } from '../../components/index.js';
 import { ListenButton } from '../../components/ListenButton.jsx';
 import { colors, radius, shadows, space } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
@@ -13,17 +13,6 @@ import { Quote } from './Quote.jsx';
 import { SharedCard } from './SharedCard.jsx';
 import { Ticks } from './Ticks.jsx';
 import { useChat, usePersonName } from './useChat.js';
-
-function Remark({ icon, text, color }) {
-  return (
-    <Row gap="xs">
-      <Icon name={icon} size={16} color={color} />
-      <Text variant="caption" color={color}>
-        {text}
-      </Text>
-    </Row>
-  );
-}
 
 function WhyUnsent({ message: { id, state, error } }) {
   const t = useT();

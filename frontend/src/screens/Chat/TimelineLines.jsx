@@ -1,6 +1,5 @@
 // The lines between messages.
 import { formatDay } from '@haatbaat/domain/dates.js';
-import { indianDay } from '@haatbaat/domain/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +8,7 @@ import { colors, radius, shadows, space, TOUCH_TARGET } from '../../constants/th
 import { useAction } from '../../hooks/useAction.js';
 import { useLatest } from '../../hooks/useLatest.js';
 import { useOnline } from '../../hooks/useNetwork.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../i18n/language.js';
 import { usePersonName } from './useChat.js';
 
@@ -25,7 +24,7 @@ export function Line({ icon, text, color = 'body' }) {
 }
 
 export function DayLine({ day }) {
-  return <Line text={formatDay(useT(), day, indianDay(useNow()))} />;
+  return <Line text={formatDay(useT(), day, useToday())} />;
 }
 
 export function UnreadLine() {

@@ -5,7 +5,7 @@ import { quoteOf, sendFile, sendText } from '../../services/chat/outbox.js';
 import { explainError } from '../../services/device/explainError.js';
 import { pickDocument, pickVideo } from '../../services/device/pickers.js';
 import { keepFile } from '../../services/session/uploads.js';
-import { offer } from './offer.js';
+import { offer } from '../../components/offer.js';
 import { useChat } from './useChat.js';
 import { useEffect } from 'react';
 import { useLatest } from '../../hooks/useLatest.js';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { offer } from '../../components/offer.js';
 import { useT } from '../../i18n/language.js';
 import { removeMember, setRole } from '../../services/chat/groups.js';
 import { confirm, toast } from '../../stores/feedback.js';
-import { offer } from './offer.js';
 import { useChat } from './useChat.js';
 
 export function useRemoveOption(conversationId, onRemoved) {

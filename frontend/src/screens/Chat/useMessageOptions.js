@@ -3,6 +3,7 @@ import { linkTo } from '@haatbaat/domain/links.js';
 import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Linking } from 'react-native';
+import { offer } from '../../components/offer.js';
 import { useLatest } from '../../hooks/useLatest.js';
 import { useT } from '../../i18n/language.js';
 import { fetchAttachment } from '../../services/chat/attachments.js';
@@ -15,7 +16,6 @@ import {
 import { personOf } from '../../services/chat/people.js';
 import { shareFile, shareText } from '../../services/device/share';
 import { confirm } from '../../stores/feedback.js';
-import { offer } from './offer.js';
 import { useChat } from './useChat.js';
 import { useRemoveOption } from './useMemberOptions.js';
 

@@ -2,6 +2,7 @@ import { directMembers, isDirect } from '@haatbaat/domain/chat/ids.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { useInForeground } from '../../hooks/useNetwork.js';
 import { useQueued } from '../../hooks/useQueued.js';
 import { MESSAGE_KIND } from '../../services/chat/outbox.js';
 import { createThread } from '../../services/chat/thread.js';
@@ -12,7 +13,7 @@ import { useChat, useChatState } from './useChat.js';
 /** An open conversation's `entries`, newest first. In a group, what `blocked` people wrote is covered. */
 export function useThread(conversation, blocked) {
   const chat = useChat();
-  const { uid, connection } = chat.session;
+  const { uid } = chat.session;
   const { id } = conversation;
   const thread = useMemo(() => createThread(chat, id), [chat, id]);
   const { rows, loaded, heard, hasEarlier } = useStore(thread.store);
@@ -21,7 +22,7 @@ export function useThread(conversation, blocked) {
   const calls = useCallHistory(id);
   const [unreadAfter] = useState(conversation.unread > 0 ? conversation.readAt : Infinity);
 
-  const inForeground = useStore(connection.store, (state) => state.inForeground);
+  const inForeground = useInForeground();
   const looking = useIsFocused() && inForeground;
   useEffect(() => thread.open(), [thread]);
   useEffect(() => (looking ? thread.read() : undefined), [thread, looking]);

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/index.js';
+import { offer } from '../../components/offer.js';
 import { ReportSheet } from '../../components/ReportSheet.jsx';
 import { space } from '../../constants/theme.js';
 import { useFriendship } from '../../hooks/useFriendship.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
-import { choose, confirm } from '../../stores/feedback.js';
+import { confirm } from '../../stores/feedback.js';
 
 /** `kind` is `post` or `comment`. */
 export const agreesToDelete = (t, kind) =>
@@ -27,16 +28,16 @@ export function WritingMenu({ kind, writing, author, onDelete }) {
 
   async function openMenu() {
     const options = [
-      { value: () => setReporting(true), icon: 'flag-outline', label: t('friends.report') },
+      { run: () => setReporting(true), icon: 'flag-outline', label: t('friends.report') },
       author && {
-        value: friendship.block,
+        run: friendship.block,
         icon: 'ban-outline',
         label: t('friends.block'),
         hint: author.name,
         danger: true,
       },
     ];
-    (await choose({ title: t('common.options'), options: options.filter(Boolean) }))?.();
+    await offer(t('common.options'), options);
   }
 
   const button =

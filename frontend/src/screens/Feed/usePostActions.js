@@ -2,13 +2,14 @@ import { excerptOf } from '@haatbaat/domain/feed/posts.js';
 import { linkTo } from '@haatbaat/domain/links.js';
 import { cutText } from '@haatbaat/domain/text/length.js';
 import { useNavigation } from '@react-navigation/native';
+import { offer } from '../../components/offer.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { shareText } from '../../services/device/share';
 import { savePreview } from '../../services/feed/openLists.js';
 import { deletePost } from '../../services/feed/posts.js';
 import { setLike } from '../../services/feed/reactions.js';
-import { choose, toastError } from '../../stores/feedback.js';
+import { toastError } from '../../stores/feedback.js';
 import { agreesToDelete } from './WritingMenu.jsx';
 
 const CHAT_CARD_TITLE = 80;
@@ -29,21 +30,19 @@ export function usePostActions(post, onDeleted) {
     const words = (post.authorId === session.uid && excerptOf(post.text)) || t('feed.sharedTitle');
     const card = { kind: 'post', id, title: cutText(words, CHAT_CARD_TITLE) };
     const options = [
-      { icon: 'repeat', label: t('feed.repost'), value: () => openFromCard('NewPost', { sharing: id }) },
+      { icon: 'repeat', label: t('feed.repost'), run: () => openFromCard('NewPost', { sharing: id }) },
       {
         icon: 'chatbubbles-outline',
         label: t('feed.shareInChat'),
-        value: () => navigation.navigate('ShareInChat', { card }),
+        run: () => navigation.navigate('ShareInChat', { card }),
       },
       {
         icon: 'share-social-outline',
         label: t('feed.shareOutside'),
-        value: () => shareText(`${words}\n${linkTo(session.settings, `post/${id}`)}`),
+        run: () => shareText(`${words}\n${linkTo(session.settings, `post/${id}`)}`),
       },
     ];
-    await (
-      await choose({ title: t('common.share'), options })
-    )?.();
+    await offer(t('common.share'), options);
   }
 
   async function remove() {
@@ -55,7 +54,7 @@ export function usePostActions(post, onDeleted) {
   return {
     open: () => openFromCard('Post', { postId: id }).catch(toastError),
     like: () => setLike(session, id, !post.liked).catch(toastError),
-    share: () => share().catch(toastError),
+    share,
     remove: () => remove().catch(toastError),
   };
 }

@@ -1,13 +1,12 @@
 import { groupDigits } from '@haatbaat/domain/money.js';
 import { StyleSheet } from 'react-native';
 import { GroupPicture } from '../../components/GroupPicture.jsx';
-import { Button, Card, PictureRow, Row, Text, Touchable } from '../../components/index.js';
+import { Button, Card, PictureRow, Remark, Row, Text, Touchable } from '../../components/index.js';
 import { space } from '../../constants/theme.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useTextScale } from '../../hooks/useTextScale';
 import { useT } from '../../i18n/language.js';
 import { setMembership } from '../../services/forums/groups.js';
-import { Fact } from './Fact.jsx';
 
 // With less room than this for the picture and the name, the button goes below them.
 const roomFor = (name) => (/\S{12}/.test(name) ? 240 : 170);
@@ -35,8 +34,8 @@ export function GroupRow({ group, onPress, children }) {
           <PictureRow picture={<GroupPicture group={group} />}>
             <Text bold>{name}</Text>
             <Row wrap gap="md">
-              <Fact icon="people-outline" text={groupDigits(memberCount)} />
-              <Fact icon="help-circle-outline" text={groupDigits(questionCount)} />
+              <Remark icon="people-outline" text={groupDigits(memberCount)} />
+              <Remark icon="help-circle-outline" text={groupDigits(questionCount)} />
             </Row>
           </PictureRow>
         </Touchable>

@@ -4,12 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { GroupPicture } from '../../components/GroupPicture.jsx';
-import { Card, Pill, Row, Stack, Text } from '../../components/index.js';
+import { Card, Pill, Remark, Row, Stack, Text } from '../../components/index.js';
 import { space } from '../../constants/theme.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useTextScale } from '../../hooks/useTextScale';
 import { useT } from '../../i18n/language.js';
-import { Fact } from './Fact.jsx';
 import { WrittenText } from './WrittenText.jsx';
 
 // With large text the title moves under the picture, so that a long word is not split.
@@ -77,9 +76,9 @@ export function QuestionCard({ question, inQueue, onPress }) {
       </Row>
       <Row wrap spread>
         <Row wrap gap="md">
-          <Fact icon="thumbs-up-outline" text={score} />
-          <Fact icon="chatbubble-outline" text={answerCount} />
-          {voiceSec > 0 && <Fact icon="mic" color="green" text={formatDuration(voiceSec)} />}
+          <Remark icon="thumbs-up-outline" text={score} />
+          <Remark icon="chatbubble-outline" text={answerCount} />
+          {voiceSec > 0 && <Remark icon="mic" color="green" text={formatDuration(voiceSec)} />}
         </Row>
         {status && <Pill tone={status.tone} icon={status.icon} label={t(status.text)} />}
       </Row>

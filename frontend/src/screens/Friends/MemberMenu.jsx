@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { IconButton } from '../../components/index.js';
+import { offer } from '../../components/offer.js';
 import { ReportSheet } from '../../components/ReportSheet.jsx';
 import { useT } from '../../i18n/language.js';
-import { choose } from '../../stores/feedback.js';
 
 export function MemberMenu({ member, friendship }) {
   const t = useT();
@@ -12,24 +12,24 @@ export function MemberMenu({ member, friendship }) {
   async function open() {
     const options = [
       {
-        value: () => setTarget({ kind: 'member', id: uid }),
+        run: () => setTarget({ kind: 'member', id: uid }),
         icon: 'flag-outline',
         label: t('friends.report'),
       },
       status === 'accepted' && {
-        value: friendship.unfriend,
+        run: friendship.unfriend,
         icon: 'person-remove-outline',
         label: t('friends.unfriend'),
         danger: true,
       },
       status !== 'blocked' && {
-        value: friendship.block,
+        run: friendship.block,
         icon: 'ban-outline',
         label: t('friends.block'),
         danger: true,
       },
     ];
-    (await choose({ title: name, options: options.filter(Boolean) }))?.();
+    await offer(name, options);
   }
   return (
     <>

@@ -1,14 +1,13 @@
 import { isUnderWay } from '@haatbaat/domain/orders/status.js';
 import { arrivalText } from '@haatbaat/domain/orders/wording.js';
-import { indianDay } from '@haatbaat/domain/time.js';
 import { Icon, Row, Text } from '../../components/index.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../i18n/language.js';
 
 /** The promised day of an order that is on its way. */
 export function Arrival({ order }) {
   const t = useT();
-  const today = indianDay(useNow());
+  const today = useToday();
   if (!order.arrivesOn || !isUnderWay(order)) return null;
   const late = order.arrivesOn < today;
   return (

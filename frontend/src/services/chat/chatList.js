@@ -1,7 +1,7 @@
 import { peerOf } from '@haatbaat/domain/chat/ids.js';
 import { receiptOf } from '@haatbaat/domain/chat/receipts.js';
 import { blankConversation, isBehind, joinedAtOf } from './conversations.js';
-import { excerptOf } from './history.js';
+import { gistOf } from './history.js';
 import { unsentMessage } from './timeline.js';
 
 /** The conversations that have begun, newest first. An unsent message counts as the last one. */
@@ -10,7 +10,7 @@ export function buildChatList({ uid, conversations, people, queued }) {
 
   function lastOf(conversation) {
     const { id, head, last, others } = conversation;
-    if (unsent.has(id)) return { ...unsent.get(id), text: excerptOf(unsent.get(id).content) };
+    if (unsent.has(id)) return { ...unsent.get(id), text: gistOf(unsent.get(id).content) };
     const isOnItsWay =
       !last && isBehind(conversation, 'lastMessageAt') && head.lastMessageAt >= joinedAtOf(conversation);
     if (isOnItsWay) return { status: 'sealed', sentAt: head.lastMessageAt };

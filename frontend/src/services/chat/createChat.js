@@ -2,6 +2,7 @@
 // is handed the `platform` (keyStore, cipher, scratchFiles), so it also runs in Node.
 import { directMembers, isDirect } from '@haatbaat/domain/chat/ids.js';
 import { createKeyring } from '@haatbaat/domain/chat/keyring.js';
+import { rememberWeakly } from '@haatbaat/domain/rememberWeakly.js';
 import { createStore } from 'zustand/vanilla';
 import { loadAttachments } from './attachments.js';
 import { allConversations, loadConversations, markHandled } from './conversations.js';
@@ -72,11 +73,7 @@ function createChat(session, platform) {
 
 /** `chatOf(session)`, and the `senders` and `start` that an area plugs in. */
 export function createChats(platform) {
-  const chats = new WeakMap();
-  function chatOf(session) {
-    if (!chats.has(session)) chats.set(session, createChat(session, platform));
-    return chats.get(session);
-  }
+  const chatOf = rememberWeakly((session) => createChat(session, platform));
   return {
     chatOf,
     start: (session) => startChat(chatOf(session)),

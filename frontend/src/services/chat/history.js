@@ -31,11 +31,11 @@ export async function readRows(chat, conversationId, { before, limit = PAGE_SIZE
 export const clearHistory = (chat, conversationId) => listOf(chat, conversationId).clear();
 
 /** A line that stands for a message in the chat list or in a reply. */
-export const excerptOf = (content) =>
+export const gistOf = (content) =>
   cutText(content?.text ?? content?.card?.title ?? content?.attachment?.name ?? '', MAX_QUOTE_LENGTH);
 
 function previewOf({ id, senderId, type, status, sentAt, provisional, content }) {
-  return { id, senderId, type, status, sentAt, provisional, text: excerptOf(content) };
+  return { id, senderId, type, status, sentAt, provisional, text: gistOf(content) };
 }
 
 async function summarise(chat, conversationId) {

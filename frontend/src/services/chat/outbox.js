@@ -9,7 +9,7 @@ import { dropAttachment, fetchAttachment } from './attachments.js';
 import { changeConversation, conversationOf } from './conversations.js';
 import { pathIn } from './describeQuery.js';
 import { tombstoneOf } from './fetching.js';
-import { excerptOf, findRow, reviseHistory } from './history.js';
+import { findRow, gistOf, reviseHistory } from './history.js';
 import { publishKey } from './identity.js';
 import { readOne, wasAllowed } from './remote.js';
 
@@ -22,7 +22,7 @@ export const quoteOf = ({ id, senderId, type, content }) => ({
   id,
   senderId,
   type,
-  text: excerptOf(content),
+  text: gistOf(content),
 });
 
 // Each kind of file has a lane of its own, so a video holds up neither text nor a voice note.

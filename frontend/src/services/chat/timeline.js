@@ -1,7 +1,7 @@
 // What a conversation shows, worked out from its stored rows and its unsent messages.
 import { receiptOf } from '@haatbaat/domain/chat/receipts.js';
 import { indianDay } from '@haatbaat/domain/time.js';
-import { excerptOf, isMessage } from './history.js';
+import { gistOf, isMessage } from './history.js';
 
 /** A queued item as a message. One that waits for the other person's first key has not failed. */
 export function unsentMessage({ id, payload, state, error, createdAt }, uid) {
@@ -16,7 +16,7 @@ function quoteIn(message, byId) {
   const original = byId.get(quote?.id);
   if (!['open', 'deleted'].includes(original?.status)) return quote && { ...quote, status: 'open' };
   const { id, senderId, type, status, content } = original;
-  return { id, senderId, type, status, text: excerptOf(content) };
+  return { id, senderId, type, status, text: gistOf(content) };
 }
 
 function keyChangesIn(people, since) {

@@ -1,5 +1,5 @@
-import { explainError } from '../../services/device/explainError.js';
-import { choose } from '../../stores/feedback.js';
+import { explainError } from '../services/device/explainError.js';
+import { choose } from '../stores/feedback.js';
 
 /** Shows the options that apply in a sheet, and calls the picked one's `run`. */
 export async function offer(title, options) {

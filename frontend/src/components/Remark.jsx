@@ -1,6 +1,8 @@
-import { Icon, Row, Text } from '../../components/index.js';
+import { Icon } from './Icon.jsx';
+import { Row } from './Layout.jsx';
+import { Text } from './Text.jsx';
 
-export function Fact({ icon, text, color = 'secondary' }) {
+export function Remark({ icon, text, color = 'secondary' }) {
   return (
     <Row gap="xs">
       <Icon name={icon} size={16} color={color} />
