@@ -3,13 +3,14 @@ import { MAX_FRIENDS, sidesAfter } from '@haatbaat/domain/friends/friendship.js'
 import { alignReader } from '../feed/readers.js';
 import { notifyMember } from '../notices/notify.js';
 import { readMemberCards } from '../profile/members.js';
+import { countOf } from '../store/pages.js';
 import { sidePath, sidesOf, statusOf, writeSide } from './sides.js';
 
 const NOTICES = { received: 'friends.requestNotice', accepted: 'friends.acceptedNotice' };
 
 async function checkRoomForFriend(context, uid) {
-  const friends = await sidesOf(context, uid).where('status', '==', 'accepted').count().get();
-  if (friends.data().count >= MAX_FRIENDS) throw new AppError('friends/too-many', { max: MAX_FRIENDS });
+  const friends = await countOf(sidesOf(context, uid).where('status', '==', 'accepted'));
+  if (friends >= MAX_FRIENDS) throw new AppError('friends/too-many', { max: MAX_FRIENDS });
 }
 
 function moveSides(context, pairs, step) {
