@@ -9,6 +9,13 @@ function findChromium() {
   return path;
 }
 
+// Chromium draws its own toolbar as web pages, at two seconds of processor time for each window.
+const TOOLBAR =
+  'InitialWebUI,PreloadTopChromeWebUI,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,WebUIOmniboxPopup,WebUIReloadButton';
+// The switch counts only once, so what Playwright turns off is repeated.
+const OFF_IN_PLAYWRIGHT =
+  'AimEnabled,AvoidCorsURLLoaderRestartOnRedirect,AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PaintHolding,PreconnectToSearch,ThirdPartyStoragePartitioning';
+
 export const launchOptions = {
   executablePath: findChromium(),
   args: [
@@ -16,5 +23,6 @@ export const launchOptions = {
     '--use-fake-device-for-media-stream',
     '--allow-loopback-in-peer-connection',
     '--disable-gpu',
+    `--disable-features=${TOOLBAR},${OFF_IN_PLAYWRIGHT}`,
   ],
 };
