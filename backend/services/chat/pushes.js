@@ -24,7 +24,8 @@ export async function pushMessage(context, { conversationId, groupName, senderId
   const [sender, mutes, blocked] = await Promise.all([
     db.doc(`profiles/${senderId}`).get(),
     db.collection('chatMutes').where('conversationIds', 'array-contains', conversationId).select().get(),
-    blockedEitherWay(context, senderId),
+    // The rules take a direct message only from a friend, and a block ends a friendship.
+    isDirect(conversationId) ? [] : blockedEitherWay(context, senderId),
   ]);
   const skipped = new Set([senderId, ...blocked, ...mutes.docs.map(({ id }) => id)]);
   const notice = {
