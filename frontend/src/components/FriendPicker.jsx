@@ -48,7 +48,6 @@ export function FriendPicker({ onPick, value, onChange, exclude = [], header }) 
         as={CheckRow}
         checked={checked}
         person={friend}
-
         onPress={() => onChange(checked ? value.filter((uid) => uid !== friend.uid) : [...value, friend.uid])}
       />
     );

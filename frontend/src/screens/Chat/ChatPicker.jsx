@@ -78,7 +78,6 @@ export function ChatPicker({ header, onSend }) {
         picture={<Avatar name={name} photoUrl={photoUrl} icon={icon} />}
         title={name}
         hint={hint}
-
         onPress={() => toggle(id)}
       />
     );

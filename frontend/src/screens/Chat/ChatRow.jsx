@@ -1,6 +1,5 @@
 import { isDirect } from '@haatbaat/domain/chat/ids.js';
-import { formatClock, formatDay } from '@haatbaat/domain/dates.js';
-import { indianDay } from '@haatbaat/domain/time.js';
+import { formatWhen } from '@haatbaat/domain/dates.js';
 import { StyleSheet } from 'react-native';
 import { Avatar, Badge, Icon, MaxTextScale, Row, Stack, Text, Touchable } from '../../components/index.js';
 import { MAX_BAR_SCALE, space } from '../../constants/theme.js';
@@ -24,7 +23,7 @@ export function ChatRow({ conversation, today, isFromBlocked, onPress }) {
     ? wordsFor(t, isFromBlocked ? { status: 'blocked' } : last)
     : { text: t('chat.noMessages') };
   const preview = last && sender && !isDirect(id) ? `${sender.split(' ')[0]}: ${text}` : text;
-  const time = indianDay(at) === today ? formatClock(t, at) : formatDay(t, indianDay(at), today);
+  const time = formatWhen(t, at, today);
   const spoken = [
     appearance.name,
     unread && t('chat.unread', { number: unread }),

@@ -1,15 +1,15 @@
-import { indianDay } from '@haatbaat/domain/time.js';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
   MaxTextScale,
+  NoMatch,
   SavedView,
   SearchBox,
   UpdatedLabel,
 } from '../../components/index.js';
 import { colors, MAX_BAR_SCALE, radius, shadows, space, TOUCH_TARGET } from '../../constants/theme.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useToday } from '../../hooks/useNow.js';
 import { usePeopleSearch } from '../../hooks/usePeopleSearch.js';
 import { useT } from '../../i18n/language.js';
 import { ChatRow } from './ChatRow.jsx';
@@ -25,10 +25,10 @@ export function ChatsScreen({ navigation }) {
   const { query, setQuery, found } = usePeopleSearch(list.chats);
   const { statusOf } = useKnownFriends();
   const replaced = useIsReplaced();
-  const today = indianDay(useNow());
+  const today = useToday();
 
   const nothing = query ? (
-    <EmptyState icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
+    <NoMatch />
   ) : (
     <EmptyState icon="chatbubbles-outline" title={t('chat.none')} hint={t('chat.noneHint')} />
   );
