@@ -62,7 +62,7 @@ test('a refresh keeps the saved copy when it is unchanged or the request fails',
   const { refresh } = createRefresher({
     cache,
     now,
-    request: (_route, _input, { have }) => replies.shift()(have),
+    read: ({ have }) => replies.shift()(have),
   });
 
   await refresh({ key: 'prices' });
