@@ -191,6 +191,13 @@ test('a suspended member can read, and write nothing', async () => {
   expect((await browser.post('profile', { name: 'New name', village: 'Ozar' })).text).toContain('suspended');
 });
 
+test('a member is told that their account is deleted, and only once it is', async () => {
+  const { browser, uid } = await newMember();
+  expect((await browser.open('deleted')).text).not.toContain('has been deleted');
+  expect((await browser.post('delete-account')).text).toContain('Your account has been deleted.');
+  expect((await db.doc(`accounts/${uid}`).get()).exists).toBe(false);
+});
+
 test('a session ends at sign-out, at a sign-in elsewhere, with its account, and with age', async () => {
   const [leaver, mover, deleter, sleeper] = await Promise.all(Array.from({ length: 4 }, () => newMember()));
   const { cookie } = leaver.browser;

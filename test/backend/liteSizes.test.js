@@ -105,7 +105,7 @@ test.each(LANGUAGE_CODES)(
     const place = `l=${language}&d=${districtId}`;
 
     async function open(name, query = queries.get(name) ?? '') {
-      const page = await (['sign-in', 'code'].includes(name) ? visitor : browser).open(
+      const page = await (['sign-in', 'code', 'deleted'].includes(name) ? visitor : browser).open(
         `${name}?${place}&${query}`,
       );
       expect([page.status, page.address]).toEqual([200, `${name.replace('./', '')}?${place}&${query}`]);

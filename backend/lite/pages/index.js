@@ -8,7 +8,7 @@ import { article, news } from './news.js';
 import { cancel, items, order, orders } from './orders.js';
 import { district, language, state } from './place.js';
 import { prices, weather } from './prices.js';
-import { deleteAccount, help, profile, settings, signOut } from './settings.js';
+import { deleteAccount, deleted, help, profile, settings, signOut } from './settings.js';
 import { code, signIn } from './signIn.js';
 
 /**
@@ -35,6 +35,7 @@ export const PAGES = new Map(
     help,
     'sign-out': signOut,
     'delete-account': deleteAccount,
+    deleted,
     market,
     products,
     product,

@@ -98,10 +98,10 @@ export const profile = {
   },
 };
 
-async function leave(visit) {
+async function leave(visit, nextPage = HOME) {
   await endSession(visit.context, visit.uid);
   visit.keep({ uid: '', secret: '' });
-  return goTo(HOME);
+  return goTo(nextPage);
 }
 
 export const signOut = {
@@ -127,6 +127,14 @@ export const deleteAccount = {
   }),
   async submit(visit) {
     await visit.call('account.delete');
-    return leave(visit);
+    return leave(visit, 'deleted');
   },
+};
+
+export const deleted = {
+  access: 'anyone',
+  show: ({ t, uid }) =>
+    uid
+      ? goTo(HOME)
+      : { title: t('common.appName'), blocks: [paragraph(t('account.deletion.done'), 'good')] },
 };
