@@ -36,7 +36,12 @@ export default {
       title: 'chat.safety.title',
       path: 'safety-number/:uid',
     },
-    ShareInChat: { getComponent: () => ShareInChatScreen, title: 'chat.shareInChat', path: 'share-in-chat' },
+    ShareInChat: {
+      getComponent: () => ShareInChatScreen,
+      title: 'chat.shareInChat',
+      path: 'share-in-chat',
+      stringify: { card: (card) => (card.kind ? `${card.kind}/${card.id}` : card) },
+    },
   },
   senders,
   start,

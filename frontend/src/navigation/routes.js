@@ -17,7 +17,9 @@ export const SCREENS = Object.entries(Object.assign({}, ...partsNamed('screens')
 }));
 
 const pathsOf = (routes) =>
-  Object.fromEntries(routes.filter(({ path }) => path).map(({ name, path }) => [name, path]));
+  Object.fromEntries(
+    routes.filter(({ path }) => path).map(({ name, path, stringify }) => [name, { path, stringify }]),
+  );
 
 /** A link opens its screen over Home, so that Back has somewhere to go. */
 export const linksFor = ({ appUrl }) => ({

@@ -1,16 +1,23 @@
 import { CARD_TYPES } from '@haatbaat/domain/chat/content.js';
+import { useEffect } from 'react';
 import { Card, EmptyState } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
 import { sendCard } from '../../services/chat/outbox.js';
 import { ChatPicker } from './ChatPicker.jsx';
-import { CardSummary } from './SharedCard.jsx';
+import { CardSummary, screenOf } from './SharedCard.jsx';
 import { useChat } from './useChat.js';
 
-export function ShareInChatScreen({ route }) {
+export function ShareInChatScreen({ route, navigation }) {
   const t = useT();
   const chat = useChat();
   const card = route.params?.card;
-  // A browser's address cannot carry the card through a reload.
+
+  // A browser's address holds only the card's kind and id, so a reload returns to the item.
+  useEffect(() => {
+    const [kind, id] = typeof card === 'string' ? card.split('/') : [];
+    if (id && CARD_TYPES.includes(kind)) navigation.replace(...screenOf({ kind, id }));
+  }, [card, navigation]);
+
   if (!CARD_TYPES.includes(card?.kind))
     return <EmptyState icon="share-social-outline" title={t('errors.item/gone')} />;
   return (

@@ -14,6 +14,12 @@ const SCREENS = {
   together: ['Together', 'sharedId'],
 };
 
+/** The name and params of the screen that shows a card's item. */
+export function screenOf({ kind, id }) {
+  const [screen, idName] = SCREENS[kind];
+  return [screen, { [idName]: id }];
+}
+
 export function CardSummary({ card: { kind, title, pricePaise }, after }) {
   const t = useT();
   return (
@@ -41,10 +47,9 @@ export function CardSummary({ card: { kind, title, pricePaise }, after }) {
 
 export function SharedCard({ card, onLongPress }) {
   const navigation = useNavigation();
-  const [screen, idName] = SCREENS[card.kind];
   return (
     <Touchable
-      onPress={() => navigation.navigate(screen, { [idName]: card.id })}
+      onPress={() => navigation.navigate(...screenOf(card))}
       onLongPress={onLongPress}
       style={styles.card}
     >
