@@ -46,6 +46,7 @@ const holdsEveryFile = async () => {
 /** Closes the app and opens it again in airplane mode. */
 export async function relaunchOffline(page, path) {
   while (!(await page.evaluate(holdsEveryFile))) await page.waitForTimeout(100);
+  await page.evaluate(() => window.whenIdle?.());
   await page.context().setOffline(true);
   await (path ? page.goto(path) : page.reload());
 }

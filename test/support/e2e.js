@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { mediaStore, notifier } from '../../dev/backend/standIns.js';
 import { emulatorContext } from '../../dev/emulatorContext.js';
 import { signIn } from './app.js';
+import { followWorkers } from './followWorkers.js';
 import { addMember } from './members.js';
 
 export const test = base.extend({
@@ -15,6 +16,7 @@ export const test = base.extend({
     await use(async (options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
+      await context.addInitScript(followWorkers);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error.stack || error.message));
       await page.goto('/');
