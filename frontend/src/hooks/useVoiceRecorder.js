@@ -61,7 +61,8 @@ export function useVoiceRecorder(onRecorded) {
   useEffect(() => {
     if (!recording) return undefined;
     const clock = setInterval(() => {
-      if (take.current?.stopping) return;
+      // On a slow phone a tick can come after the recording has ended and before the redraw.
+      if (!take.current || take.current.stopping) return;
       const elapsed = Math.floor(secondsRecorded(recorder));
       setSeconds(elapsed);
       if (elapsed >= MAX_VOICE_SECONDS) latestFinish.current();
