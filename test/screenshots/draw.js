@@ -58,7 +58,8 @@ async function draw(visit, file) {
 /** Sees each screen once, and comes back to them all in airplane mode. */
 async function* tourOffline(visit, stops, wanted) {
   const seen = [];
-  for await (const name of tour(visit, stops, wanted)) seen.push([name, { ...stops[name], act: null }]);
+  for await (const name of tour(visit, stops, wanted))
+    seen.push([name, { ...stops[name], act: stops[name].onReturn }]);
   await relaunchOffline(visit.page, '/');
   await visit.page.getByRole('tablist').waitFor();
   yield* tour(visit, Object.fromEntries(seen.filter(([, { screen }]) => screen)));

@@ -1,8 +1,8 @@
 // Who is taken to which screens, in order. A stop opens its `screen` by its path and then does its `act`.
-// A stop with no `screen` carries on from the one before it.
+// A stop with no `screen` carries on from the one before it. Offline, `onReturn` takes the place of `act`.
 import { directId } from '@haatbaat/domain/chat/ids.js';
 import { findLanguage } from '@haatbaat/domain/languages.js';
-import { button, field } from '../support/app.js';
+import { button, field, shown } from '../support/app.js';
 import { callScreen } from '../support/calls.js';
 import { codeSentTo } from '../support/inbox.js';
 import { chatWithNeighbour } from './story.js';
@@ -57,6 +57,7 @@ const farmer = {
     screen: 'Conversation',
     params: ({ member, params }) => ({ conversationId: directId(member.uid, params.uid) }),
     act: chatWithNeighbour,
+    onReturn: ({ page }) => shown(page, '₹').waitFor(),
   },
   Call: {
     async act(visit) {
