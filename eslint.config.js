@@ -25,7 +25,7 @@ const layer = (files, ...patterns) => ({
 });
 
 export default [
-  { ignores: ['**/dist/', '**/.expo/', '.cache/', 'scratch/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', '.cache/', 'test-results/'] },
   js.configs.recommended,
   {
     languageOptions: { globals: globals['shared-node-browser'] },
