@@ -1,6 +1,15 @@
 import { shortageText } from '@haatbaat/domain/orders/wording.js';
 import { useNavigation } from '@react-navigation/native';
-import { Button, Divider, ErrorNotice, Loading, Notice, Screen, Section } from '../../components/index.js';
+import {
+  Button,
+  Divider,
+  ErrorNotice,
+  Loading,
+  Notice,
+  Screen,
+  Section,
+  Text,
+} from '../../components/index.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen.js';
 import { useOnline } from '../../hooks/useNetwork.js';
@@ -33,7 +42,7 @@ function Checkout({ cart, address, draft }) {
   const t = useT();
   const online = useOnline();
   const typing = useKeyboardOpen();
-  const { form, payment } = useCheckout({ cart, address, draft });
+  const { form, payment, findingWaysToPay } = useCheckout({ cart, address, draft });
 
   const footer = (
     <>
@@ -57,6 +66,11 @@ function Checkout({ cart, address, draft }) {
     <Screen footer={!typing && footer}>
       <Section icon="wallet-outline" title={t('orders.pay.title')}>
         <Choices label={t('orders.pay.title')} {...payment} />
+        {findingWaysToPay && (
+          <Text variant="caption" color="secondary">
+            {t('common.loading')}
+          </Text>
+        )}
       </Section>
       <AddressSection form={form} />
       <Section icon="basket-outline" title={t('orders.items')}>

@@ -55,5 +55,9 @@ export function useCheckout({ cart, address, draft }) {
 
   const form = useForm({ schema, initialValues: { address }, draft, onSubmit });
   const shop = useShop(form.values.address.districtId);
-  return { form, payment: { options: payOptions(t, shop), value: payMethod, onChange: setPayMethod } };
+  return {
+    form,
+    findingWaysToPay: shop.loading,
+    payment: { options: payOptions(t, shop), value: payMethod, onChange: setPayMethod },
+  };
 }
