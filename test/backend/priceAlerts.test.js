@@ -43,15 +43,13 @@ async function watcher(details) {
     publishOnly,
     publish: (...quote) => publishOnly(...quote).then(runTrigger),
     setAlert: (direction, rupees) =>
-      db
-        .doc(`preferences/${uid}/priceAlerts/0`)
-        .set({
-          ...subject,
-          direction,
-          targetPaise: rupees * 100,
-          setAt: FieldValue.serverTimestamp(),
-          firedAt: null,
-        }),
+      db.doc(`preferences/${uid}/priceAlerts/0`).set({
+        ...subject,
+        direction,
+        targetPaise: rupees * 100,
+        setAt: FieldValue.serverTimestamp(),
+        firedAt: null,
+      }),
     pushes: () => sent.pushes.filter(({ userId }) => userId === uid).map(({ payload }) => payload),
   };
 }

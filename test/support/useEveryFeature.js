@@ -65,17 +65,15 @@ export async function useEveryFeature(context, member, friend) {
   await db
     .doc(`profiles/${uid}`)
     .update({ photoUrl: await storeMedia(uid, 'photo.jpg', `photo of ${member.name}`) });
-  await db
-    .doc(`preferences/${uid}/priceAlerts/0`)
-    .set({
-      districtId: member.districtId,
-      market: 'Ozar',
-      commodity: 'Onion',
-      direction: 'above',
-      targetPaise: 9e6,
-      setAt: new Date(),
-      firedAt: null,
-    });
+  await db.doc(`preferences/${uid}/priceAlerts/0`).set({
+    districtId: member.districtId,
+    market: 'Ozar',
+    commodity: 'Onion',
+    direction: 'above',
+    targetPaise: 9e6,
+    setAt: new Date(),
+    firedAt: null,
+  });
   await as(friend, 'friends.find', { phone: member.phone });
   await as(member, 'friends.request', { uid: friend.uid });
   await as(friend, 'friends.accept', { uid });

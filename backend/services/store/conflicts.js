@@ -31,6 +31,16 @@ export async function retryOnConflict(attempt) {
   }
 }
 
+/** A refusal that rests on several reads may have seen half of another's change, and is then a conflict. */
+export async function refuseOnlyIfCurrent(snapshot, decide) {
+  try {
+    return await decide();
+  } catch (error) {
+    if (!(error instanceof AppError) || snapshot.isEqual(await snapshot.ref.get())) throw error;
+    throw Object.assign(new Error('The document changed meanwhile'), { code: GrpcStatus.ABORTED });
+  }
+}
+
 /** Awaits a write that creates a document. False means that it was there already. */
 export async function createdFirst(write) {
   try {

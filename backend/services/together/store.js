@@ -1,6 +1,6 @@
 import { AppError } from '@haatbaat/domain/errors.js';
 import { canBePlaced } from '@haatbaat/domain/together/rules.js';
-import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
+import { refuseOnlyIfCurrent, retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
 import { readAll } from '../store/pages.js';
 import { recordOf } from '../store/plain.js';
 
@@ -24,7 +24,7 @@ export const changeShared = ({ db }, sharedId, change) =>
   retryOnConflict(async () => {
     const snapshot = await db.doc(sharedPath(sharedId)).get();
     const [shared, batch] = [sharedOf(snapshot), db.batch()];
-    const fields = await change(shared, batch);
+    const fields = await refuseOnlyIfCurrent(snapshot, () => change(shared, batch));
     if (fields) await setIfUnchanged(batch, snapshot, fields).commit();
     return { ...shared, ...fields };
   });
