@@ -59,11 +59,6 @@ function joinCropNames([word, next, ...rest]) {
     : [word, ...joinCropNames([next, ...rest])];
 }
 
-function inBoth(scores, results) {
-  const shared = results.filter(({ id }) => !scores || scores.has(id));
-  return new Map(shared.map(({ id, score }) => [id, score + (scores?.get(id) ?? 0)]));
-}
-
 /**
  * Indexes the cards, a slice at a time, and gives `search(query)`: the score of each card that has
  * every word, by id, or null for a query with no words.
@@ -89,16 +84,19 @@ export async function buildSearch(cards) {
     yield [...asText(MISSPELT), ...findCrops(word, MISSPELT).map(cropTag)];
   }
 
-  function resultsFor(word) {
-    for (const queries of readingsOf(word)) {
-      const results = index.search({ queries, combineWith: 'OR' });
-      if (results.length > 0) return results;
+  /** Those of `scores` that also have this word. Cards that are already out are dropped before they are scored. */
+  function narrow(scores, word) {
+    let foundAny = false;
+    function boostDocument(id) {
+      foundAny = true;
+      return !scores || scores.has(id) ? 1 : 0;
     }
-    return [];
+    for (const queries of readingsOf(word)) {
+      const results = index.search({ queries, combineWith: 'OR' }, { boostDocument });
+      if (foundAny) return new Map(results.map(({ id, score }) => [id, score + (scores?.get(id) ?? 0)]));
+    }
+    return new Map();
   }
 
-  return (query) =>
-    joinCropNames(queryWords(query.slice(0, MAX_QUERY_LENGTH)))
-      .map(resultsFor)
-      .reduce(inBoth, null);
+  return (query) => joinCropNames(queryWords(query.slice(0, MAX_QUERY_LENGTH))).reduce(narrow, null);
 }
