@@ -5,6 +5,7 @@ import { addresses, inProject } from '../../dev/environment.js';
 import { PROJECT_ID } from '../../dev/frontend/addresses.js';
 import { DESK, openPage, runFirstOperator, signInToConsole } from '../support/console.js';
 import { button, expect, field, received, shown, test } from '../support/e2e.js';
+import { allDocuments } from '../support/everythingStored.js';
 import { unusedPhone } from '../support/members.js';
 
 const PRODUCTS = [
@@ -22,11 +23,13 @@ const pricesOn = (day) => [
   `Grape City;Lasalgaon;Tomato;${day};14`,
 ];
 
+/** The emulator can stop part of the way, so this goes on until nothing is left. */
 const emptyDatabase = () =>
-  fetch(
-    `http://${addresses.firestoreHost}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`,
-    { method: 'DELETE' },
-  );
+  expect(async () => {
+    const documents = `projects/${PROJECT_ID}/databases/(default)/documents`;
+    await fetch(`http://${addresses.firestoreHost}/emulator/v1/${documents}`, { method: 'DELETE' });
+    expect(await allDocuments()).toHaveLength(0);
+  }).toPass();
 
 const chooseFile = (page, lines) =>
   page
