@@ -11,6 +11,12 @@ export function formatDate(t, day, today = '') {
   return today.startsWith(year) ? short : `${short} ${year}`;
 }
 
+/** The first and last of some days: `1 Sep 2025 – 5 Sep 2025`, or one date if they are the same. */
+export function formatDates(t, days) {
+  const inOrder = [...new Set(days)].sort();
+  return [...new Set([inOrder[0], inOrder.pop()])].map((day) => formatDate(t, day)).join(' – ');
+}
+
 /** `Today`, `Yesterday`, `Tomorrow` or the date. */
 export function formatDay(t, day, today) {
   const near = NEAR_DAYS[daysBetween(today, day)];

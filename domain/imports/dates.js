@@ -2,17 +2,16 @@
 import { toAsciiDigits } from '../text/digits.js';
 import { addDays, daysBetween, HOUR, indianDay, MINUTE, SECOND, startOfIndianDay } from '../time.js';
 import { badValue, cleanLine, required } from './cells.js';
-import { FileError } from './problems.js';
 
 const MONTHS = 'january february march april may june july august september october november december'.split(
   ' ',
 );
 const CLOCK = /[t ,]+(\d{1,2}):(\d\d)(?::(\d\d(?:\.\d+)?))? ?(am|pm)? ?(z|utc|gmt|ist|[+-]\d\d:?\d\d)?$/;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
-const TWO_NUMBERS_FIRST = /^(\d{1,2})[-/. ](\d{1,2})\b/;
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
 const monthNumber = (word) => (word.length < 3 ? 0 : MONTHS.findIndex((name) => name.startsWith(word)) + 1);
+const plainly = (text) => toAsciiDigits(cleanLine(text)).toLowerCase();
 const isWord = (part) => /^[a-z]/.test(part);
 
 function dayIfReal(year, month, date) {
@@ -55,7 +54,7 @@ function timeOn(day, [, hour, minute, second = 0, half, zone = 'ist']) {
  * The day comes before the month unless `monthFirst`. A date with no year is the one nearest to `near`.
  */
 export function readTime(label, text, options = {}) {
-  const written = required(label, toAsciiDigits(cleanLine(text)).toLowerCase());
+  const written = required(label, plainly(text));
   const clock = CLOCK.exec(written);
   const day = parseDay(written.replace(CLOCK, ''), options);
   const time = day && (clock ? timeOn(day, clock) : startOfIndianDay(day));
@@ -63,14 +62,10 @@ export function readTime(label, text, options = {}) {
   return time;
 }
 
-export const readDay = (label, text, options) => indianDay(readTime(label, text, options));
-
-/** Refuses a column whose dates are month first, since its 1/2/2025 would be misread with no sign. */
-export function checkDateOrder(rows, field, { monthFirst }) {
-  const rowWithLarge = (position) =>
-    rows.find(({ values }) => Number(TWO_NUMBERS_FIRST.exec(values[field])?.[position]) > 12);
-  const telling = !monthFirst && !rowWithLarge(1) && rowWithLarge(2);
-  if (!telling) return;
-  const message = `The date "${telling.values[field]}" has its month first, and Indian files put the day first.`;
-  throw new FileError('month-first', message, { line: telling.line });
+/** The two numbers that a date such as `03/12/2024` starts with, or null if its form tells day from month. */
+export function dayAndMonthNumbers(text) {
+  const written = plainly(text).replace(WEEKDAY, '');
+  return /^\W*(\d{1,2})\W+(\d{1,2})\b/.exec(written)?.slice(1).map(Number) ?? null;
 }
+
+export const readDay = (label, text, options) => indianDay(readTime(label, text, options));

@@ -4,7 +4,7 @@ import { formatRupees, groupDigits } from '../money.js';
 import { MAX_SERIES } from '../prices/limits.js';
 import { sameFigures } from '../prices/merge.js';
 import { seriesIdFinder } from '../prices/series.js';
-import { checkDateOrder } from './dates.js';
+import { checkDateOrder } from './dateOrder.js';
 import { unmatchedProblem, unmatchedSpellings } from './districts.js';
 import { PRICE_COLUMNS, quoteReader } from './priceRow.js';
 import { byLine, FileError, problem, readRows } from './problems.js';
@@ -69,7 +69,7 @@ function checkRows({ rows, problems: tableProblems = [], headings = {}, unrecogn
 
 /**
  * Gives every readable row in `quotes`, and those that may be published in `ready`. Beside readTable's
- * choices it takes `today`, `monthFirst`, the operator's district `matches`, and `accepts(line)`, which
+ * choices it takes `today`, `monthFirst` or `dayFirst`, the operator's district `matches`, and `accepts(line)`, which
  * lets a doubtful row through.
  */
 export function readPrices(bytes, choices) {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { formatRupees } from '../money.js';
 import { findDistrict } from '../places/index.js';
+import { addDays } from '../time.js';
 import { templateFor } from './csv.js';
 import { PRICE_COLUMNS } from './priceRow.js';
 import { readPrices, readTypedPrice } from './prices.js';
@@ -82,6 +83,43 @@ describe('dates', () => {
       '2024-12-03',
       '2024-12-13',
     ]);
+    expect(() => read(rows, { dayFirst: true })).toThrow('has its month first');
+  });
+
+  const dated = (dates) => dates.map((date) => ({ date }));
+
+  it.each([
+    [
+      ['09/11/2025'],
+      'to mean 11 Sep 2025. With the day first it is 9 Nov 2025, which is 47 days in the future',
+    ],
+    [['Thu ०९/११/२०२५ 10:30'], '47 days in the future'],
+    [['09/08/2025', '09/09/2025', '09/10/2025'], '"09/10/2025" seems to have its month first'],
+    [['3/4/24', '3/5/24', '3/7/24'], 'each of several months in place of 4 Mar 2024 – 7 Mar 2024'],
+  ])('asks about %s, though no number in it is over 12', (dates, cause) => {
+    expect(() => read(dated(dates))).toThrow(cause);
+  });
+
+  it("asks about a date that is months old, or else today's", () => {
+    const [rows, today] = [dated(['09/03/2025']), '2025-09-03'];
+    expect(() => read(rows, { today })).toThrow('it is 9 Mar 2025, which is 178 days ago');
+    expect(read(rows, { today, monthFirst: true }).ready[0].date).toBe('2025-09-03');
+    expect(read(rows, { today, dayFirst: true }).ready[0].date).toBe('2025-03-09');
+  });
+
+  it('reads any run of days up to today with the day first, and never misreads it with the month first', () => {
+    const runs = [fc.integer({ min: 0, max: 730 }), fc.integer({ min: 1, max: 14 })];
+    const property = fc.property(...runs, (start, length) => {
+      const days = Array.from({ length }, (_, step) => addDays('2024-01-01', start + step));
+      const readAs = (order) =>
+        read(dated(days.map((day) => day.replace(/(\d+)-(\d+)-(\d+)/, order))), {
+          today: days.at(-1),
+        }).ready.map(({ date }) => date);
+      expect(readAs('$3/$2/$1')).toEqual(days);
+      const readsBothWays = days.every((day) => day.slice(5, 7) === day.slice(8));
+      if (!readsBothWays) expect(() => readAs('$2/$3/$1')).toThrow('its month first');
+    });
+    fc.assert(property, { seed: 312 });
   });
 });
 

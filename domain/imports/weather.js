@@ -9,7 +9,8 @@ import {
   MAX_SUMMARY_LENGTH,
 } from '../weather/limits.js';
 import { badValue, cleanLine, readLine, readNumber, required } from './cells.js';
-import { checkDateOrder, readDay, readTime } from './dates.js';
+import { checkDateOrder } from './dateOrder.js';
+import { readDay, readTime } from './dates.js';
 import {
   districtFinder,
   PLACE_COLUMNS,
@@ -133,7 +134,7 @@ function checkRows({ rows, problems: tableProblems = [], unrecognised = [] }, ch
 }
 
 function checkTable({ rows, headings }, choices) {
-  checkDateOrder(rows, 'date', choices);
+  checkDateOrder(rows, 'date', choices, MAX_DAYS_AHEAD);
   checkDateOrder(rows, 'issued', choices);
   const foreign = [headings.min, headings.max, headings.rain].find((name) =>
     /[([]\W*(F|cm|in|inch|inches)[)\]]/i.test(name),

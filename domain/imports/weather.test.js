@@ -55,3 +55,15 @@ it('refuses to pour several stations into one district, or to read other units',
   expect(() => read(IMD, ',Colaba,2-JAN,31,20,Haze', ',Pune,2-JAN,28,12,Clear')).toThrow('2 stations');
   expect(() => read('Date,Min (°F),Max (°F),Summary', '2-JAN,41,50,Fog')).toThrow('must be in °C');
 });
+
+it('asks about a forecast whose days would fall in coming months', () => {
+  const forecast = (...dates) => read('Date,Min,Max,Summary', ...dates.map((date) => `${date},18,30,Haze`));
+  expect(() => forecast('01/02/2027', '01/03/2027')).toThrow(
+    'to mean 2 Jan 2027. With the day first it is 1 Feb',
+  );
+  expect(() => forecast('1/3', '1/4')).toThrow('its month first');
+  expect(forecast('02/01/2027', '03/01/2027').ready).toMatchObject([
+    { date: '2027-01-02' },
+    { date: '2027-01-03' },
+  ]);
+});

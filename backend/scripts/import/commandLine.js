@@ -11,6 +11,7 @@ export const USAGE = `Usage: npm run import -- ${Object.keys(KINDS).join('|')} F
   --column FIELD=NAME         A column that was not recognised, such as --column "modal=Bhav"
   --match STATE/SPELLING=NAME An unknown district, for good, such as --match "Punjab/Bti=Bathinda"
   --month-first               The file's dates are month/day/year
+  --day-first                 They are day/month/year, although they look otherwise
   --accept-doubtful           Publish doubtful prices too
   --dry-run                   Only read and check the file; needs no server
   --json                      Print the result as JSON`;
@@ -22,6 +23,7 @@ const OPTIONS = {
   column: { type: 'string', multiple: true, default: [] },
   match: { type: 'string', multiple: true, default: [] },
   'month-first': { type: 'boolean', default: false },
+  'day-first': { type: 'boolean', default: false },
   'accept-doubtful': { type: 'boolean', default: false },
   'dry-run': { type: 'boolean', default: false },
   json: { type: 'boolean', default: false },
@@ -48,12 +50,15 @@ export function readCommandLine(args) {
   const [kindName, file] = positionals;
   if (!Object.hasOwn(KINDS, kindName) || positionals.length !== 2) throw new Error(USAGE);
   if (values.state && !matchState(values.state)) throw new Error(`"${values.state}" is not a known state.`);
+  if (values['month-first'] && values['day-first'])
+    throw new Error('Give --month-first or --day-first, not both.');
   const kind = KINDS[kindName];
   const choices = {
     supplied: Object.fromEntries(SUPPLIABLE.map((field) => [field, values[field]])),
     pointed: Object.fromEntries(values.column.map((text) => pointedColumn(text, kind.columns))),
     matches: Object.fromEntries(values.match.map(districtMatch)),
     monthFirst: values['month-first'],
+    dayFirst: values['day-first'],
     accepts: () => values['accept-doubtful'],
   };
   return { kind, file, choices, dryRun: values['dry-run'], json: values.json };

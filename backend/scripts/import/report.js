@@ -1,4 +1,4 @@
-import { formatDate } from '@haatbaat/domain/dates.js';
+import { formatDates } from '@haatbaat/domain/dates.js';
 import { groupDigits } from '@haatbaat/domain/money.js';
 import { englishTranslator } from '@haatbaat/domain/translator.js';
 import { SUPPLIABLE } from './commandLine.js';
@@ -7,6 +7,7 @@ const PROBLEMS_SHOWN = 100;
 
 function remedies({ code, missing = [] }) {
   if (code === 'month-first') return ['If every date in it is so, add --month-first.'];
+  if (code === 'date-order') return ['Say which it is with --month-first or --day-first.'];
   return missing.map((field) =>
     SUPPLIABLE.includes(field)
       ? `Supply the ${field} with --${field}, or name its column with --column "${field}=NAME".`
@@ -31,11 +32,13 @@ export function printProgress({ done, total }) {
 }
 
 // The dates are shown because a file with day and month swapped can look sound in every other way.
-function datesOf(items) {
-  const dates = [...new Set(items.map(({ date }) => date).filter(Boolean))].sort();
-  const ends = [...new Set([dates[0], dates.at(-1)])].filter(Boolean);
-  return ends.length > 0 ? ` for ${ends.map((day) => formatDate(englishTranslator, day)).join(' to ')}` : '';
-}
+export const datesOf = (items) =>
+  items[0]?.date
+    ? ` for ${formatDates(
+        englishTranslator,
+        items.map(({ date }) => date),
+      )}`
+    : '';
 
 const countsInWords = ({ added, changed, unchanged }) =>
   `Published: ${groupDigits(added)} new, ${groupDigits(changed)} changed, ${groupDigits(unchanged)} unchanged.`;

@@ -16,6 +16,7 @@ import { useT } from '../../i18n/language.js';
 import { Action, Cell } from '../kit/index.js';
 import { ColumnChoices } from './ColumnChoices.jsx';
 import { Counts } from './Counts.jsx';
+import { DateOrderChoices, DatesUnderstood } from './Dates.jsx';
 import { DistrictChoices } from './DistrictChoices.jsx';
 import { FileProblem } from './FileProblem.jsx';
 import { DoubtfulRows, Problems } from './Problems.jsx';
@@ -64,10 +65,6 @@ export function Review({ onLeave, ...source }) {
     );
   }
 
-  const readMonthFirst = refusal?.code === 'month-first' && {
-    label: t('console.imports.monthFirst'),
-    onPress: () => flow.choose({ monthFirst: true }),
-  };
   return (
     <>
       <Row style={styles.file}>
@@ -91,11 +88,9 @@ export function Review({ onLeave, ...source }) {
       <ScrollView contentContainerStyle={styles.body}>
         <ErrorNotice error={publishing.error ?? preview.error} />
         {publishing.error && <Text variant="caption">{t('console.imports.safeAgain')}</Text>}
-        {refusal ? (
-          <FileProblem problem={refusal} action={readMonthFirst} />
-        ) : (
-          <Counts counts={{ ...preview.data, leftOut }} />
-        )}
+        {refusal ? <FileProblem problem={refusal} /> : <Counts counts={{ ...preview.data, leftOut }} />}
+        <DateOrderChoices {...flow} />
+        <DatesUnderstood {...flow} />
         {kind.note && !refusal && <Notice text={t(kind.note)} />}
         <ColumnChoices columns={kind.columns} {...flow} />
         <DistrictChoices {...flow} />

@@ -4,7 +4,14 @@ import { FileError } from '@haatbaat/domain/imports/problems.js';
  * What the operator has said about a file. `pointed` and `supplied` are by field, `matched` holds
  * spellings with the `districtId` given to them, and `accepted` the problems of doubtful rows.
  */
-export const NO_CHOICES = { pointed: {}, supplied: {}, matched: [], accepted: [], monthFirst: false };
+export const NO_CHOICES = {
+  pointed: {},
+  supplied: {},
+  matched: [],
+  accepted: [],
+  monthFirst: false,
+  dayFirst: false,
+};
 
 const matchesOf = ({ matched }) =>
   Object.fromEntries(matched.map(({ key, districtId }) => [key, districtId]));
