@@ -11,10 +11,20 @@ service cloud.firestore {
       return signedIn() && request.auth.uid == uid;
     }
 
-    // Signed in, with an account that still exists and is not suspended. Costs one lookup.
+    // Costs one lookup, however often a request asks.
+    function ownAccount() {
+      return get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data;
+    }
+
+    // The account still exists and is not suspended, and no other phone has signed this one out.
     function mayWrite() {
-      return signedIn()
-        && get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data.suspended == false;
+      let account = ownAccount();
+      return account.suspended == false && request.auth.token.auth_time >= account.get('signInsFromSec', 0);
+    }
+
+    // The rate limits that backend/services/limits/floods.js counts.
+    function isUnpaused(kind) {
+      return request.time.toMillis() >= ownAccount().get(['pausedUntil', kind], 0);
     }
 
     function mayWriteAs(uid) {
@@ -141,7 +151,7 @@ service cloud.firestore {
       // Nothing leaves the history. A phone that takes chat back only dates its old entry anew.
       match /keys/{kid} {
         allow read: if signedIn();
-        allow create, update: if mayWriteAs(uid)
+        allow create, update: if mayWriteAs(uid) && isUnpaused('keys')
           && touchesOnly(resource == null ? ['publicKey', 'slot', 'publishedAt'] : ['publishedAt'])
           && isKid(kid)
           && incoming().publishedAt == request.time
@@ -174,7 +184,7 @@ service cloud.firestore {
           || signedIn() && resource.data.sentAt >= get(ownChatMembership(cid)).data.joinedAt
           || signedIn() && resource.data.deletedAt >= get(ownChatMembership(cid)).data.joinedAt;
 
-        allow create: if mayWriteAs(incoming().senderId)
+        allow create: if mayWriteAs(incoming().senderId) && isUnpaused('messages')
           && messageId.matches('[A-Za-z0-9-]{1,40}')
           && isSealedMessage(incoming())
           && (isInDirectChat(cid) ? maySendDirect(cid) : isInChatGroup(cid) && maySendToGroup(cid));
@@ -190,7 +200,7 @@ service cloud.firestore {
 
       match /groupKeys/{keyId} {
         allow read: if isInChatGroup(cid);
-        allow create: if mayWrite() && isInChatGroup(cid)
+        allow create: if mayWrite() && isUnpaused('keys') && isInChatGroup(cid)
           && touchesOnly(['epoch', 'commitment', 'earlier', 'signature'])
           && incoming().epoch is int && incoming().epoch == chatEpoch(cid)
           && isKid(keyId.split('_')[2])
@@ -322,7 +332,7 @@ service cloud.firestore {
 
     // A like may be written or removed again, so that a retry needs no reading back.
     match /likes/{likeId} {
-      allow create, update: if mayWriteAs(incoming().userId)
+      allow create, update: if mayWriteAs(incoming().userId) && isUnpaused('likes')
         && incoming().keys().hasOnly(['postId', 'userId'])
         && likeId == incoming().postId + '_' + incoming().userId
         && isInAudienceOf(incoming().postId);

@@ -8,6 +8,7 @@ import cors from 'cors';
 import express from 'express';
 import { array, object } from 'yup';
 import { identify } from './middleware/identity.js';
+import { directOrigin } from './middleware/origin.js';
 import { runRoute } from './runRoute.js';
 import { tagOf } from './services/store/tagOf.js';
 
@@ -24,8 +25,8 @@ const STATUS_OF = {
 const severalCalls = array(object().required()).max(MAX_CALLS_TOGETHER).strict();
 
 /** `have` is the tag of the copy on the phone: an unchanged result is not sent again. */
-async function answer(context, uid, { route, input, have }) {
-  const result = (await runRoute(context, uid, route, input)) ?? null;
+async function answer(context, { uid, ...origin }, { route, input, have }) {
+  const result = (await runRoute(context, uid, route, input, origin)) ?? null;
   const tag = tagOf(result);
   return { tag, ...(tag !== have && { result }) };
 }
@@ -38,10 +39,10 @@ function refusal({ log }, { route }, error) {
 }
 
 /** Each call is admitted, limited and answered as if it had come alone. */
-async function answerEach(context, uid, { calls }) {
-  if (!uid) throw new AppError('access/signed-out');
+async function answerEach(context, caller, { calls }) {
+  if (!caller.uid) throw new AppError('access/signed-out');
   if (!severalCalls.isValidSync(calls)) throw new AppError('input/invalid');
-  const replyTo = (call) => answer(context, uid, call).catch((error) => refusal(context, call, error));
+  const replyTo = (call) => answer(context, caller, call).catch((error) => refusal(context, call, error));
   return { replies: await Promise.all(calls.map(replyTo)) };
 }
 
@@ -58,8 +59,9 @@ export function createApi(context) {
   api.post('/', async (request, response) => {
     const body = request.body ?? {};
     try {
-      const uid = await identify(context, request.get('Authorization'));
-      const reply = await (body.calls ? answerEach : answer)(context, uid, body);
+      const identity = await identify(context, request.get('Authorization'));
+      const caller = { ...identity, ...directOrigin(request) };
+      const reply = await (body.calls ? answerEach : answer)(context, caller, body);
       response.json({ now: context.now(), ...reply });
     } catch (error) {
       const reply = refusal(context, body, error);

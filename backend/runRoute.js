@@ -5,10 +5,10 @@ import { takeTurn } from './middleware/rateLimit.js';
 import { routes } from './routes/index.js';
 
 /** The one way into a route, for the app and the feature-phone pages alike. `uid` is null for a visitor. */
-export async function runRoute(context, uid, name, rawInput) {
+export async function runRoute(context, uid, name, rawInput, origin) {
   const route = routes.get(name);
   if (!route) throw new AppError('route/unknown');
-  const caller = await admit(context, uid, route.access);
+  const caller = await admit(context, uid, route.access, origin);
   const input = route.input ? parse(route.input, rawInput ?? {}) : undefined;
   if (route.limit) await takeTurn(context, `${uid}_${name}`, route.limit);
   return route.run(context, caller, input);

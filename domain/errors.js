@@ -14,6 +14,9 @@ export class AppError extends Error {
 /** No answer came, so the request may or may not have been carried out. */
 export const UNREACHABLE = 'network/unreachable';
 
+/** The member has sent too much, and the same write will be taken after `waitMs`. */
+export const PAUSED = 'rate/paused';
+
 const PASSING = new Set([UNREACHABLE, 'server/failed', 'server/busy']);
 
 /** Whether the very same request could succeed a little later. */

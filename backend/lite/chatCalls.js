@@ -2,6 +2,7 @@
 import { groupId, memberId } from '@haatbaat/domain/chat/schemas.js';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { documentId, parse } from '@haatbaat/domain/fields.js';
+import { checkUnpaused } from '@haatbaat/domain/floods.js';
 import { array, object } from 'yup';
 import { admit } from '../middleware/access.js';
 import { readGrants, readGroupKey, readNextNeed, readPublicKey } from '../services/lite/chatKeys.js';
@@ -18,12 +19,13 @@ const inChat = (fields) => object({ conversationId: documentId(), ...fields });
 const inGroup = (fields) => object({ conversationId: groupId(), ...fields });
 
 const service =
-  (access) =>
+  (access, pausedBy = []) =>
   (schema, run, present = (result) => result) =>
   async (visit, rawInput) => {
-    const { uid } = await admit(visit.context, visit.uid, access);
+    const caller = await admit(visit.context, visit.uid, access);
+    checkUnpaused(caller, visit.context.now(), pausedBy);
     const input = parse(schema, rawInput);
-    return present(await run(visit.context, uid, input), visit, input);
+    return present(await run(visit.context, caller.uid, input), visit, input);
   };
 const [reading, writing] = [service('signedIn'), service('member')];
 const route = (name) => (visit, input) => visit.call(name, input);
@@ -40,8 +42,11 @@ const CALLS = new Map(
     ),
     sendState: route('chat.sendState'),
     askForKey: route('chat.askForKey'),
-    publishKey: writing(object({ publicKey: publicKey() }), publishKey),
-    send: writing(inChat({ id: messageId(), message: sealedText, newKey }), storeMessage),
+    publishKey: service('member', ['keys'])(object({ publicKey: publicKey() }), publishKey),
+    send: service('member', ['messages', 'keys'])(
+      inChat({ id: messageId(), message: sealedText, newKey }),
+      storeMessage,
+    ),
     answerNeed: writing(inGroup({ needId: documentId(), grant }), answerNeed),
     markRead: writing(inChat({ readAt: moment() }), markRead),
   }),

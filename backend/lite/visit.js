@@ -2,6 +2,7 @@ import { documentId } from '@haatbaat/domain/fields.js';
 import { findLanguage } from '@haatbaat/domain/languages.js';
 import { findDistrict } from '@haatbaat/domain/places/index.js';
 import { indianDay } from '@haatbaat/domain/time.js';
+import { hostedOrigin } from '../middleware/origin.js';
 import { runRoute } from '../runRoute.js';
 import { hasSession } from '../services/lite/sessions.js';
 import { readCookie, writeCookie } from './cookie.js';
@@ -29,7 +30,8 @@ export async function openVisit({ context, path }, request, response, { isPublic
     t: await liteTranslatorFor(language ?? 'en'),
     today: indianDay(context.now()),
     uid: null,
-    call: (route, input) => runRoute(context, visit.uid, route, { language, ...input }),
+    call: (route, input) =>
+      runRoute(context, visit.uid, route, { language, ...input }, hostedOrigin(request)),
     keep: (changes) => writeCookie(response, path, Object.assign(cookie, changes)),
   };
   return visit;

@@ -19,6 +19,5 @@ export default {
     input: object({ since: time() }),
     run: (context, { uid }, input) => countNoticesSince(context, uid, input),
   },
-  // Open to a suspended member too: the data is still theirs.
-  delete: { access: 'signedIn', run: (context, { uid }) => closeAccount(context, uid) },
+  delete: { access: 'evenSuspended', run: (context, { uid }) => closeAccount(context, uid) },
 };

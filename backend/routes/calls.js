@@ -31,7 +31,7 @@ export default {
   },
   answer: { access: 'member', input: oneCall, run: joining(answerCall) },
   renew: route('member', oneCall, renewCall),
-  decline: route('signedIn', oneCall, declineCall),
-  end: route('signedIn', oneCall.shape({ talkedSec: number().integer().min(0) }), endCall),
+  decline: route('evenSuspended', oneCall, declineCall),
+  end: route('evenSuspended', oneCall.shape({ talkedSec: number().integer().min(0) }), endCall),
   history: route('signedIn', object({ peerId: documentId() }), readCallHistory),
 };

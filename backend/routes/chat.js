@@ -38,7 +38,7 @@ export default {
   addMembers: route('member', group.shape({ memberIds: memberIds() }), addMembers, { max: 200, per: HOUR }),
   removeMember: route('member', group.shape({ memberId: memberId() }), removeMember),
   setRole: route('member', group.shape({ memberId: memberId(), role: role() }), setRole),
-  leave: route('signedIn', group, leaveGroup),
+  leave: route('evenSuspended', group, leaveGroup),
 
   invite: route('member', group.shape({ active: boolean() }), setInvite),
   readInvite: route('signedIn', invite, readInvite),

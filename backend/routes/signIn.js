@@ -6,7 +6,7 @@ export default {
   sendCode: {
     access: 'anyone',
     input: codeRequestSchema,
-    run: (context, _, input) => sendCode(context, input),
+    run: (context, caller, input) => sendCode(context, input, caller),
   },
   verifyCode: { access: 'anyone', input: codeSchema, run: (context, _, input) => signIn(context, input) },
 };

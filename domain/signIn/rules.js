@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import { boolean, object } from 'yup';
 import { digits, phone } from '../fields.js';
 import { replyLanguage } from '../text/fields.js';
 import { MINUTE, SECOND } from '../time.js';
@@ -12,4 +12,4 @@ export const MAX_CODES_A_DAY = 10;
 
 export const phoneSchema = object({ phone: phone() });
 export const codeRequestSchema = phoneSchema.shape({ language: replyLanguage() });
-export const codeSchema = phoneSchema.shape({ code: digits(CODE_LENGTH) });
+export const codeSchema = phoneSchema.shape({ code: digits(CODE_LENGTH), signOutOthers: boolean() });

@@ -197,3 +197,19 @@ test('shows a tampered, a replayed and a moved message as broken', async () => {
   await eventually(() => asha.texts(id)).toEqual(['pay 500', 'broken', 'broken']);
   await eventually(() => asha.texts(otherId)).toEqual(['broken']);
 });
+
+test('messages past the limit wait in the queue, and go in order once the pause is over', async () => {
+  const [asha, bala] = await newPhones(2);
+  const id = directId(asha.uid, bala.uid);
+  const account = context.db.doc(`accounts/${asha.uid}`);
+  await account.update({ 'pausedUntil.messages': Number.MAX_SAFE_INTEGER });
+  // The phone is told of a pause that ends at once.
+  const { call } = asha.session;
+  vi.spyOn(asha.session, 'call').mockImplementation(async (route, input) => {
+    if (route !== 'profile.mine') return call(route, input);
+    await account.update({ pausedUntil: {} });
+    return { account: { pausedUntil: { messages: Date.now() - 59_000 } } };
+  });
+  await say(asha, id, 'one', 'two');
+  await eventually(() => bala.texts(id)).toEqual(['one', 'two']);
+});

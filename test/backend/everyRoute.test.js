@@ -30,10 +30,10 @@ async function outcomeOf(work) {
   }
 }
 
-async function expectRefusals(uid, rows) {
+async function expectRefusals(uid, rows, origin) {
   const before = await tracesOf(backend);
   const outcomes = await Promise.all(
-    rows.map(async ({ name, input }) => [name, await outcomeOf(() => call(uid, name, input))]),
+    rows.map(async ({ name, input }) => [name, await outcomeOf(() => call(uid, name, input, origin))]),
   );
   expect(outcomes).toEqual(rows.map(({ name, refusal }) => [name, refusal]));
   expect(placesChanged(before, await tracesOf(backend))).toEqual([]);
@@ -50,7 +50,7 @@ test('the table has a row for each route, and agrees on who may call it', () => 
 });
 
 test.each([
-  [null, 'access/signed-out', ['signedIn', 'member', 'expert', 'operator']],
+  [null, 'access/signed-out', ['signedIn', 'evenSuspended', 'member', 'expert', 'operator']],
   ['deleted', 'access/signed-out', ['member', 'expert', 'operator']],
   ['suspended', 'access/suspended', ['member', 'expert', 'operator']],
   ['owner', 'access/denied', ['expert', 'operator']],
@@ -63,6 +63,20 @@ test.each([
   ),
 );
 
+test.each(['owner', 'operator'])(
+  "the %s's signed-out phone is refused by all but the reading routes",
+  async (uid) => {
+    await backend.context.db.doc(`accounts/${uid}`).update({ signInsFromSec: 1000 });
+    const rows = [...rowsFor('evenSuspended', 'member', 'expert', 'operator'), { name: 'profile.mine' }];
+    await expectRefusals(
+      uid,
+      rows.map((row) => ({ ...row, refusal: 'access/signed-out' })),
+      { signedInSec: 999 },
+    );
+    expect(await call(uid, 'profile.mine', {}, { signedInSec: 1000 })).toHaveProperty('account');
+  },
+);
+
 describe("with the owner's ids, a stranger", () => {
   test('is refused, and changes nothing', () =>
     expectRefusals(
@@ -71,7 +85,9 @@ describe("with the owner's ids, a stranger", () => {
     ));
 
   test('learns no number, address or private word from the other routes', async () => {
-    const open = rowsFor('anyone', 'signedIn', 'member').filter(({ input, refusal }) => input && !refusal);
+    const open = rowsFor('anyone', 'signedIn', 'evenSuspended', 'member').filter(
+      ({ input, refusal }) => input && !refusal,
+    );
     for (const { name, input } of open) {
       const reply = JSON.stringify(await call('stranger', name, input));
       expect(

@@ -1,12 +1,16 @@
 // The app's own queue and senders, against the running stack and its rules.
+import { endSignIns } from '@haatbaat/backend/services/signIn/otherPhones.js';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { POSTING_LIMIT } from '@haatbaat/domain/posting.js';
 import { HOUR } from '@haatbaat/domain/time.js';
 import { postSenders, publishPost } from '@haatbaat/frontend/src/services/feed/posts.js';
+import { reactionSenders, setLike } from '@haatbaat/frontend/src/services/feed/reactions.js';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { emulatorContext } from '../../dev/emulatorContext.js';
+import { postFields } from '../../dev/seed/feed.js';
 import { addMember } from '../support/members.js';
 import { openTestSession } from '../support/session.js';
+import { openTestDatabase } from '../support/sqlite.js';
 
 const context = emulatorContext();
 const TEXT_POST = { text: 'Rain at last', photos: [], video: null, groupId: null, repostOf: null };
@@ -81,4 +85,45 @@ test('after a failed upload the photo is kept, and a retry sends only what is mi
     { url: 'https://files.example/full.jpg', thumbUrl: 'https://files.example/small.jpg' },
   ]);
   expect(drop).toHaveBeenCalledTimes(2);
+});
+
+async function openLiker(parts) {
+  const like = vi.fn(reactionSenders.like);
+  const session = await openAuthor({ senders: { like }, ...parts });
+  const postId = session.newId();
+  await context.db.doc(`posts/${postId}`).set(postFields(session.uid, { createdAt: new Date() }));
+  const isStored = async () => (await context.db.doc(`likes/${postId}_${session.uid}`).get()).exists;
+  return { session, like, postId, isStored };
+}
+
+test('a like waits out a pause in the queue', async () => {
+  const database = await openTestDatabase();
+  const { session, like, postId, isStored } = await openLiker({ database });
+  const account = context.db.doc(`accounts/${session.uid}`);
+  await account.update({ 'pausedUntil.likes': Date.now() + HOUR });
+  await setLike(session, postId, true);
+  await vi.waitUntil(() => like.mock.settledResults[0]?.value?.code === 'rate/paused', 30_000);
+  await session.close();
+
+  await account.update({ pausedUntil: {} });
+  const later = await openTestSession(context, session.uid, { database, senders: reactionSenders });
+  onTestFinished(() => later.close());
+  expect([await failuresOf(later), await isStored()]).toEqual([[], true]);
+});
+
+test('a phone that another has signed out keeps what is unsent for its next sign-in', async () => {
+  const [database, onSignedOut] = [await openTestDatabase(), vi.fn()];
+  const { session, postId, isStored } = await openLiker({ database, onSignedOut });
+  // A sign-in is dated to the second.
+  const nextSecond = Math.ceil(Date.now() / 1000) * 1000;
+  await vi.waitUntil(() => Date.now() > nextSecond, 30_000);
+  await endSignIns(context, session.uid);
+  await setLike(session, postId, true);
+  await vi.waitUntil(() => onSignedOut.mock.calls.length, 30_000);
+  await session.close();
+  expect(await isStored()).toBe(false);
+
+  const back = await openTestSession(context, session.uid, { database, senders: reactionSenders });
+  onTestFinished(() => back.close());
+  expect([await failuresOf(back), await isStored()]).toEqual([[], true]);
 });

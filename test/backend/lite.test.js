@@ -42,6 +42,20 @@ describe('signing in', () => {
     expect(JSON.stringify((await db.doc(`liteSessions/${uid}`).get()).data())).not.toContain(secret);
   });
 
+  test('signs the other phones out for a right code, and stays signed in itself', async () => {
+    const { uid, browser } = await newMember();
+    const copied = Object.assign(lite.visitor(), { cookie: browser.cookie });
+    const fromSmartphone = () => call(uid, 'profile.mine', {}, { signedInSec: 1 });
+    const { address } = await browser.post('other-phones');
+    await browser.post(address, { code: '' });
+    expect(await fromSmartphone()).toHaveProperty('account');
+
+    const page = await browser.post(address, { code: sent.sms.at(-1).variables.code });
+    expect(page.text).toContain('Your other phones are signed out');
+    await expect(fromSmartphone()).rejects.toThrow('access/signed-out');
+    expect([await isSignedIn(browser), await isSignedIn(copied)]).toEqual([true, false]);
+  });
+
   test("shares the app's lock", async () => {
     const [browser, phone] = [lite.visitor(), unusedPhone()];
     await browser.open('sign-in');

@@ -1,4 +1,5 @@
-import { DAY, MINUTE, SECOND } from '@haatbaat/domain/time.js';
+import { directOrigin, hostedOrigin } from '@haatbaat/backend/middleware/origin.js';
+import { DAY, indianDay, MINUTE, SECOND } from '@haatbaat/domain/time.js';
 import { describe, expect, test } from 'vitest';
 import { testBackend } from '../support/backend.js';
 import { addMember, unusedPhone } from '../support/members.js';
@@ -130,5 +131,47 @@ describe('when no SMS can go', () => {
       'sign-in/sms-failed',
     ]);
     expect((await broken.context.db.doc(`signInCodes/${phone}`).get()).get('sendTimes')).toEqual([]);
+  });
+});
+
+describe("the day's total is shared out", () => {
+  const settings = { smsDailyTotal: 40 };
+  const [crowded, relayed, late] = [1, 2, 3].map(() => testBackend({ settings }));
+  const requestWith = (headers) => ({ get: (name) => headers[name] });
+  const ask = (backend, origin) =>
+    outcome(backend.call(null, 'signIn.sendCode', { phone: unusedPhone() }, origin));
+  const tries = (length, work) => Promise.all(Array.from({ length }, (_, index) => work(index + 1)));
+
+  test.each([
+    ['an address, whatever it claims to forward', (n) => `10.0.0.${n}, 203.0.113.7`],
+    ['another address', (n) => (n % 2 ? '203.0.113.8' : '::ffff:203.0.113.8')],
+    ['an IPv6 subscriber', (n) => `2001:db8:0:1::${n}`],
+  ])('%s gets a twentieth', async (_, forwardedFor) => {
+    const outcomes = await tries(4, (n) =>
+      ask(crowded, directOrigin(requestWith({ 'X-Forwarded-For': forwardedFor(n) }))),
+    );
+    expect([count(outcomes, 'ok'), count(outcomes, 'sign-in/network-used-up')]).toEqual([2, 2]);
+  });
+
+  test("whoever forges Hosting's header gets a quarter", async () => {
+    const forged = (n) =>
+      requestWith({ 'X-Forwarded-For': '203.0.113.7', 'Fastly-Client-IP': `198.51.100.${n}` });
+    expect(count(await tries(12, (n) => ask(relayed, hostedOrigin(forged(n)))), 'ok')).toBe(10);
+  });
+
+  test('the last fifth goes to members only, and no reply tells who they are', async () => {
+    const { phone: known } = await addMember(late.context);
+    await late.context.db.doc(`smsDays/${indianDay(Date.now())}`).set({ count: 32 });
+    for (const phone of [known, unusedPhone()]) {
+      expect(await late.call(null, 'signIn.sendCode', { phone })).toEqual({
+        resendAt: expect.any(Number),
+        membersOnly: true,
+      });
+      const code = otherThan(late.sent.sms[0].variables.code);
+      expect(await outcome(late.call(null, 'signIn.verifyCode', { phone, code }))).toBe(
+        'sign-in/code-incorrect',
+      );
+    }
+    expect(late.sent.sms.map(({ to }) => to)).toEqual([known]);
   });
 });

@@ -1,6 +1,7 @@
 import { notifyMember } from '@haatbaat/backend/services/notices/notify.js';
 import { loadTranslator } from '@haatbaat/domain/translator.js';
 import { button, expect, field, received, shown, signIn, test } from '../support/e2e.js';
+import { codeSentTo } from '../support/inbox.js';
 
 test('account: notices, language, notification kinds, storage and sign-out', async ({
   newMember,
@@ -34,6 +35,13 @@ test('account: notices, language, notification kinds, storage and sign-out', asy
   await page.getByRole('button', { name: /^Storage used, [1-9]/ }).click();
   await button(page, 'Clear').click();
   await expect(button(page, 'Storage used, 0 KB')).toBeVisible();
+
+  await page.getByRole('button', { name: /^Other phones/ }).click();
+  await button(page, 'Send code').click();
+  await field(page, '6-digit code').waitFor();
+  await field(page, '6-digit code').fill(await codeSentTo(member.phone));
+  await expect(shown(page, 'Your other phones are signed out')).toBeVisible();
+  expect(await stored('accounts')).toHaveProperty('signInsFromSec');
 
   const t = await loadTranslator('kn');
   await button(page, 'Language, English').click();

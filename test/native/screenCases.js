@@ -68,6 +68,7 @@ export const SCREEN_CASES = {
   ChangeLanguage: { shows: 'தமிழ்' },
   NoticeKinds: { shows: t('account.kinds.alerts') },
   SetPin: { shows: t('family.pinAgain') },
+  OtherPhones: { shows: t('account.otherPhones.sim') },
   DeleteAccount: { shows: t('account.deletion.final') },
   Help: { shows: t('account.help.grievance') },
   Privacy: { shows: t('account.privacy.kept.title') },

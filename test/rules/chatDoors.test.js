@@ -95,6 +95,14 @@ describe.each([
       expect(await read(outsider)).toBeNull();
     });
 
+    test('takes nothing during a pause, and goes on after it', async () => {
+      const pauseUntil = (time) => db.doc('accounts/chetan').update({ 'pausedUntil.messages': time });
+      await pauseUntil(Date.now() + DAY);
+      expect(await send(chetan, asha)).toBe(false);
+      await pauseUntil(Date.now() - DAY);
+      expect(await send(chetan, asha)).toBe(true);
+    });
+
     test.each([
       ['from a stranger', chetan, bala, {}],
       ['to somebody who blocked the sender', asha, blocker, {}],

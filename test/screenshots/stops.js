@@ -73,7 +73,15 @@ const farmer = {
   ...byPath('Chats', 'NewChat', 'NewChatGroup', 'ChatInfo', 'EditChatGroup', 'AddChatMembers'),
   ...byPath('ChatInvite', 'JoinChatGroup', 'SafetyNumber'),
 
-  ...byPath('Notices', 'Settings', 'EditProfile', 'ChangeLanguage', 'NoticeKinds', 'DeleteAccount'),
+  ...byPath(
+    'Notices',
+    'Settings',
+    'EditProfile',
+    'ChangeLanguage',
+    'NoticeKinds',
+    'OtherPhones',
+    'DeleteAccount',
+  ),
   ...byPath('Help', 'Privacy', 'Terms'),
 
   ...byPath('Media', 'Watch', 'Podcast'),

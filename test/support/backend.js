@@ -37,7 +37,7 @@ export function testBackend({ settings, ...adapters } = {}) {
     sent,
     clock: { advance: (time) => void (ahead += time) },
     /** Calls a route as `uid` (null for a visitor), and gives the result as the app would receive it. */
-    call: async (uid, route, input) =>
-      JSON.parse(JSON.stringify((await runRoute(context, uid, route, input)) ?? null)),
+    call: async (uid, route, input, origin) =>
+      JSON.parse(JSON.stringify((await runRoute(context, uid, route, input, origin)) ?? null)),
   };
 }

@@ -55,7 +55,7 @@ export function liteDoor({ context }) {
   const browserOf = remember((uid) => lite.signedIn({ uid }));
   const call = (name) => async (by, input) => (await browserOf(by.uid)).call(name, input);
   return {
-    isRefusal: ({ code }) => /^(access|chat|input|lite)\//.test(code),
+    isRefusal: ({ code }) => /^(access|chat|input|lite|rate)\//.test(code),
     publishKey: call('publishKey'),
     send: call('send'),
     answerNeed: call('answerNeed'),

@@ -6,10 +6,20 @@ function isUser(uid) {
   return signedIn() && request.auth.uid == uid;
 }
 
-// Signed in, with an account that still exists and is not suspended. Costs one lookup.
+// Costs one lookup, however often a request asks.
+function ownAccount() {
+  return get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data;
+}
+
+// The account still exists and is not suspended, and no other phone has signed this one out.
 function mayWrite() {
-  return signedIn()
-    && get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data.suspended == false;
+  let account = ownAccount();
+  return account.suspended == false && request.auth.token.auth_time >= account.get('signInsFromSec', 0);
+}
+
+// The rate limits that backend/services/limits/floods.js counts.
+function isUnpaused(kind) {
+  return request.time.toMillis() >= ownAccount().get(['pausedUntil', kind], 0);
 }
 
 function mayWriteAs(uid) {

@@ -72,7 +72,7 @@ match /profiles/{uid} {
   // Nothing leaves the history. A phone that takes chat back only dates its old entry anew.
   match /keys/{kid} {
     allow read: if signedIn();
-    allow create, update: if mayWriteAs(uid)
+    allow create, update: if mayWriteAs(uid) && isUnpaused('keys')
       && touchesOnly(resource == null ? ['publicKey', 'slot', 'publishedAt'] : ['publishedAt'])
       && isKid(kid)
       && incoming().publishedAt == request.time
@@ -105,7 +105,7 @@ match /conversations/{cid} {
       || signedIn() && resource.data.sentAt >= get(ownChatMembership(cid)).data.joinedAt
       || signedIn() && resource.data.deletedAt >= get(ownChatMembership(cid)).data.joinedAt;
 
-    allow create: if mayWriteAs(incoming().senderId)
+    allow create: if mayWriteAs(incoming().senderId) && isUnpaused('messages')
       && messageId.matches('[A-Za-z0-9-]{1,40}')
       && isSealedMessage(incoming())
       && (isInDirectChat(cid) ? maySendDirect(cid) : isInChatGroup(cid) && maySendToGroup(cid));
@@ -121,7 +121,7 @@ match /conversations/{cid} {
 
   match /groupKeys/{keyId} {
     allow read: if isInChatGroup(cid);
-    allow create: if mayWrite() && isInChatGroup(cid)
+    allow create: if mayWrite() && isUnpaused('keys') && isInChatGroup(cid)
       && touchesOnly(['epoch', 'commitment', 'earlier', 'signature'])
       && incoming().epoch is int && incoming().epoch == chatEpoch(cid)
       && isKid(keyId.split('_')[2])

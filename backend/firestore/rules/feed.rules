@@ -76,7 +76,7 @@ match /comments/{commentId} {
 
 // A like may be written or removed again, so that a retry needs no reading back.
 match /likes/{likeId} {
-  allow create, update: if mayWriteAs(incoming().userId)
+  allow create, update: if mayWriteAs(incoming().userId) && isUnpaused('likes')
     && incoming().keys().hasOnly(['postId', 'userId'])
     && likeId == incoming().postId + '_' + incoming().userId
     && isInAudienceOf(incoming().postId);

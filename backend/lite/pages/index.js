@@ -6,6 +6,7 @@ import { home } from './home.js';
 import { directions, market, product, products } from './market.js';
 import { article, news } from './news.js';
 import { cancel, items, order, orders } from './orders.js';
+import { otherPhones } from './otherPhones.js';
 import { district, language, state } from './place.js';
 import { prices, weather } from './prices.js';
 import { deleteAccount, deleted, help, profile, settings, signOut } from './settings.js';
@@ -34,6 +35,7 @@ export const PAGES = new Map(
     settings,
     help,
     'sign-out': signOut,
+    'other-phones': otherPhones,
     'delete-account': deleteAccount,
     deleted,
     market,

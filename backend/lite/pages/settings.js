@@ -38,6 +38,7 @@ export const settings = {
       },
       uid && { label: t('profile.editTitle'), details: [visit.profile?.name], href: 'profile' },
       uid && { label: t('common.signOut'), href: 'sign-out' },
+      uid && { label: t('account.otherPhones.title'), href: 'other-phones' },
       uid && { label: t('account.deletion.title'), href: 'delete-account' },
     ];
     return { title: t('account.settings'), blocks: [menu(entries)] };

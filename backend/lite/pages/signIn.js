@@ -16,6 +16,14 @@ export const nextOf = ({ query }) => DESTINATIONS.find((name) => name === query.
 const awaitedPhone = ({ context, cookie }) =>
   context.now() - cookie.codeSentAt < CODE_LIFETIME ? cookie.phone : '';
 
+export const codeField = (t, phone) => ({
+  name: 'code',
+  label: t('signIn.code'),
+  hint: t('signIn.codeHint', { phone: formatPhone(phone) }),
+  numeric: true,
+  maxLength: CODE_LENGTH,
+});
+
 export const signIn = {
   access: 'anyone',
   show(visit) {
@@ -38,24 +46,23 @@ export const signIn = {
   },
   async submit(visit) {
     const { phone } = readForm(phoneSchema, visit.typed);
-    await visit.call('signIn.sendCode', { phone });
+    const { membersOnly } = await visit.call('signIn.sendCode', { phone });
     visit.keep({ phone, codeSentAt: visit.context.now() });
-    return goTo('code', { next: nextOf(visit) });
+    return goTo('code', { next: nextOf(visit), membersOnly });
   },
 };
 
 export const code = {
   access: 'anyone',
   show(visit) {
-    const { t, uid, cookie } = visit;
+    const { t, uid, cookie, query } = visit;
     const next = nextOf(visit);
     if (uid || !cookie.phone) return goTo('sign-in', { next });
-    const hint = t('signIn.codeHint', { phone: formatPhone(cookie.phone) });
-    const field = { name: 'code', label: t('signIn.code'), hint, numeric: true, maxLength: CODE_LENGTH };
     return {
       title: t('signIn.codeTitle'),
       blocks: [
-        form(linkTo('code', { next }), t('signIn.verify'), [field]),
+        query.membersOnly && paragraph(t('signIn.membersOnly'), 'warn'),
+        form(linkTo('code', { next }), t('signIn.verify'), [codeField(t, cookie.phone)]),
         menu([{ label: t('signIn.resend'), href: linkTo('sign-in', { next, again: 1 }) }]),
       ],
     };

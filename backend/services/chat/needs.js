@@ -8,6 +8,7 @@ import { chunk } from '@haatbaat/domain/chunk.js';
 import { DAY, MINUTE } from '@haatbaat/domain/time.js';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { takeTurn } from '../../middleware/rateLimit.js';
+import { unlessGone } from '../store/conflicts.js';
 import { pagesOf, readAll } from '../store/pages.js';
 import { epochOf, headOf, membersOf, requireMember } from './documents.js';
 
@@ -66,7 +67,7 @@ export function addNeeds({ db, now }, batch, { conversationId, keyIds, devices, 
 async function storeNeeds(context, needs) {
   const batch = context.db.batch();
   const call = addNeeds(context, batch, needs);
-  if (call) await batch.update(headOf(context.db, needs.conversationId), call).commit();
+  if (call) await unlessGone(batch.update(headOf(context.db, needs.conversationId), call).commit());
 }
 
 /** For a new key: every member's device that its first grant left out. */

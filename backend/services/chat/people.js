@@ -1,6 +1,7 @@
 // Members as chat sees them: a card, the current key of each slot, and the key history.
 import { FieldValue } from 'firebase-admin/firestore';
 import { cardOf } from '../profile/members.js';
+import { unlessGone } from '../store/conflicts.js';
 import { pagesOf, writeEach } from '../store/pages.js';
 import { addNeeds, currentKeys } from './needs.js';
 import { directChatsOf, groupsOf, headOf } from './documents.js';
@@ -41,13 +42,12 @@ export async function welcomeDevice(context, uid, publicKey) {
   await markPersonChanged(context, uid);
   for await (const memberships of pagesOf(groupsOf(db, uid))) {
     for (const conversationId of memberships.map((membership) => membership.get('conversationId'))) {
-      const [head, { keyIds }] = await Promise.all([
-        headOf(db, conversationId).get(),
-        currentKeys(db, conversationId),
-      ]);
+      const head = await headOf(db, conversationId).get();
+      if (!head.exists) continue;
+      const { keyIds } = await currentKeys(db, conversationId);
       const batch = db.batch();
       const call = addNeeds(context, batch, { conversationId, keyIds, devices: [publicKey] });
-      await batch.update(head.ref, { ...call, ...rotateSoon(context, head) }).commit();
+      await unlessGone(batch.update(head.ref, { ...call, ...rotateSoon(context, head) }).commit());
     }
   }
 }

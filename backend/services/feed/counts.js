@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { notifyMember } from '../notices/notify.js';
 import { commitOnce } from '../store/commitOnce.js';
+import { unlessGone } from '../store/conflicts.js';
 import { isStanding } from './audience.js';
 
 /** Moves one of a post's counts, once for each event. Gives the post, or null if it has gone. */
@@ -9,12 +10,8 @@ async function count(context, eventId, postId, field, step) {
     fieldMask: ['authorId', 'deleted'],
   });
   if (!isStanding(post)) return null;
-  await commitOnce(
-    context,
-    eventId,
-    context.db.batch().update(post.ref, { [field]: FieldValue.increment(step) }),
-  );
-  return post;
+  const batch = context.db.batch().update(post.ref, { [field]: FieldValue.increment(step) });
+  return (await unlessGone(commitOnce(context, eventId, batch))) ? post : null;
 }
 
 export async function countLike(context, { id, before, after }) {

@@ -31,7 +31,11 @@ async function claimAndSend(context, orderId, prepare) {
   return order;
 }
 
-export const sendDueRefunds = (context, orderId) => claimAndSend(context, orderId, (order) => order);
+export const sendDueRefunds = (context, orderId) =>
+  claimAndSend(context, orderId, (order) => order).catch((error) => {
+    if (error.code !== 'order/not-found') throw error;
+    context.log.error(`Order ${orderId} has gone with a refund due`);
+  });
 
 /** The operator does not want to wait for the next sweep. */
 export const retryRefunds = (context, { orderId }) => claimAndSend(context, orderId, makeFailedRefundsDue);

@@ -1,4 +1,4 @@
-// One-time codes. Nothing here looks at accounts, so no reply can tell whether a number has one.
+// One-time codes. No reply tells whether a number has an account, so a code that is held back is stored like any other.
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { AppError } from '@haatbaat/domain/errors.js';
 import {
@@ -9,9 +9,9 @@ import {
   MAX_WRONG_CODES,
   RESEND_GAP,
 } from '@haatbaat/domain/signIn/rules.js';
-import { DAY, indianDay, MINUTE } from '@haatbaat/domain/time.js';
-import { FieldValue } from 'firebase-admin/firestore';
+import { DAY, MINUTE } from '@haatbaat/domain/time.js';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
+import { takeShare } from './smsShares.js';
 
 const UNUSED_NUMBER = { hash: null, sentAt: 0, sendTimes: [], wrongCodes: 0, lockedUntil: 0 };
 
@@ -28,45 +28,42 @@ async function readUnlocked({ db, now }, phone) {
   return { snapshot, state };
 }
 
-/** Stores a new code within both caps. `undo` is missing when the last code is too fresh to replace. */
-async function reserveCode(context, phone, code) {
+/** Stores a new code within the caps. `undo` is missing when it is held back, or the last code is too fresh to replace. */
+async function reserveCode(context, phone, code, origin) {
   const { db, settings } = context;
   const sentAt = context.now();
   const { snapshot, state } = await readUnlocked(context, phone);
-  if (state.hash && sentAt < state.sentAt + RESEND_GAP) return { sentAt: state.sentAt };
+  if (state.hash && sentAt < state.sentAt + RESEND_GAP)
+    return { sentAt: state.sentAt, membersOnly: state.membersOnly };
 
   const sendTimes = state.sendTimes.filter((time) => time > sentAt - DAY);
   if (sendTimes.length >= MAX_CODES_A_DAY) throw new AppError('sign-in/too-many-codes');
-  const today = await db.doc(`smsDays/${indianDay(sentAt)}`).get();
-  const sentToday = today.get('count') ?? 0;
-  if (sentToday >= settings.smsDailyTotal) throw new AppError('sign-in/sms-used-up');
 
   const batch = db.batch();
-  setIfUnchanged(batch, today, { count: sentToday + 1 });
+  const { membersOnly, maySend, giveBack } = await takeShare(context, batch, phone, origin);
   setIfUnchanged(batch, snapshot, {
     hash: hashCode(settings, phone, code),
     sentAt,
+    membersOnly,
     sendTimes: [...sendTimes, sentAt],
     deleteAt: new Date(sentAt + DAY),
   });
   await batch.commit();
 
   const undo = () =>
-    db
-      .batch()
-      .update(today.ref, { count: FieldValue.increment(-1) })
-      .update(snapshot.ref, { hash: state.hash, sentAt: state.sentAt, sendTimes })
-      .commit();
-  return { sentAt, undo };
+    giveBack(db.batch()).update(snapshot.ref, { hash: state.hash, sentAt: state.sentAt, sendTimes }).commit();
+  return { sentAt, membersOnly, undo: maySend ? undo : undefined };
 }
 
 /** Texts a code to `phone`. A repeat within the resend gap, as after a lost reply, sends no second one. */
-export async function sendCode(context, { phone, language }) {
+export async function sendCode(context, { phone, language }, origin) {
   const { sms, settings, log } = context;
   if (!sms || !settings.signInSecret) throw new AppError('sign-in/unavailable');
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const { sentAt, undo } = await retryOnConflict(() => reserveCode(context, phone, code));
+  const { sentAt, membersOnly, undo } = await retryOnConflict(() =>
+    reserveCode(context, phone, code, origin),
+  );
   if (undo) {
     try {
       const variables = { code, minutes: CODE_LIFETIME / MINUTE };
@@ -77,7 +74,7 @@ export async function sendCode(context, { phone, language }) {
       throw new AppError('sign-in/sms-failed');
     }
   }
-  return { resendAt: sentAt + RESEND_GAP };
+  return { resendAt: sentAt + RESEND_GAP, ...(membersOnly && { membersOnly }) };
 }
 
 /**

@@ -2,6 +2,7 @@ import { readOwnMember } from '../profile/members.js';
 import { retryOnConflict } from '../store/conflicts.js';
 import { takeOverBar } from './barredNumbers.js';
 import { spendCode } from './codes.js';
+import { endSignIns } from './otherPhones.js';
 
 /** Adds the server's two documents of a new account to `batch`. */
 export function addAccount({ db, now }, batch, { uid, phone, ...overrides }) {
@@ -15,9 +16,8 @@ export async function findUidByPhone({ db }, phone) {
   return (await db.doc(`phoneNumbers/${phone}`).get()).get('uid') ?? null;
 }
 
-/** The user id of whoever holds this code. A new number gets an account with a random id. */
-export async function proveNumber(context, { phone, code }) {
-  await spendCode(context, { phone, code });
+/** A new number gets an account with a random id. */
+function findOrAddAccount(context, phone) {
   return retryOnConflict(async () => {
     const known = await findUidByPhone(context, phone);
     if (known) return known;
@@ -27,6 +27,17 @@ export async function proveNumber(context, { phone, code }) {
     await addAccount(context, batch, { uid, phone, suspended }).commit();
     return uid;
   });
+}
+
+/**
+ * The user id of whoever holds this code. Signing the other phones out takes a code too, or whoever
+ * found a phone could do it to its owner.
+ */
+export async function proveNumber(context, { phone, code, signOutOthers }) {
+  await spendCode(context, { phone, code });
+  const uid = await findOrAddAccount(context, phone);
+  if (signOutOthers) await endSignIns(context, uid);
+  return uid;
 }
 
 /** The member comes with the token, to save the phone a round trip. */

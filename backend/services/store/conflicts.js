@@ -41,13 +41,18 @@ export async function refuseOnlyIfCurrent(snapshot, decide) {
   }
 }
 
-/** Awaits a write that creates a document. False means that it was there already. */
-export async function createdFirst(write) {
+const succeedsUnless = (status) => async (write) => {
   try {
     await write;
     return true;
   } catch (error) {
-    if (error.code === GrpcStatus.ALREADY_EXISTS) return false;
+    if (error.code === status) return false;
     throw error;
   }
-}
+};
+
+/** Awaits a write that creates a document. False means that it was there already. */
+export const createdFirst = succeedsUnless(GrpcStatus.ALREADY_EXISTS);
+
+/** Awaits an update. False means that its document has gone, which no retry of a trigger would mend. */
+export const unlessGone = succeedsUnless(GrpcStatus.NOT_FOUND);

@@ -26,7 +26,7 @@ export const tell = (context, uid, sharedId, news, more) =>
 export async function tellNeighbours(context, orderId, before, after) {
   const allNews = newSteps(orderId, before, after).flatMap(({ step }) => NEWS_OF_STEP[step] ?? []);
   if (allNews.length === 0) return;
-  const { hostId, shares } = (await context.db.doc(sharedPath(after.sharedId)).get()).data();
+  const { hostId, shares = [] } = (await context.db.doc(sharedPath(after.sharedId)).get()).data() ?? {};
   for (const news of allNews) {
     const tellOne = ({ uid, totalPaise }) =>
       tell(context, uid, after.sharedId, news, {

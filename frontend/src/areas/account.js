@@ -5,6 +5,7 @@ import { HomeButtons } from '../screens/Account/HomeButtons.jsx';
 import { PrivacyScreen, TermsScreen } from '../screens/Account/LegalScreens.jsx';
 import { NoticeKindsScreen } from '../screens/Account/NoticeKindsScreen.jsx';
 import { NoticesScreen } from '../screens/Account/NoticesScreen.jsx';
+import { OtherPhonesScreen } from '../screens/Account/OtherPhonesScreen.jsx';
 import { SettingsScreen } from '../screens/Account/SettingsScreen.jsx';
 import { SetPinScreen } from '../screens/Family/SetPinScreen.jsx';
 
@@ -24,6 +25,11 @@ export default {
       path: 'settings/notifications',
     },
     SetPin: { getComponent: () => SetPinScreen, title: 'family.pinLock', path: 'settings/pin' },
+    OtherPhones: {
+      getComponent: () => OtherPhonesScreen,
+      title: 'account.otherPhones.title',
+      path: 'settings/phones',
+    },
     DeleteAccount: {
       getComponent: () => DeleteAccountScreen,
       title: 'account.deletion.title',

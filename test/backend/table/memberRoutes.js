@@ -26,11 +26,15 @@ const forumPage = { after: { ranks: [0], time: 0, id: 'last', otherLanguages: fa
 
 export const memberRoutes = ({ postId, code, version }) => ({
   'signIn.sendCode': ['anyone', { phone: PHONE, language }],
-  'signIn.verifyCode': ['anyone', { phone: '9811100002', code: '123456' }, 'sign-in/code-expired'],
+  'signIn.verifyCode': [
+    'anyone',
+    { phone: '9811100002', code: '123456', signOutOthers: true },
+    'sign-in/code-expired',
+  ],
   'profile.mine': ['signedIn'],
   'account.notices': ['signedIn', { after: { id: 'last', createdAt: 1e13 } }],
   'account.countNotices': ['signedIn', { since: 0 }],
-  'account.delete': ['signedIn'],
+  'account.delete': ['evenSuspended'],
 
   'prices.district': ['signedIn', { districtId }],
   'prices.history': ['signedIn', { districtId, commodityId: 'onion', until: '2025-09-23' }],
@@ -120,8 +124,8 @@ export const memberRoutes = ({ postId, code, version }) => ({
   ],
   'calls.answer': ['member', call, GONE],
   'calls.renew': ['member', call, GONE],
-  'calls.decline': ['signedIn', call, GONE],
-  'calls.end': ['signedIn', { ...call, talkedSec: 5 }, GONE],
+  'calls.decline': ['evenSuspended', call, GONE],
+  'calls.end': ['evenSuspended', { ...call, talkedSec: 5 }, GONE],
   'calls.history': ['signedIn', { peerId: 'friend' }],
 
   'chat.people': ['signedIn', { uids: ['owner'] }],
@@ -136,7 +140,7 @@ export const memberRoutes = ({ postId, code, version }) => ({
   'chat.invite': ['member', { ...group, active: false }, NOT_IN_GROUP],
   'chat.setRole': ['member', { ...group, memberId: 'friend', role: 'admin' }, NOT_IN_GROUP],
   'chat.removeMember': ['member', { ...group, memberId: 'friend' }, NOT_IN_GROUP],
-  'chat.leave': ['signedIn', group],
+  'chat.leave': ['evenSuspended', group],
 
   'friends.list': ['signedIn', { since: 5 }],
   'friends.member': ['signedIn', { uid: 'owner' }],

@@ -7,6 +7,7 @@ import { deleteField, serverTimestamp, where } from 'firebase/firestore/lite';
 import {
   CALL_STARTED_AT,
   GROUP_KEY_ID,
+  HELD_UP,
   INSIDERS,
   INSIDERS_READ,
   JOINED_AT,
@@ -100,6 +101,7 @@ export const chatRows = {
       { keyId: directKeyId({}, {}) },
     ],
     refusedWhen: {
+      ...HELD_UP,
       'to somebody who is no friend': { by: 'stranger' },
       'with a long id': { path: `${direct('owner')}/messages/${'a'.repeat(41)}` },
       'after an hour': {

@@ -2,7 +2,7 @@
 import { MAX_POST_PHOTOS } from '@haatbaat/domain/feed/schema.js';
 import { MAX_FILE_BYTES } from '@haatbaat/domain/files.js';
 import { doc, increment, serverTimestamp, where } from 'firebase/firestore/lite';
-import { OWNER_WRITES, OWNERS } from './world.js';
+import { HELD_UP, OWNER_WRITES, OWNERS } from './world.js';
 
 const PHOTO = { url: 'https://files.example/a.jpg', thumbUrl: 'https://files.example/b.jpg' };
 const VIDEO = {
@@ -69,6 +69,7 @@ export const feedRows = {
     filters: (uid) => [where('userId', '==', uid)],
     allow: { ...OWNER_WRITES, delete: ['owner'] },
     refusedWhen: {
+      ...HELD_UP,
       'under a second id': { path: 'likes/second_owner' },
       'from outside the audience': { by: 'stranger' },
     },

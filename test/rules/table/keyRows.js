@@ -1,7 +1,15 @@
 // Devices' public keys, and the keys of chat groups.
 import { DEVICES_PER_NEED } from '@haatbaat/domain/chat/limits.js';
 import { increment, serverTimestamp } from 'firebase/firestore/lite';
-import { ANYBODY_SIGNED_IN, GROUP_KEY_ID, INSIDERS_READ, KID, OWNER_WRITES, PUBLIC_KEY } from './world.js';
+import {
+  ANYBODY_SIGNED_IN,
+  GROUP_KEY_ID,
+  HELD_UP,
+  INSIDERS_READ,
+  KID,
+  OWNER_WRITES,
+  PUBLIC_KEY,
+} from './world.js';
 
 const OTHER_KEY = `${'L'.repeat(86)}==`;
 const inGroup = (rest) => `conversations/village/${rest}`;
@@ -24,6 +32,7 @@ export const keyRows = {
     allow: { get: ANYBODY_SIGNED_IN, list: ANYBODY_SIGNED_IN, ...OWNER_WRITES },
     refused: [{ slot: 'lite' }, { publicKey: OTHER_KEY }],
     refusedWhen: {
+      ...HELD_UP,
       'under an id that is no kid': { path: 'profiles/owner/keys/first' },
       'over another key': { operation: 'update', stored: { publicKey: OTHER_KEY, slot: 'app' } },
     },
@@ -34,6 +43,7 @@ export const keyRows = {
     fields: () => ({ epoch: 1, commitment: 'c'.repeat(44), earlier: 'e', signature: 's'.repeat(88) }),
     allow: { ...INSIDERS_READ, create: ['owner'] },
     refusedWhen: {
+      ...HELD_UP,
       'from outside the group': { by: 'stranger' },
       'for another epoch': { path: inGroup(`groupKeys/2_owner_${KID}`), changes: { epoch: 2 } },
       "in another's name": { path: inGroup(`groupKeys/1_expert_${KID}`) },

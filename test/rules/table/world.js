@@ -18,7 +18,8 @@ export const CALL_STARTED_AT = 1000;
 
 export const INSIDERS = [...OWNERS, 'member'];
 const account = (role, suspended = false) => ({ role, suspended });
-const sharedOrder = { status: 'open', closesAt: Date.now() + DAY, peopleIds: INSIDERS };
+const TOMORROW = Date.now() + DAY;
+const sharedOrder = { status: 'open', closesAt: TOMORROW, peopleIds: INSIDERS };
 const call = (uid, state) => ({ memberIds: [uid, 'member'], state, startedAt: CALL_STARTED_AT });
 
 const tiesOf = (uid) => ({
@@ -34,6 +35,11 @@ export const WORLD = Object.assign(
   {
     'accounts/owner': account('member'),
     'accounts/suspended': account('member', true),
+    'accounts/signedOut': { ...account('member'), signInsFromSec: 1 },
+    'accounts/paused': {
+      ...account('member'),
+      pausedUntil: { messages: TOMORROW, likes: TOMORROW, keys: TOMORROW },
+    },
     'accounts/stranger': account('member'),
     'accounts/member': account('member'),
     'accounts/expert': account('expert'),
@@ -49,9 +55,10 @@ export const WORLD = Object.assign(
     'sharedOrders/closed': { ...sharedOrder, closesAt: 0 },
     'sharedOrders/placed': { ...sharedOrder, status: 'placed' },
   },
-  ...INSIDERS.map(tiesOf),
+  ...[...INSIDERS, 'signedOut', 'paused'].map(tiesOf),
 );
 
 export const ANYBODY_SIGNED_IN = [...OWNERS, ...OTHERS.filter((uid) => uid !== 'visitor')];
 export const OWNER_WRITES = { create: ['owner'], update: ['owner'] };
 export const INSIDERS_READ = { get: INSIDERS, list: INSIDERS };
+export const HELD_UP = { 'from a signed-out phone': { by: 'signedOut' }, 'during a pause': { by: 'paused' } };

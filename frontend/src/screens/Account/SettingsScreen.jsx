@@ -38,6 +38,12 @@ export function SettingsScreen({ navigation }) {
       </Card>
       <FamilyCard />
       <Card>
+        <LinkRow
+          icon="phone-portrait-outline"
+          title={t('account.otherPhones.title')}
+          hint={t('account.otherPhones.lost')}
+          onPress={open('OtherPhones')}
+        />
         <LinkRow icon="help-buoy-outline" title={t('account.help.title')} onPress={open('Help')} />
         <LinkRow
           icon="shield-checkmark-outline"

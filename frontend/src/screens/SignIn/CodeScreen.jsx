@@ -1,12 +1,14 @@
 import { formatPhone } from '@haatbaat/domain/phone.js';
-import { Button, ErrorNotice, Screen, TextField } from '../../components/index.js';
+import { Button, ErrorNotice, Notice, Screen, TextField } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
 import { digitStyles, Lead } from './Lead.jsx';
 import { useCodeStep } from './useSignIn.js';
 
-export function CodeScreen({ route }) {
+export const CodeScreen = ({ route }) => <CodeStep sent={route.params} />;
+
+export function CodeStep({ sent, onCode }) {
   const t = useT();
-  const { form, resend, secondsToResend } = useCodeStep(route.params);
+  const { form, resend, membersOnly, secondsToResend } = useCodeStep(sent, onCode);
   const mustWait = secondsToResend > 0;
   return (
     <Screen
@@ -17,8 +19,9 @@ export function CodeScreen({ route }) {
       <Lead
         icon="chatbox-ellipses-outline"
         title={t('signIn.codeTitle')}
-        hint={t('signIn.codeHint', { phone: formatPhone(route.params.phone) })}
+        hint={t('signIn.codeHint', { phone: formatPhone(sent.phone) })}
       />
+      {membersOnly && <Notice tone="warn" text={t('signIn.membersOnly')} />}
       <TextField
         autoFocus
         label={t('signIn.code')}

@@ -7,7 +7,7 @@ import { useNow } from '../../hooks/useNow.js';
 import { usePhone } from '../../hooks/usePhone.js';
 import { useT } from '../../i18n/language.js';
 
-function useSendCode() {
+export function useSendCode() {
   const { server } = usePhone();
   const { language } = useT();
   return async (phone) => (await server.request('signIn.sendCode', { phone, language })).result;
@@ -22,10 +22,11 @@ export function usePhoneStep(onSent) {
   });
 }
 
-export function useCodeStep(sent) {
+/** `onCode(verify)` puts the code to another use than opening its account. */
+export function useCodeStep(sent, onCode) {
   const { server, accounts } = usePhone();
   const sendCode = useSendCode();
-  const [resendAt, setResendAt] = useState(sent.resendAt);
+  const [{ resendAt, membersOnly }, setLastSent] = useState(sent);
   // A code is good once. If the link drops after it was accepted, the retry goes on from here.
   const accepted = useRef(null);
 
@@ -34,16 +35,17 @@ export function useCodeStep(sent) {
     initialValues: { phone: sent.phone, code: '' },
     submitWhenValid: true,
     async onSubmit(input) {
-      accepted.current ??= (await server.request('signIn.verifyCode', input)).result;
-      await accounts.add(accepted.current);
+      const verify = async (more) =>
+        (accepted.current ??= (await server.request('signIn.verifyCode', { ...input, ...more })).result);
+      await (onCode ? onCode(verify) : accounts.add(await verify()));
     },
   });
 
   const resend = useAction(async () => {
     form.reset();
-    setResendAt((await sendCode(sent.phone)).resendAt);
+    setLastSent(await sendCode(sent.phone));
     accepted.current = null;
   });
 
-  return { form, resend, secondsToResend: Math.ceil((resendAt - useNow(SECOND)) / SECOND) };
+  return { form, resend, membersOnly, secondsToResend: Math.ceil((resendAt - useNow(SECOND)) / SECOND) };
 }

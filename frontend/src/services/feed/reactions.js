@@ -3,6 +3,7 @@ import { AppError } from '@haatbaat/domain/errors.js';
 import { withLike } from '@haatbaat/domain/feed/posts.js';
 import { deleteDoc, doc, setDoc } from 'firebase/firestore/lite';
 import { postDocument } from '../session/postDocument.js';
+import { checkNotHeldUp } from '../session/refusals.js';
 import { changeInLists, refreshLists, withNewest } from './openLists.js';
 import { postPage } from './resources.js';
 
@@ -36,6 +37,7 @@ async function sendLike(session, { postId, liked }) {
     });
   } catch (error) {
     if (error.code !== 'access/denied') throw error;
+    await checkNotHeldUp(session);
     // The post has gone, or is no longer for this member. No retry can help.
     await refreshLists(session);
     return;

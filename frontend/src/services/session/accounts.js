@@ -23,6 +23,10 @@ export function createAccounts({ settings, server, database, mediaStore, notifie
   let beingDeleted = null;
 
   const firebaseOf = (uid) => openFirebase(uid, settings, authPersistence);
+  const signInWith = ({ uid, token }) =>
+    server.connection.attempt(USUAL_TIMEOUT, () =>
+      signInWithCustomToken(firebaseOf(uid).auth, token).catch(throwAsAppError),
+    );
 
   async function startSession(uid) {
     const parts = {
@@ -95,9 +99,7 @@ export function createAccounts({ settings, server, database, mediaStore, notifie
     /** Takes the reply of `signIn.verifyCode`. */
     async add({ uid, token, member }) {
       checkRoomFor(uid);
-      await server.connection.attempt(USUAL_TIMEOUT, () =>
-        signInWithCustomToken(firebaseOf(uid).auth, token).catch(throwAsAppError),
-      );
+      await signInWith({ uid, token });
       const { language } = useDevice.getState();
       const session = await sessionOf(uid);
       await session.cache.write(ownMember.key, member, ownMember);
@@ -105,6 +107,10 @@ export function createAccounts({ settings, server, database, mediaStore, notifie
       joinHousehold({ uid, language, name: member.profile?.name ?? '' });
       await open(uid);
     },
+
+    /** `verify(more)` sends the member's code to `signIn.verifyCode`. It ends this phone's sign-in too, and gives the next. */
+    signOutOthers: (session, verify) =>
+      session.replaceSignIn(async () => signInWith(await verify({ signOutOthers: true }))),
 
     async signOut(session) {
       await pushes.stop(session);

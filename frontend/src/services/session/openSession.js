@@ -1,10 +1,11 @@
-import { AppError } from '@haatbaat/domain/errors.js';
+import { AppError, isPassing } from '@haatbaat/domain/errors.js';
 import { collection, doc } from 'firebase/firestore/lite';
 import { USUAL_TIMEOUT } from '../network/server.js';
 import { createCache } from '../storage/cache.js';
-import { openQueue } from '../storage/queue.js';
+import { keepsWaiting, openQueue } from '../storage/queue.js';
 import { createRefresher } from '../storage/refresher.js';
 import { throwAsAppError, tokenOf } from './firebase.js';
+import { checkNotHeldUp } from './refusals.js';
 
 const MAX_CACHE_BYTES = 20 * 1024 * 1024;
 
@@ -18,10 +19,24 @@ export async function openSession({ uid, firebase, server, database, senders, on
   const read = server.readerFor(getToken);
   const closers = [];
   let closed = false;
+  let signIn = Symbol();
 
-  function noteSignOut(error) {
-    if (error.code === 'access/signed-out' && !closed) onSignedOut?.();
-    throw error;
+  /** A refusal of a sign-in that is being replaced, or has been, says nothing about the new one. */
+  function notingSignOut(request) {
+    const madeUnder = signIn;
+    return request.catch((error) => {
+      if (error.code === 'access/signed-out' && !closed && madeUnder && madeUnder === signIn) onSignedOut?.();
+      throw error;
+    });
+  }
+
+  async function send({ id, kind, payload }, options) {
+    try {
+      await senders[kind](session, payload, { id, ...options });
+    } catch (error) {
+      if (!isPassing(error) && !keepsWaiting(error) && !options.signal.aborted) await checkNotHeldUp(session);
+      throw error;
+    }
   }
 
   // A reply that comes after sign-out must not put the account's data back on the phone.
@@ -47,20 +62,26 @@ export async function openSession({ uid, firebase, server, database, senders, on
 
     newId: () => doc(collection(firebase.db, 'ids')).id,
 
-    read: (call) => read(call).catch(noteSignOut),
+    read: (call) => notingSignOut(read(call)),
 
     call: async (route, input, options) =>
-      (await server.request(route, input, { ...options, getToken }).catch(noteSignOut)).result,
+      (await notingSignOut(server.request(route, input, { ...options, getToken }))).result,
 
     /** Runs `work(db)` on the plain-HTTP Firestore client, under a deadline and with our error codes. */
     firestore: (work, { timeoutMs = USUAL_TIMEOUT } = {}) =>
-      connection
-        .attempt(timeoutMs, async () => {
+      notingSignOut(
+        connection.attempt(timeoutMs, async () => {
           await session.getToken();
           if (closed) throw new AppError('access/signed-out');
           return work(firebase.db).catch(throwAsAppError);
-        })
-        .catch(noteSignOut),
+        }),
+      ),
+
+    /** Runs `work`, which ends this phone's sign-in and makes a new one. The session stays open. */
+    async replaceSignIn(work) {
+      signIn = null;
+      await work().finally(() => (signIn = Symbol()));
+    },
 
     onClose: (close) => void (closed ? close() : closers.unshift(close)),
 
@@ -76,7 +97,7 @@ export async function openSession({ uid, firebase, server, database, senders, on
   session.queue = await openQueue({
     ...storage,
     connection,
-    send: ({ id, kind, payload }, options) => senders[kind](session, payload, { id, ...options }),
+    send,
   });
   return session;
 }

@@ -1,13 +1,16 @@
 // One account's unsent writes. An item is in SQLite before it shows, and leaves only once it is
 // sent or the member discards it. Items of one lane go in order; lanes do not wait for each other.
-import { isPassing, UNREACHABLE } from '@haatbaat/domain/errors.js';
+import { isPassing, PAUSED, UNREACHABLE } from '@haatbaat/domain/errors.js';
 import { SECOND } from '@haatbaat/domain/time.js';
 import { createStore } from 'zustand/vanilla';
 import { sleep } from '../network/sleep.js';
 
 const MAX_SERVER_FAULTS = 5;
 
-const backOff = (attempt) => sleep(Math.min(2 ** attempt - 1, 30) * SECOND);
+const backOff = (attempt, { values }) => sleep(values?.waitMs ?? Math.min(2 ** attempt - 1, 30) * SECOND);
+
+/** After one of these an item is tried again, however often it comes. */
+export const keepsWaiting = ({ code }) => [UNREACHABLE, PAUSED, 'access/signed-out'].includes(code);
 
 /**
  * `send(item, { attempt, signal, saveProgress })` must be safe to repeat, because a reply can be
@@ -61,8 +64,7 @@ export async function openQueue({ database, account, connection, now, send, paus
       await settle(() => undefined);
       return null;
     } catch (error) {
-      const waits =
-        [UNREACHABLE, 'access/signed-out'].includes(error.code) || (isPassing(error) && !isLastFault);
+      const waits = keepsWaiting(error) || (isPassing(error) && !isLastFault);
       if (waits && !cancel.signal.aborted) return error;
       await settle((current) => ({
         ...current,
@@ -84,7 +86,7 @@ export async function openQueue({ database, account, connection, now, send, paus
       const fault = await tryOnce(nextIn(lane), faults.length, serverFaults + 1 >= MAX_SERVER_FAULTS);
       faults = fault ? [...faults, fault] : [];
       // A lost link needs no pause: the connection is probing, and says when it is back.
-      if (fault && connection.isOnline()) await pause(faults.length);
+      if (fault && connection.isOnline()) await pause(faults.length, fault);
     }
   }
 
