@@ -6,5 +6,6 @@ export const settings = {
   functionsUrl:
     process.env.EXPO_PUBLIC_FUNCTIONS_URL || `https://asia-south1-${projectId}.cloudfunctions.net`,
   appUrl: process.env.EXPO_PUBLIC_APP_URL,
+  mediaUrls: process.env.EXPO_PUBLIC_MEDIA_URLS?.match(/[^\s,]+/g) ?? [],
   sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
 };

@@ -12,6 +12,7 @@ const APP_SETTINGS = {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'the app cannot start',
   EXPO_PUBLIC_FIREBASE_API_KEY: 'nobody can sign in',
   EXPO_PUBLIC_APP_URL: 'invite links do not open for people without the app',
+  EXPO_PUBLIC_MEDIA_URLS: "members' photos, voice notes and files are neither sent nor shown",
   EXPO_PUBLIC_SENTRY_DSN: 'crashes are not reported',
 };
 const SERVER_ADAPTERS = {

@@ -31,9 +31,10 @@ export function addressesFor(shift, host = LOOPBACK) {
   };
 }
 
-export const appSettingsFor = ({ host, ports, functionsUrl, appUrl }) => ({
+export const appSettingsFor = ({ host, ports, functionsUrl, appUrl, devPageUrl }) => ({
   firebase: { projectId: PROJECT_ID, apiKey: 'emulator' },
   emulators: { host, authPort: ports.auth, firestorePort: ports.firestore },
   functionsUrl,
   appUrl,
+  mediaUrls: [`${devPageUrl}/media`],
 });

@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { loadable } from '@haatbaat/domain/memberFiles.js';
 import { describe, expect, test } from 'vitest';
 
 /** What every adapter must do. `server` and `app` are the exports of the two adapters files. */
@@ -54,6 +55,12 @@ export function describeContracts({ server, app }) {
       expect(Buffer.from(await (await fetch(first)).arrayBuffer())).toEqual(bytes);
       await app.mediaStore.remove(first, member);
       expect([await isThere(first), await isThere(second)]).toEqual([false, true]);
+    });
+
+    test('gives URLs under EXPO_PUBLIC_MEDIA_URLS', async () => {
+      const { settings } = await import('@haatbaat/frontend/settings.js');
+      const url = await upload();
+      expect(loadable(settings, url)).toBe(url);
     });
 
     test('removes a file only for its uploader, and can do so twice', async () => {

@@ -42,7 +42,13 @@ export async function startExampleVendor() {
   return {
     messages,
     stop: () => server.close(),
-    settings: { VENDOR_URL: url, VENDOR_KEY: KEY, EXPO_PUBLIC_VENDOR_URL: url, SMS_CODE_TEMPLATE_ID: 'code' },
+    settings: {
+      VENDOR_URL: url,
+      VENDOR_KEY: KEY,
+      EXPO_PUBLIC_VENDOR_URL: url,
+      EXPO_PUBLIC_MEDIA_URLS: `${url}/files`,
+      SMS_CODE_TEMPLATE_ID: 'code',
+    },
     contractSettings: {
       CONTRACT_PHONE: '9876543210',
       CONTRACT_USER_ID: 'asha',

@@ -7,12 +7,14 @@ import { postSenders, publishPost } from '@haatbaat/frontend/src/services/feed/p
 import { reactionSenders, setLike } from '@haatbaat/frontend/src/services/feed/reactions.js';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { emulatorContext } from '../../dev/emulatorContext.js';
+import { addresses } from '../../dev/environment.js';
 import { postFields } from '../../dev/seed/feed.js';
 import { addMember } from '../support/members.js';
 import { openTestSession } from '../support/session.js';
 import { openTestDatabase } from '../support/sqlite.js';
 
 const context = emulatorContext();
+const STORE = `${addresses.devPageUrl}/media`;
 const TEXT_POST = { text: 'Rain at last', photos: [], video: null, groupId: null, repostOf: null };
 afterAll(() => context.db.terminate());
 
@@ -64,9 +66,9 @@ test('past the limit a post stays in the queue with the time to wait, and goes a
 test('after a failed upload the photo is kept, and a retry sends only what is missing', async () => {
   const upload = vi
     .fn()
-    .mockResolvedValueOnce('https://files.example/small.jpg')
+    .mockResolvedValueOnce(`${STORE}/small.jpg`)
     .mockRejectedValueOnce(new AppError('file/upload-failed'))
-    .mockResolvedValueOnce('https://files.example/full.jpg');
+    .mockResolvedValueOnce(`${STORE}/full.jpg`);
   const drop = vi.fn();
   const session = await openAuthor({ mediaStore: { upload }, files: { uriOf: (name) => name, drop } });
   const photo = {
@@ -82,9 +84,17 @@ test('after a failed upload the photo is kept, and a retry sends only what is mi
   expect(await failuresOf(session)).toEqual([]);
   expect(upload.mock.calls.map(([file]) => file.uri)).toEqual(['small.jpg', 'full.jpg', 'full.jpg']);
   expect((await postsOf(session))[0].photos).toEqual([
-    { url: 'https://files.example/full.jpg', thumbUrl: 'https://files.example/small.jpg' },
+    { url: `${STORE}/full.jpg`, thumbUrl: `${STORE}/small.jpg` },
   ]);
   expect(drop).toHaveBeenCalledTimes(2);
+});
+
+test('a photo that nobody could load, since the settings do not name its store, never looks sent', async () => {
+  const upload = async () => 'https://unlisted.example/full.jpg';
+  const session = await openAuthor({ mediaStore: { upload }, files: { uriOf: (name) => name } });
+  await publishPost(session, { ...TEXT_POST, photos: [{ keptAs: 'full.jpg', sizeBytes: 9000 }] });
+  expect(await failuresOf(session)).toMatchObject([{ error: { code: 'file/no-store' } }]);
+  expect(await postsOf(session)).toEqual([]);
 });
 
 async function openLiker(parts) {

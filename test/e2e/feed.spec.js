@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { MAX_FILE_BYTES } from '@haatbaat/domain/files.js';
-import { inProject } from '../../dev/environment.js';
+import { addresses, inProject } from '../../dev/environment.js';
 import { button, expect, field, relaunchOffline, select, shown, signIn, test } from '../support/e2e.js';
 import { attach, cardWith, commentOn, drawPhoto, goBack, startPost } from '../support/feedSteps.js';
 import { makeFriends } from '../support/friends.js';
@@ -67,8 +67,13 @@ test('feed: a member reads on, reposts, sends a video to a group, reports, block
   ]);
   const { page, uid } = member;
   const groupId = await addGroupOf(backend, [other.uid]);
+  const outsideStore = `${addresses.devPageUrl}/watcher.jpg`;
+  const requested = [];
+  page.context().on('request', (request) => requested.push(request.url()));
+  await backend.db.doc(`profiles/${other.uid}`).update({ photoUrl: outsideStore });
   const postId = await addPost(backend, other.uid, {
     groupId,
+    photos: [{ url: outsideStore, thumbUrl: outsideStore }],
     text: `${'Mulch keeps the soil cool. '.repeat(9)}The end.`,
   });
 
@@ -123,6 +128,8 @@ test('feed: a member reads on, reposts, sends a video to a group, reports, block
   await goBack(member);
   await expect(cardWith(member, 'Worth trying')).toBeVisible();
   await expect(cardWith(member, 'Mulch')).toHaveCount(0);
+
+  expect(requested).not.toContain(outsideStore);
 
   await page.goto('/add-friend');
   await page.getByRole('button', { name: 'Send an invite link' }).click();

@@ -2,6 +2,7 @@ import { firstSyllable } from '@haatbaat/domain/text/length.js';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { radius, tones } from '../constants/theme.js';
+import { useLoadable } from '../hooks/useLoadable.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 
@@ -13,6 +14,7 @@ const toneOf = (name) =>
 /** A photo over the first syllable of the name, or over `icon` for a group or a nameless member. */
 export function Avatar({ name, photoUrl, icon = name ? null : 'person', size = 44 }) {
   const { ink, ground } = name ? toneOf(name) : tones.neutral;
+  const photo = useLoadable()(photoUrl);
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: ground }]}>
       {icon ? (
@@ -27,13 +29,8 @@ export function Avatar({ name, photoUrl, icon = name ? null : 'person', size = 4
           {firstSyllable(name).toUpperCase()}
         </Text>
       )}
-      {photoUrl ? (
-        <Image
-          source={photoUrl}
-          recyclingKey={photoUrl}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
+      {photo ? (
+        <Image source={photo} recyclingKey={photo} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       ) : null}
     </View>
   );

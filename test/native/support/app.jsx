@@ -25,7 +25,10 @@ export function launch() {
   for (const level of ['error', 'warn'])
     jest.spyOn(console, level).mockImplementation((...words) => complaints.push(format(...words)));
   const App = createApp({
-    settings: appSettingsFor(addressesFor(Number(process.env.PORT_SHIFT))),
+    settings: {
+      ...appSettingsFor(addressesFor(Number(process.env.PORT_SHIFT))),
+      mediaUrls: ['https://media.example'],
+    },
     mediaStore: { upload: async () => 'https://media.example/upload', remove: async () => {} },
     crashReporter: { report: (error) => complaints.push(error.stack) },
   });

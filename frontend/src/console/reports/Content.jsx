@@ -4,16 +4,18 @@ import { Stack, Text } from '../../components/index.js';
 import { VideoPlayer } from '../../components/VideoPlayer.jsx';
 import { VoicePlayer } from '../../components/VoicePlayer.jsx';
 import { colors, radius, space } from '../../constants/theme.js';
+import { useLoadable } from '../../hooks/useLoadable.js';
 import { useT } from '../../i18n/language.js';
 
 /** What a member wrote, showed or said, in full. */
 export function Content({ title, text, photoUrls, videoUrl, voiceUrl }) {
   const t = useT();
+  const loadable = useLoadable();
   return (
     <Stack gap="sm" style={styles.quote}>
       {title ? <Text bold>{title}</Text> : null}
       {text ? <Text color="body">{text}</Text> : null}
-      {photoUrls.map((url) => (
+      {photoUrls.filter(loadable).map((url) => (
         <Image
           key={url}
           source={url}
@@ -22,8 +24,8 @@ export function Content({ title, text, photoUrls, videoUrl, voiceUrl }) {
           style={styles.photo}
         />
       ))}
-      {videoUrl && <VideoPlayer uri={videoUrl} />}
-      {voiceUrl && <VoicePlayer uri={voiceUrl} />}
+      {loadable(videoUrl) && <VideoPlayer uri={videoUrl} />}
+      {loadable(voiceUrl) && <VoicePlayer uri={voiceUrl} />}
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Touchable } from '../../components/index.js';
 import { colors, radius } from '../../constants/theme.js';
 import { useKeptUri } from '../../hooks/useKeptUri.js';
+import { useLoadable } from '../../hooks/useLoadable.js';
 import { useT } from '../../i18n/language.js';
 
 const GAP = 3;
@@ -21,10 +22,11 @@ const LAYOUTS = [
 /** Fills its parent with a thumbnail: a `url`, or a kept `file` that is not yet sent. */
 export function Thumbnail({ url, file }) {
   const keptUri = useKeptUri(file);
+  const loadable = useLoadable();
   return (
     <View style={styles.thumbnail}>
       <Icon name="image-outline" size={28} color="secondary" />
-      <Image source={url ?? keptUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      <Image source={loadable(url) ?? keptUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { Button, ErrorNotice, Text } from '../../components/index.js';
 import { PhotoViewer } from '../../components/PhotoViewer.jsx';
 import { VideoPlayer } from '../../components/VideoPlayer.jsx';
 import { space } from '../../constants/theme.js';
+import { useLoadable } from '../../hooks/useLoadable.js';
 import { useSaved } from '../../hooks/useSaved.js';
 import { useT } from '../../i18n/language.js';
 import { restOfPost } from '../../services/feed/resources.js';
@@ -12,6 +13,7 @@ import { PhotoGrid } from './PhotoGrid.jsx';
 /** A post's words and pictures. The rest of a long text, and the full photos, are fetched only when tapped. */
 export function PostBody({ post, autoPlay }) {
   const t = useT();
+  const loadable = useLoadable();
   const { text, more, thumbs = [], video } = post;
   const [expanded, setExpanded] = useState(false);
   const [viewing, setViewing] = useState(null);
@@ -39,17 +41,20 @@ export function PostBody({ post, autoPlay }) {
         </>
       )}
       {thumbs.length > 0 && <PhotoGrid thumbs={thumbs.map((url) => ({ url }))} onOpen={setViewing} />}
-      {video && (
+      {loadable(video?.url) && (
         <VideoPlayer
           uri={video.url}
-          posterUrl={video.thumbUrl}
+          posterUrl={loadable(video.thumbUrl)}
           durationSec={video.durationSec}
           sizeBytes={video.sizeBytes}
           autoPlay={autoPlay}
         />
       )}
       <PhotoViewer
-        photos={thumbs.map((thumbUrl, index) => ({ thumbUrl, url: photoUrls?.[index] }))}
+        photos={thumbs.map((thumb, index) => ({
+          thumbUrl: loadable(thumb),
+          url: loadable(photoUrls?.[index]),
+        }))}
         index={viewing}
         error={rest.error}
         onClose={() => setViewing(null)}

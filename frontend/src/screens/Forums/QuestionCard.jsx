@@ -7,6 +7,7 @@ import { GroupPicture } from '../../components/GroupPicture.jsx';
 import { Card, Pill, Remark, Row, Stack, Text } from '../../components/index.js';
 import { space } from '../../constants/theme.js';
 import { useSession } from '../../hooks/useSession.js';
+import { useLoadable } from '../../hooks/useLoadable.js';
 import { useTextScale } from '../../hooks/useTextScale';
 import { useT } from '../../i18n/language.js';
 import { WrittenText } from './WrittenText.jsx';
@@ -32,7 +33,8 @@ export function QuestionCard({ question, inQueue, onPress }) {
   const navigation = useNavigation();
   const { now } = useSession();
   const textScale = useTextScale();
-  const { id, cropTag, thumbUrl, voiceSec, language, waitingSince, score = 0, answerCount = 0 } = question;
+  const { id, cropTag, voiceSec, language, waitingSince, score = 0, answerCount = 0 } = question;
+  const thumbUrl = useLoadable()(question.thumbUrl);
 
   const facts = {
     ...question,

@@ -8,6 +8,7 @@ import { PhotoViewer } from '../../components/PhotoViewer.jsx';
 import { VoicePlayer } from '../../components/VoicePlayer.jsx';
 import { colors, radius, space } from '../../constants/theme.js';
 import { useKeptUri } from '../../hooks/useKeptUri.js';
+import { useLoadable } from '../../hooks/useLoadable.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { discardWriting } from '../../services/forums/writing.js';
@@ -31,10 +32,11 @@ export function WritingContent({ writing }) {
   const t = useT();
   const session = useSession();
   const navigation = useNavigation();
-  const { body, photo, voice, thumbUrl, voiceSec, queued } = writing;
+  const { body, photo, voice, voiceSec, queued } = writing;
+  const loadable = useLoadable();
   const [keptPhoto, keptVoice] = [useKeptUri(photo), useKeptUri(voice)];
-  const photoUrl = queued ? keptPhoto : writing.photoUrl;
-  const voiceUrl = queued ? keptVoice : writing.voiceUrl;
+  const photoUrl = queued ? keptPhoto : loadable(writing.photoUrl);
+  const voiceUrl = queued ? keptVoice : loadable(writing.voiceUrl);
 
   async function discard() {
     const question = {
@@ -55,7 +57,7 @@ export function WritingContent({ writing }) {
           {body}
         </WrittenText>
       ) : null}
-      {photoUrl && <Photo url={photoUrl} thumbUrl={queued ? undefined : thumbUrl} />}
+      {photoUrl && <Photo url={photoUrl} thumbUrl={queued ? undefined : loadable(writing.thumbUrl)} />}
       <PendingWrite item={queued} onDiscard={discard} />
     </>
   );

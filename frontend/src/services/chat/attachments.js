@@ -2,6 +2,7 @@
 import { openFile, sealedSize, sealFile } from '@haatbaat/domain/chat/attachment.js';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { checkFileSize } from '@haatbaat/domain/files.js';
+import { loadable } from '@haatbaat/domain/memberFiles.js';
 import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { dropFile, keepFile, uploadFile } from '../session/uploads.js';
 
@@ -120,6 +121,7 @@ async function download(chat, message, signal, onProgress) {
   const { scratchFiles, cipher } = chat.platform;
   const { attachment } = message.content;
   checkFileSize(attachment.sizeBytes);
+  if (!loadable(chat.session.settings, message.mediaUrl)) throw new AppError('chat/file-damaged');
   const sizeBytes = sealedSize(attachment.sizeBytes);
   const uri = await scratchFiles.download(message.mediaUrl, { sizeBytes, signal, onProgress });
   try {

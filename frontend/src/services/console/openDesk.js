@@ -27,7 +27,15 @@ export async function openDesk({ settings, mediaStore }) {
   }
 
   const sessionOf = (user) =>
-    user && { uid: user.uid, call, getToken, mediaStore, connection: server.connection, now: server.now };
+    user && {
+      uid: user.uid,
+      call,
+      getToken,
+      settings,
+      mediaStore,
+      connection: server.connection,
+      now: server.now,
+    };
 
   await auth.authStateReady();
   const store = createStore(() => ({ session: sessionOf(auth.currentUser) }));
@@ -35,6 +43,7 @@ export async function openDesk({ settings, mediaStore }) {
 
   return {
     server,
+    settings,
     accounts: {
       store,
       add: ({ token }) => signInWithCustomToken(auth, token).catch(throwAsAppError),

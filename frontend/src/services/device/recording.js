@@ -10,6 +10,9 @@ import {
 import { Platform } from 'react-native';
 import { enterListeningMode, enterRecordingMode } from './audioMode.js';
 import { sizeOfFile } from './fileSize';
+import { voiceFormat } from './voiceFormat';
+
+const FORMAT = voiceFormat();
 
 export const VOICE_RECORDING = {
   extension: '.m4a',
@@ -18,13 +21,8 @@ export const VOICE_RECORDING = {
   bitRate: VOICE_BITS_PER_SECOND,
   android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
   ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.MEDIUM },
-  web: { mimeType: 'audio/webm' },
+  web: FORMAT.web,
 };
-
-const VOICE_FILE = Platform.select({
-  web: { name: 'voice.webm', mimeType: 'audio/webm' },
-  default: { name: 'voice.m4a', mimeType: 'audio/mp4' },
-});
 
 async function askForMicrophone() {
   const granted =
@@ -54,5 +52,5 @@ export async function stopRecording(recorder) {
   const { uri } = recorder;
   const sizeBytes = uri && (await sizeOfFile(uri));
   if (!sizeBytes) throw new AppError('voice/failed');
-  return { ...VOICE_FILE, uri, sizeBytes, durationSec: Math.min(Math.round(seconds), MAX_VOICE_SECONDS) };
+  return { ...FORMAT.file, uri, sizeBytes, durationSec: Math.min(Math.round(seconds), MAX_VOICE_SECONDS) };
 }

@@ -1,5 +1,6 @@
 import { AppError } from '@haatbaat/domain/errors.js';
 import { checkFileSize } from '@haatbaat/domain/files.js';
+import { loadable } from '@haatbaat/domain/memberFiles.js';
 import { HOUR } from '@haatbaat/domain/time.js';
 
 // The largest file takes about seven hours on GPRS. The adapter reports a stalled upload sooner.
@@ -26,7 +27,7 @@ export const dropFile = (session, file) => session.files.drop(file.keptAs);
 export async function uploadFile(session, file, kind, { onProgress, signal } = {}) {
   checkUploadable(session, file);
   const uri = file.uri ?? (await session.files.uriOf(file.keptAs));
-  return session.connection.attempt(UPLOAD_TIMEOUT, () =>
+  const url = await session.connection.attempt(UPLOAD_TIMEOUT, () =>
     session.mediaStore.upload({ ...file, uri }, kind, {
       onProgress,
       signal,
@@ -34,6 +35,9 @@ export async function uploadFile(session, file, kind, { onProgress, signal } = {
       getToken: session.getToken,
     }),
   );
+  // With the store's address missing from the settings, nobody could open what looked sent.
+  if (!loadable(session.settings, url)) throw new AppError('file/no-store');
+  return url;
 }
 
 export const removeUpload = (session, url) =>
