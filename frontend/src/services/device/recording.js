@@ -7,7 +7,6 @@ import {
   IOSOutputFormat,
   requestRecordingPermissionsAsync,
 } from 'expo-audio';
-import { Platform } from 'react-native';
 import { enterListeningMode, enterRecordingMode } from './audioMode.js';
 import { sizeOfFile } from './fileSize';
 import { voiceFormat } from './voiceFormat';
