@@ -5,10 +5,11 @@ import { addresses } from '../environment.js';
 import { payments } from '../gateway/payments.js';
 import { devSettings as settings } from './settings.js';
 import { mediaStore, notifier, sms } from './standIns.js';
+import { unhurried } from './unhurried.js';
 
 export { meter, meterMarked } from './meter.js';
 
-export const { api, lite, paymentCallback, on } = createFunctions({
+const functions = createFunctions({
   settings,
   sms,
   mailer: createSmtpMailer(settings),
@@ -17,3 +18,10 @@ export const { api, lite, paymentCallback, on } = createFunctions({
   mediaStore,
   liteSite: { path: new URL(`${addresses.functionsUrl}/lite`).pathname, loadAssets: buildLiteAssets },
 });
+
+export const api = unhurried(functions.api);
+export const lite = unhurried(functions.lite);
+export const paymentCallback = unhurried(functions.paymentCallback);
+export const on = Object.fromEntries(
+  Object.entries(functions.on).map(([name, trigger]) => [name, unhurried(trigger)]),
+);

@@ -3,6 +3,7 @@ import { subscribe } from 'node:diagnostics_channel';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { meterAdminSdk } from './adminBill.js';
+import { unhurried } from './unhurried.js';
 
 const region = 'asia-south1';
 const NOT_A_CALL = /^\/(__\/health|totals)/;
@@ -15,7 +16,9 @@ subscribe('http.server.request.start', ({ request }) => {
   if (!NOT_A_CALL.test(request.url)) calls += 1;
 });
 
-export const meter = onRequest({ region }, (_, response) => response.json({ ...bill, calls, mark }));
+export const meter = unhurried(
+  onRequest({ region }, (_, response) => response.json({ ...bill, calls, mark })),
+);
 
 /** The emulator runs triggers in order, so once a mark shows, every write before it has had its own. */
 export const meterMarked = onDocumentWritten({ region, document: 'meter/mark' }, ({ data }) => {
