@@ -76,7 +76,7 @@ export const faultOf = ({ message }) => (message?.code ? message : { code: 'inpu
 /** The clean value, or an AppError that names the first field at fault. */
 export function parse(schema, input) {
   try {
-    return schema.validateSync(input, { stripUnknown: true });
+    return schema.validateSync(input, { stripUnknown: true, disableStackTrace: true });
   } catch (error) {
     // yup casts before it checks, and a cast can trip over a value of the wrong type.
     if (error instanceof TypeError) throw new AppError('input/invalid', {}, { cause: error });

@@ -1,6 +1,5 @@
 // The exported web app, which browser tests and the benchmark open. It loads in about a second.
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import compression from 'compression';
 import { execa } from 'execa';
 import express from 'express';
 import { writeServiceWorker } from '../../scripts/serviceWorker.js';
@@ -27,7 +26,7 @@ export async function ensureWebBuild() {
 }
 
 export function serveWebBuild(port = addresses.ports.app) {
-  const app = express().use(compression(), express.static(FOLDER, { dotfiles: 'allow' }));
+  const app = express().use(express.static(FOLDER, { dotfiles: 'allow' }));
   app.use((_, response) => response.sendFile('index.html', { root: FOLDER }));
   return listen(app, port, LOOPBACK);
 }
