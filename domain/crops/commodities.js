@@ -1,4 +1,5 @@
 import english from '../locales/en/commodities.json' with { type: 'json' };
+import { remember } from '../remember.js';
 import { searchWords } from '../text/fold.js';
 import { nameKey } from '../text/nameKey.js';
 import spellings from './commoditySpellings.json' with { type: 'json' };
@@ -11,10 +12,12 @@ const idsBySpelling = new Map(
 );
 const cropsByCommodity = new Map(CROPS.flatMap((crop) => crop.commodities.map((id) => [id, crop.id])));
 
-const listedId = (sourceName) => idsBySpelling.get(nameKey(sourceName));
+const listedId = remember((sourceName) => idsBySpelling.get(nameKey(sourceName)));
 
 /** One id for all the spellings of a listed commodity, and a slug of the name for any other. */
-export const commodityId = (sourceName) => listedId(sourceName) ?? searchWords(sourceName).join('-');
+export const commodityId = remember(
+  (sourceName) => listedId(sourceName) ?? searchWords(sourceName).join('-'),
+);
 
 export function commodityName(t, sourceName) {
   const id = listedId(sourceName);

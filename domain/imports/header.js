@@ -1,7 +1,9 @@
 // Finds the row of column names, however they are spelt.
+import { remember } from '../remember.js';
 import { nameKey } from '../text/nameKey.js';
 
 const headingKey = (name) => nameKey(name.normalize('NFKC').replace(/[_ ]x0020[_ ]/gi, ' '));
+const knownNameKey = remember(headingKey);
 const withoutBrackets = (name) => name.normalize('NFKC').replace(/\(.*?\)|\[.*?\]/g, '');
 
 /** For each field, the positions of the cells that carry its best name. */
@@ -9,8 +11,8 @@ function matchCells(cells, columns, pointed) {
   const positions = {};
   const taken = new Set();
   const claim = (field, names, keys) => {
-    for (const wanted of names.map(headingKey)) {
-      const found = keys.flatMap((key, index) => (key && key === wanted && !taken.has(index) ? [index] : []));
+    for (const wanted of names.map(knownNameKey).filter((key) => key && keys.includes(key))) {
+      const found = keys.flatMap((key, index) => (key === wanted && !taken.has(index) ? [index] : []));
       if (positions[field] || found.length === 0) continue;
       positions[field] = found;
       found.forEach((index) => taken.add(index));

@@ -9,5 +9,6 @@ import { readWeather, WEATHER_COLUMNS } from './weather.js';
 export const IMPORTERS = {
   prices: { columns: PRICE_COLUMNS, read: readPrices, steps: planSteps },
   weather: { columns: WEATHER_COLUMNS, read: readWeather, steps: planSteps },
-  products: { columns: PRODUCT_COLUMNS, read: readProducts, steps: planProductSteps },
+  // Each step counts the catalogue against its limit, so it must see the steps before it.
+  products: { columns: PRODUCT_COLUMNS, read: readProducts, steps: planProductSteps, atOnce: 1 },
 };

@@ -3,7 +3,7 @@ import { groupBy } from '../groupBy.js';
 import { formatRupees, groupDigits } from '../money.js';
 import { MAX_SERIES } from '../prices/limits.js';
 import { sameFigures } from '../prices/merge.js';
-import { seriesIdFinder } from '../prices/series.js';
+import { seriesId } from '../prices/series.js';
 import { checkDateOrder } from './dateOrder.js';
 import { unmatchedProblem, unmatchedSpellings } from './districts.js';
 import { PRICE_COLUMNS, quoteReader } from './priceRow.js';
@@ -42,7 +42,6 @@ function checkCrowding(quotes) {
 
 function checkRows({ rows, problems: tableProblems = [], headings = {}, unrecognised = [] }, choices) {
   const { items, problems } = readRows(rows, quoteReader(headings, choices));
-  const seriesId = seriesIdFinder();
   const ready = new Map();
   for (const { line, item: quote } of items) {
     const reasons = reasonsToHold(line, quote, choices);

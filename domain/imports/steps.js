@@ -1,5 +1,6 @@
 // An import is published in steps. Each is whole or not at all, and does nothing the second time,
 // so an interrupted import is simply run again.
+import pMap from 'p-map';
 import { groupBy } from '../groupBy.js';
 import { MAX_SERIES } from '../prices/limits.js';
 import { sumOf } from '../sumOf.js';
@@ -9,6 +10,9 @@ export const MAX_STEP_ROWS = MAX_SERIES;
 
 /** A step covers at most this many district-days, and each is a document or two. */
 export const MAX_STEP_DAYS = 100;
+
+// As many requests as a browser keeps open to one host.
+const STEPS_AT_ONCE = 6;
 
 export const districtDay = ({ districtId, date }) => `${districtId}|${date}`;
 
@@ -42,15 +46,24 @@ export const addCounts = (a, b) => ({
 
 export const NO_COUNTS = { added: 0, changed: 0, unchanged: 0 };
 
-/** Hands each step to `send`, which previews or publishes it, and adds up its `{ added, changed, unchanged }`. */
-export async function runSteps(steps, send, onProgress = () => {}) {
+/**
+ * Hands each step to `send`, which previews or publishes it, and adds up its `{ added, changed, unchanged }`.
+ * Their order makes no difference, so several go at once. After a failure those under way still finish.
+ */
+export async function runSteps(steps, send, { onProgress, atOnce = STEPS_AT_ONCE } = {}) {
   const total = sumOf(steps, (step) => step.length);
   let counts = NO_COUNTS;
   let done = 0;
-  for (const step of steps) {
-    counts = addCounts(counts, await send(step));
+  let failure;
+  async function run(step) {
+    const ofStep = await send(step);
+    counts = addCounts(counts, ofStep);
     done += step.length;
-    onProgress({ done, total });
+    onProgress?.({ done, total });
   }
+  await pMap(steps, (step) => failure ?? run(step).catch((error) => (failure ??= error)), {
+    concurrency: atOnce,
+  });
+  if (failure) throw failure;
   return counts;
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addDays } from '../time.js';
-import { districtDay, MAX_STEP_DAYS, MAX_STEP_ROWS, planSteps } from './steps.js';
+import { districtDay, MAX_STEP_DAYS, MAX_STEP_ROWS, planSteps, runSteps } from './steps.js';
 
 it('puts every row in one step, and no step over its limits', () => {
   const district = fc.oneof(
@@ -24,4 +24,16 @@ it('puts every row in one step, and no step over its limits', () => {
     }
   });
   fc.assert(property, { seed: 7, numRuns: 30 });
+});
+
+it('starts no step after a failure, and reports it once those under way are over', async () => {
+  const finished = [];
+  async function send([name]) {
+    if (name === 'bad') throw new Error('Refused');
+    await new Promise((resolve) => setTimeout(resolve));
+    finished.push(name);
+    return { added: 1, changed: 0, unchanged: 0 };
+  }
+  await expect(runSteps([['first'], ['bad'], ['last']], send, { atOnce: 2 })).rejects.toThrow('Refused');
+  expect(finished).toEqual(['first']);
 });

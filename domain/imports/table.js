@@ -64,7 +64,8 @@ function readBody(header, columns, supplied) {
   if (body.length === 0) throw new FileError('no-rows', 'The file has column names but no rows.');
   if (body.length > MAX_ROWS) throw tooManyRows();
 
-  const fields = Object.keys(columns);
+  const defaults = Object.fromEntries(Object.keys(columns).map((field) => [field, supplied[field] ?? '']));
+  const found = Object.entries(positions).map(([field, [column]]) => ({ field, column }));
   const rows = [];
   const problems = [];
   for (const { line, cells } of body) {
@@ -74,9 +75,8 @@ function readBody(header, columns, supplied) {
       problems.push(problem(line, 'extra-cells', message));
       continue;
     }
-    const values = {};
-    for (const field of fields)
-      values[field] = cells[positions[field]?.[0]]?.trim() || (supplied[field] ?? '');
+    const values = { ...defaults };
+    for (const { field, column } of found) values[field] = cells[column]?.trim() || defaults[field];
     rows.push({ line, values });
   }
   return { rows, problems };

@@ -2,11 +2,10 @@
 import { commodityId, cropOfCommodity } from '../crops/commodities.js';
 import { CROPS } from '../crops/index.js';
 import { groupBy } from '../groupBy.js';
-import { remember } from '../remember.js';
 import { daysBetween } from '../time.js';
 import { FRESH_DAYS } from './limits.js';
 import { latestDateFirst } from './merge.js';
-import { marketId, seriesIdFinder } from './series.js';
+import { marketId, seriesId } from './series.js';
 
 export const HEADER_PLACES = 3;
 const MAIN_COMMODITIES = new Set(CROPS.map(({ commodities }) => commodities[0]));
@@ -17,24 +16,22 @@ const inOrder =
   (a, b) =>
     comparisons.reduce((order, compare) => order || compare(a, b), 0);
 const mostFirst = (measure) => (a, b) => Number(measure(b)) - Number(measure(a));
-const byId = (a, b) => Number(a.id > b.id) - Number(a.id < b.id);
+const byId = (a, b) => Number(seriesId(a) > seriesId(b)) - Number(seriesId(a) < seriesId(b));
 const dearestFirst = mostFirst((quote) => quote.modalPaise);
+const bestFirst = inOrder(latestDateFirst, dearestFirst, byId);
 const sorted = (list, ...comparisons) => [...list].sort(inOrder(...comparisons));
 
 export const isOld = (quote, today) => daysBetween(quote.date, today) > FRESH_DAYS;
 
 /** Quotes with the ids that everything below goes by. */
-export function withQuoteIds(quotes) {
-  const seriesId = seriesIdFinder();
-  const [ofMarket, ofCommodity, cropOf] = [marketId, commodityId, cropOfCommodity].map(remember);
-  return quotes.map((quote) => ({
+export const withQuoteIds = (quotes) =>
+  quotes.map((quote) => ({
     ...quote,
     id: seriesId(quote),
-    marketId: ofMarket(quote.market),
-    commodityId: ofCommodity(quote.commodity),
-    crop: cropOf(quote.commodity),
+    marketId: marketId(quote.market),
+    commodityId: commodityId(quote.commodity),
+    crop: cropOfCommodity(quote.commodity),
   }));
-}
 
 /** Picks the chosen market's quote, or else the newest. A tie goes to the main yard, which quotes the most. */
 function leadingQuotePicker(allQuotes, chosenMarketId) {
@@ -54,7 +51,7 @@ function leadingQuotePicker(allQuotes, chosenMarketId) {
 /** Quotes in lists by `keyOf`: the newest first, and of those field crops, vegetables, fruit and then the rest. */
 const listsBy = (quotes, keyOf) =>
   sorted(
-    groupBy(sorted(quotes, latestDateFirst, dearestFirst, byId), keyOf).values(),
+    groupBy(sorted(quotes, bestFirst), keyOf).values(),
     ([a], [b]) => latestDateFirst(a, b),
     mostFirst(([quote]) => CROPS_LAST_TO_FIRST.indexOf(quote.crop)),
     mostFirst((list) => list.length),
@@ -87,8 +84,8 @@ export const commodityLists = (quotes, crops) =>
 
 /** A market's price for a commodity is its best on the last day that it traded it. */
 export const marketPrices = (quotes) =>
-  [...groupBy(quotes, (quote) => `${quote.commodityId}|${quote.marketId}`).values()].map(
-    (list) => sorted(list, latestDateFirst, dearestFirst, byId)[0],
+  [...groupBy(quotes, (quote) => `${commodityId(quote.commodity)}|${marketId(quote.market)}`).values()].map(
+    (list) => list.reduce((best, quote) => (bestFirst(quote, best) < 0 ? quote : best)),
   );
 
 export const rankMarkets = (quotes, wantedCommodityId) =>

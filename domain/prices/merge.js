@@ -1,9 +1,9 @@
 // How published quotes join those already kept. Neither the order of files nor a repeat changes the result.
 import { commodityId } from '../crops/commodities.js';
-import { remember } from '../remember.js';
+import { groupBy } from '../groupBy.js';
 import { daysBetween } from '../time.js';
 import { CHART_DAYS, MAX_SERIES } from './limits.js';
-import { seriesIdFinder } from './series.js';
+import { seriesId } from './series.js';
 
 export const sameFigures = (a, b) =>
   a.modalPaise === b.modalPaise && a.minPaise === b.minPaise && a.maxPaise === b.maxPaise;
@@ -11,15 +11,16 @@ export const sameFigures = (a, b) =>
 export const latestDateFirst = (a, b) => Number(a.date < b.date) - Number(a.date > b.date);
 
 /** One district's quotes of one day with `incoming` laid over them, and which of those are news. */
-export function mergeDay(kept, incoming, seriesId = seriesIdFinder()) {
+export function mergeDay(kept, incoming) {
   const quotes = new Map(kept.map((quote) => [seriesId(quote), quote]));
   const added = [];
   const changed = [];
   for (const quote of incoming) {
-    const earlier = quotes.get(seriesId(quote));
+    const id = seriesId(quote);
+    const earlier = quotes.get(id);
     if (earlier && sameFigures(earlier, quote)) continue;
     (earlier ? changed : added).push(quote);
-    quotes.set(seriesId(quote), quote);
+    quotes.set(id, quote);
   }
   return { quotes: [...quotes.values()], added, changed };
 }
@@ -34,9 +35,12 @@ function advance(latest, quote) {
 }
 
 /** The latest quote of each series with the one before it, newest first. */
-export function mergeLatest(kept, incoming, seriesId = seriesIdFinder()) {
+export function mergeLatest(kept, incoming) {
   const latest = new Map(kept.map((quote) => [seriesId(quote), quote]));
-  for (const quote of incoming) latest.set(seriesId(quote), advance(latest.get(seriesId(quote)), quote));
+  for (const quote of incoming) {
+    const id = seriesId(quote);
+    latest.set(id, advance(latest.get(id), quote));
+  }
   return [...latest.values()].sort(latestDateFirst).slice(0, MAX_SERIES);
 }
 
@@ -45,8 +49,12 @@ export function mergeLatest(kept, incoming, seriesId = seriesIdFinder()) {
  * commodity traded on. A commodity's last known price stays current however old it is.
  */
 export function splitDormant(latest) {
-  const idOf = remember(commodityId);
-  const lastTraded = new Map([...latest].reverse().map(({ commodity, date }) => [idOf(commodity), date]));
-  const isCurrent = ({ commodity, date }) => daysBetween(date, lastTraded.get(idOf(commodity))) < CHART_DAYS;
-  return { current: latest.filter(isCurrent), dormant: latest.filter((quote) => !isCurrent(quote)) };
+  const lastTraded = new Map(
+    [...latest].reverse().map(({ commodity, date }) => [commodityId(commodity), date]),
+  );
+  const isCurrent = groupBy(latest, ({ commodity, date }) => {
+    const last = lastTraded.get(commodityId(commodity));
+    return date === last || daysBetween(date, last) < CHART_DAYS;
+  });
+  return { current: isCurrent.get(true) ?? [], dormant: isCurrent.get(false) ?? [] };
 }

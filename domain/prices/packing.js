@@ -8,11 +8,14 @@ const paise = (amount) => Math.round(amount * 100) || null;
 export function packQuotes(quotes) {
   const words = new Map();
   const word = (text) => words.get(text) ?? words.set(text, words.size).get(text);
-  const rows = quotes.map((quote) => [
-    ...[quote.market, quote.commodity, quote.variety, quote.grade, quote.date].map(word),
-    ...[quote.minPaise, quote.maxPaise, quote.modalPaise].map(rupees),
-    ...(quote.previous ? [word(quote.previous.date), rupees(quote.previous.modalPaise)] : []),
-  ]);
+  const rows = quotes.map(
+    ({ market, commodity, variety, grade, date, minPaise, maxPaise, modalPaise, previous }) => {
+      const row = [word(market), word(commodity), word(variety), word(grade), word(date)];
+      row.push(rupees(minPaise), rupees(maxPaise), rupees(modalPaise));
+      if (previous) row.push(word(previous.date), rupees(previous.modalPaise));
+      return row;
+    },
+  );
   return JSON.stringify([[...words.keys()], rows]);
 }
 

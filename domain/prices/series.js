@@ -4,18 +4,17 @@ import { remember } from '../remember.js';
 import { nameKey } from '../text/nameKey.js';
 
 /** Agmarknet calls one market "Rajkot" in some reports and "Rajkot APMC" in others. */
-export const marketName = (name) =>
-  name
-    .replace(/\(\s*APMC\s*\)|\bA\.?P\.?M\.?C\b\.?/gi, '')
-    .replace(/\s+/g, ' ')
-    .replace(/^[ ,-]+|[ ,-]+$/g, '') || name;
+export const marketName = remember(
+  (name) =>
+    name
+      .replace(/\(\s*APMC\s*\)|\bA\.?P\.?M\.?C\b\.?/gi, '')
+      .replace(/\s+/g, ' ')
+      .replace(/^[ ,-]+|[ ,-]+$/g, '') || name,
+);
 
-export const marketId = (name) => nameKey(marketName(name));
+export const marketId = remember((name) => nameKey(marketName(name)));
 
-const joinIds = (ofMarket, ofCommodity, ofName) => (quote) =>
-  `${ofCommodity(quote.commodity)}_${ofMarket(quote.market)}_${ofName(quote.variety)}_${ofName(quote.grade)}`;
+const kindId = remember(nameKey);
 
-export const seriesId = joinIds(marketId, commodityId, nameKey);
-
-/** `seriesId` for a long list. */
-export const seriesIdFinder = () => joinIds(remember(marketId), remember(commodityId), remember(nameKey));
+export const seriesId = ({ commodity, market, variety, grade }) =>
+  `${commodityId(commodity)}_${marketId(market)}_${kindId(variety)}_${kindId(grade)}`;

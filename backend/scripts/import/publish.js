@@ -14,10 +14,9 @@ export async function publishFile(command) {
     `Publishing ${kind.list}${datesOf(checked.ready)} to ${target}. If this is cut short, run it again.`,
   );
   await saveDistrictMatches(context, choices.matches);
-  const published = await runSteps(
-    kind.steps(checked.ready),
-    (step) => kind.publish(context, step),
-    printProgress,
-  );
+  const published = await runSteps(kind.steps(checked.ready), (step) => kind.publish(context, step), {
+    onProgress: printProgress,
+    atOnce: kind.atOnce,
+  });
   return { ...checked, published };
 }

@@ -2,16 +2,13 @@
 import { groupReader, PAGE_SIZE } from '@haatbaat/domain/feed/posts.js';
 import { areFriends, countFriendRequests } from '../friends/sides.js';
 import { newestFirst } from '../store/newestFirst.js';
+import { queriesFor } from '../store/pages.js';
 import { isShownTo, readViewer } from './audience.js';
 import { CARD_FIELDS, cardsOf } from './cards.js';
 import { postsBy, postsForFriendsOf } from './readers.js';
 
-const MAX_VALUES_IN_QUERY = 30;
-
 function postsReaching({ db }, readers) {
-  return [readers.slice(0, MAX_VALUES_IN_QUERY), readers.slice(MAX_VALUES_IN_QUERY)]
-    .filter((some) => some.length > 0)
-    .map((some) => db.collection('posts').where('readers', 'array-contains-any', some));
+  return queriesFor(db.collection('posts'), 'readers', 'array-contains-any', readers);
 }
 
 async function pageOf(context, viewer, queries, after) {

@@ -4,15 +4,16 @@ import { unpackQuotes } from '@haatbaat/domain/prices/packing.js';
 import { seriesId } from '@haatbaat/domain/prices/series.js';
 import { unitOf } from '@haatbaat/domain/prices/units.js';
 import { priceWithUnit, quoteInWords } from '@haatbaat/domain/prices/words.js';
+import { remember } from '@haatbaat/domain/remember.js';
 import { translatorFor } from '@haatbaat/domain/translator.js';
 import pMap from 'p-map';
 import { notifyMember } from '../notices/notify.js';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
-import { pagesOf, readAll } from '../store/pages.js';
+import { pagesOf, queriesFor, readAll } from '../store/pages.js';
 import { plain } from '../store/plain.js';
 import { alertsPath } from './paths.js';
 
-const AT_ONCE = { concurrency: 10 };
+const AT_ONCE = { concurrency: 40 };
 
 export async function readAlerts({ db }, uid) {
   const { docs } = await db.collection(alertsPath(uid)).get();
@@ -46,26 +47,22 @@ const putToRest = ({ db, now }, fired) =>
     await setIfUnchanged(db.batch(), alert, { firedAt: new Date(now()) }).commit();
   });
 
-async function fireInDistrict(context, districtId, quotes, publishedAt) {
-  const watched = new Map(quotes.map((quote) => [watchKey({ ...quote, districtId }), quote]));
+/** Fires the alerts that one step's new prices have reached, and then forgets the step. */
+export async function fireAlerts(context, movesId, { moves, publishedAt }) {
+  const watchedIn = remember(
+    (districtId) =>
+      new Map(unpackQuotes(moves[districtId]).map((quote) => [watchKey({ ...quote, districtId }), quote])),
+  );
   async function fireIfReached(snapshot) {
     const alert = { ...snapshot.data(), slot: snapshot.id };
-    const quote = watched.get(watchKey(alert));
+    const quote = watchedIn(alert.districtId).get(watchKey(alert));
     if (!quote || !isReached(alert, quote) || alert.setAt > publishedAt) return;
     await tell(context, snapshot.ref.parent.parent.id, alert, quote);
     await putToRest(context, snapshot);
   }
-  const waiting = context.db
-    .collectionGroup('priceAlerts')
-    .where('districtId', '==', districtId)
-    .where('firedAt', '==', null);
-  for await (const page of pagesOf(waiting)) await pMap(page, fireIfReached, AT_ONCE);
-}
-
-/** Fires the alerts that one step's new prices have reached, and then forgets the step. */
-export async function fireAlerts(context, movesId, { moves, publishedAt }) {
-  const fire = ([districtId, packed]) =>
-    fireInDistrict(context, districtId, unpackQuotes(packed), publishedAt);
-  await pMap(Object.entries(moves), fire, AT_ONCE);
+  const waiting = context.db.collectionGroup('priceAlerts').where('firedAt', '==', null);
+  await pMap(queriesFor(waiting, 'districtId', 'in', Object.keys(moves)), async (query) => {
+    for await (const page of pagesOf(query)) await pMap(page, fireIfReached, AT_ONCE);
+  });
   await context.db.doc(`priceMoves/${movesId}`).delete();
 }

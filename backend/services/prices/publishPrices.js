@@ -1,10 +1,11 @@
+import { cropOfCommodity } from '@haatbaat/domain/crops/commodities.js';
 import { groupBy } from '@haatbaat/domain/groupBy.js';
 import { districtDay } from '@haatbaat/domain/imports/steps.js';
 import { findDistrict } from '@haatbaat/domain/places/index.js';
-import { isOld, marketPrices, withQuoteIds } from '@haatbaat/domain/prices/board.js';
+import { isOld, marketPrices } from '@haatbaat/domain/prices/board.js';
 import { mergeDay, mergeLatest, splitDormant } from '@haatbaat/domain/prices/merge.js';
 import { packQuotes, unpackQuotes } from '@haatbaat/domain/prices/packing.js';
-import { marketName, seriesIdFinder } from '@haatbaat/domain/prices/series.js';
+import { marketName, seriesId } from '@haatbaat/domain/prices/series.js';
 import { remember } from '@haatbaat/domain/remember.js';
 import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { indianDay } from '@haatbaat/domain/time.js';
@@ -13,18 +14,21 @@ import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
 import { readAll } from '../store/pages.js';
 import { digestPath, historyPath } from './paths.js';
 
+function withShortMarket(quote) {
+  const market = marketName(quote.market);
+  return market === quote.market ? quote : { ...quote, market };
+}
+
 /** For each district-day of a step: its document, and what laying the step over it comes to. */
-async function compareWithHistory(db, quotes, seriesId) {
-  const shortName = remember(marketName);
-  const tidied = quotes.map((quote) => ({ ...quote, market: shortName(quote.market) }));
-  const days = [...groupBy(tidied, districtDay).values()];
+async function compareWithHistory(db, quotes) {
+  const days = [...groupBy(quotes.map(withShortMarket), districtDay).values()];
   const snapshots = await readAll(
     db,
     days.map(([{ districtId, date }]) => `${historyPath(districtId)}/${date}`),
   );
   return snapshots.map((snapshot, index) => ({
     snapshot,
-    ...mergeDay(unpackQuotes(snapshot.get('quotes')), days[index], seriesId),
+    ...mergeDay(unpackQuotes(snapshot.get('quotes')), days[index]),
   }));
 }
 
@@ -33,17 +37,19 @@ function countsOf(days, total) {
   return { added, changed, unchanged: total - added - changed };
 }
 
-function nextDigest(digest, news, seriesId) {
+function nextDigest(digest, news) {
   const kept = [...unpackQuotes(digest.get('quotes')), ...unpackQuotes(digest.get('dormantQuotes'))];
-  const { current, dormant } = splitDormant(mergeLatest(kept, news, seriesId));
-  const quotes = withQuoteIds(current);
-  const cropsOldestFirst = quotes.filter(({ crop }) => crop).reverse();
-  const cropDates = Object.fromEntries(cropsOldestFirst.map(({ crop, date }) => [crop, date]));
+  const { current: quotes, dormant } = splitDormant(mergeLatest(kept, news));
+  const latestDate = quotes[0].date;
+  const crops = [...groupBy(quotes, ({ commodity }) => cropOfCommodity(commodity))]
+    .filter(([crop]) => crop)
+    .map(([crop, [{ date }]]) => [crop, date]);
   const fields = {
     stateId: findDistrict(digest.id).stateId,
-    latestDate: quotes[0].date,
-    crops: Object.keys(cropDates),
-    cropDates,
+    latestDate,
+    crops: crops.map(([crop]) => crop),
+    // A crop that is not listed here was last quoted on `latestDate`.
+    cropDates: Object.fromEntries(crops.filter(([, date]) => date !== latestDate)),
     quotes: packQuotes(quotes),
     dormantQuotes: packQuotes(dormant),
   };
@@ -51,25 +57,24 @@ function nextDigest(digest, news, seriesId) {
 }
 
 /** The markets' prices that `news` has just set. An old file sets none, so it fires no alert. */
-function freshMoves(quotes, news, today, seriesId) {
-  const fresh = new Set(
-    news.filter((quote) => !isOld(quote, today)).map((quote) => seriesId(quote) + quote.date),
-  );
-  return marketPrices(quotes).filter(({ id, date }) => fresh.has(id + date));
+function freshMoves(quotes, news, today) {
+  const datedId = (quote) => seriesId(quote) + quote.date;
+  const isFresh = remember((date) => !isOld({ date }, today));
+  const fresh = new Set(news.filter(({ date }) => isFresh(date)).map(datedId));
+  return marketPrices(quotes).filter((quote) => fresh.has(datedId(quote)));
 }
 
 /** What publishing one step of checked quotes would do, as `{ added, changed, unchanged }`. */
 export const previewPrices = async ({ db }, quotes) =>
-  countsOf(await compareWithHistory(db, quotes, seriesIdFinder()), quotes.length);
+  countsOf(await compareWithHistory(db, quotes), quotes.length);
 
 /** Publishes one step of checked quotes in one commit. What is there already costs no write. */
 export function publishPrices({ db, now }, quotes) {
-  const seriesId = seriesIdFinder();
   const digestPaths = [...new Set(quotes.map(({ districtId }) => digestPath(districtId)))];
   return retryOnConflict(async () => {
     const [days, digests] = await Promise.all([
-      compareWithHistory(db, quotes, seriesId),
-      readAll(db, digestPaths),
+      compareWithHistory(db, quotes),
+      readAll(db, digestPaths, { fieldMask: ['quotes', 'dormantQuotes'] }),
     ]);
     const touched = days.filter(({ added, changed }) => added.length + changed.length > 0);
     const news = groupBy(
@@ -83,9 +88,9 @@ export function publishPrices({ db, now }, quotes) {
       setIfUnchanged(batch, day.snapshot, { date: day.snapshot.id, quotes: packQuotes(day.quotes) });
     }
     for (const digest of digests.filter(({ id }) => news.has(id))) {
-      const next = nextDigest(digest, news.get(digest.id), seriesId);
+      const next = nextDigest(digest, news.get(digest.id));
       setIfUnchanged(batch, digest, next.fields);
-      const moved = freshMoves(next.quotes, news.get(digest.id), indianDay(now()), seriesId);
+      const moved = freshMoves(next.quotes, news.get(digest.id), indianDay(now()));
       if (moved.length > 0) moves[digest.id] = packQuotes(moved);
     }
     // A trigger fires the alerts, so that none is lost when an import is cut short.

@@ -4,8 +4,7 @@ import { CHART_DAYS } from '@haatbaat/domain/prices/limits.js';
 import { latestDateFirst } from '@haatbaat/domain/prices/merge.js';
 import { statesNear } from '@haatbaat/domain/prices/nearby.js';
 import { unpackQuotes } from '@haatbaat/domain/prices/packing.js';
-import { seriesIdFinder } from '@haatbaat/domain/prices/series.js';
-import { remember } from '@haatbaat/domain/remember.js';
+import { seriesId } from '@haatbaat/domain/prices/series.js';
 import { addDays, daysBetween } from '@haatbaat/domain/time.js';
 import { digestPath, historyPath } from './paths.js';
 
@@ -26,10 +25,9 @@ export async function readHistory({ db }, { districtId, commodityId, until }) {
     .where('date', '>=', from)
     .where('date', '<=', until)
     .get();
-  const [seriesId, idOf] = [seriesIdFinder(), remember(idOfCommodity)];
   const history = {};
   for (const quote of days.docs.flatMap((day) => unpackQuotes(day.get('quotes')))) {
-    if (idOf(quote.commodity) !== commodityId) continue;
+    if (idOfCommodity(quote.commodity) !== commodityId) continue;
     const series = (history[seriesId(quote)] ??= Array(CHART_DAYS).fill(null));
     series[daysBetween(from, quote.date)] = quote.modalPaise;
   }
@@ -43,7 +41,7 @@ export async function findPlacesWithCrop({ db }, { districtId, crop }) {
     .collection('districtDigests')
     .where('crops', 'array-contains', crop)
     .orderBy('latestDate', 'desc')
-    .select('cropDates')
+    .select('cropDates', 'latestDate')
     .limit(PLACES_OFFERED);
   const nearby = statesNear(stateId).slice(0, NEIGHBOURING_STATES);
   for (const query of [
@@ -52,7 +50,10 @@ export async function findPlacesWithCrop({ db }, { districtId, crop }) {
     anywhere,
   ]) {
     const others = (await query.get()).docs.filter(({ id }) => id !== districtId);
-    const places = others.map((digest) => ({ districtId: digest.id, date: digest.get('cropDates')[crop] }));
+    const places = others.map((digest) => ({
+      districtId: digest.id,
+      date: digest.get('cropDates')[crop] ?? digest.get('latestDate'),
+    }));
     if (places.length > 0) return places.sort(latestDateFirst);
   }
   return [];

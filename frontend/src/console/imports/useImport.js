@@ -1,4 +1,4 @@
-import { addCounts, NO_COUNTS, runSteps } from '@haatbaat/domain/imports/steps.js';
+import { runSteps } from '@haatbaat/domain/imports/steps.js';
 import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useId, useMemo, useState } from 'react';
 import { useAction } from '../../hooks/useAction.js';
@@ -6,17 +6,6 @@ import { useToday } from '../../hooks/useNow.js';
 import { useLeaveWarning } from '../hooks/useLeaveWarning.js';
 import { useAsk } from '../hooks/useServer.js';
 import { checkFile, NO_CHOICES } from './checkFile.js';
-
-// As many requests as a browser keeps open to one host.
-const LANES = 6;
-
-/** A preview changes nothing, so its steps can go side by side. */
-async function previewSteps(steps, preview) {
-  const lanes = Array.from({ length: LANES }, (_, lane) =>
-    steps.filter((_step, index) => index % LANES === lane),
-  );
-  return (await Promise.all(lanes.map((lane) => runSteps(lane, preview)))).reduce(addCounts, NO_COUNTS);
-}
 
 /** One file on its way from being read to being published. */
 export function useImport({ kind, file, savedMatches }) {
@@ -36,7 +25,7 @@ export function useImport({ kind, file, savedMatches }) {
   const preview = useQuery({
     queryKey: ['preview', useId(), readWith, savedMatches],
     queryFn: ({ signal }) =>
-      previewSteps(kind.steps(checked.ready), (rows) => {
+      runSteps(kind.steps(checked.ready), (rows) => {
         signal.throwIfAborted();
         return ask(kind.previewRoute, { rows });
       }),
@@ -49,10 +38,9 @@ export function useImport({ kind, file, savedMatches }) {
       setProgress(0);
       if (choices.matched.length > 0) await ask('matchDistricts', { matches: choices.matched });
       const publishStep = (rows) => ask(kind.publishRoute, { rows, source: file.name });
+      const onProgress = ({ done, total }) => setProgress(done / total);
       setPublished(
-        await runSteps(kind.steps(checked.ready), publishStep, ({ done, total }) =>
-          setProgress(done / total),
-        ),
+        await runSteps(kind.steps(checked.ready), publishStep, { onProgress, atOnce: kind.atOnce }),
       );
     },
     { onError: () => preview.refetch() },
