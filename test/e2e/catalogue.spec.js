@@ -50,6 +50,7 @@ test('market: a grower narrows the list, reads the warnings and works out a dose
   await page.getByRole('radio', { name: 'Pesticide' }).click();
   await button(page, 'All crops').click();
   await page.getByRole('dialog').getByRole('searchbox').fill('bhindi');
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveCount(1);
   await page.getByRole('dialog').getByRole('radio').click();
   await button(page, 'Sort').click();
   await button(page, 'Lowest price').click();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useOptimistic, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, MAX_INPUT_SCALE, space, TOUCH_TARGET, type } from '../constants/theme.js';
 import { scaledText } from '../hooks/useTextScale';
@@ -50,14 +50,21 @@ export function TextField({
   );
 }
 
+/** A letter shows at once, and the list that it narrows is drawn between keystrokes. */
 export function SearchBox({ label, value, onChange, ...props }) {
   const t = useT();
+  const [typed, showTyped] = useOptimistic(value);
+  const change = (text) =>
+    startTransition(() => {
+      showTyped(text);
+      onChange(text);
+    });
   const clear = (
     <IconButton
       icon="close-circle"
       color="secondary"
       label={t('common.clear')}
-      onPress={() => onChange('')}
+      onPress={() => change('')}
       style={styles.clear}
     />
   );
@@ -70,10 +77,10 @@ export function SearchBox({ label, value, onChange, ...props }) {
       enterKeyHint="search"
       autoCapitalize="none"
       autoCorrect={false}
-      value={value}
-      onChange={onChange}
+      value={typed}
+      onChange={change}
       before={<Icon name="search" size={20} color="secondary" />}
-      after={value ? clear : null}
+      after={typed ? clear : null}
       {...props}
     />
   );

@@ -1,5 +1,5 @@
 import { cardsIn, EMPTY_COPY, searchIn } from '@haatbaat/domain/catalogue/copy.js';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useT } from '../i18n/language.js';
 import { catalogueCopy } from '../services/catalogue/resources.js';
 import { useRefreshWhile } from './useRefreshWhile.js';
@@ -19,7 +19,7 @@ export function useCatalogue() {
 
 /** The `scores` of what matches a query, or null for an empty one. It is `waiting` until there is an index. */
 export function useProductSearch(catalogue, typed) {
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
   const pages = catalogue.data?.pages;
   const [search, setSearch] = useState(null);
 

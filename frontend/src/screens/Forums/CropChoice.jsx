@@ -1,5 +1,5 @@
 import { CROP_IDS, cropName } from '@haatbaat/domain/crops/index.js';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { cropOption } from '../../components/cropOption.jsx';
 import { Chip, CropPicture, Field, Row, SelectSheet } from '../../components/index.js';
 import { useMember } from '../../hooks/useMember.js';
@@ -12,6 +12,10 @@ export function CropChoice({ value, onChange }) {
   const t = useT();
   const { crops } = useMember().profile;
   const [choosing, setChoosing] = useState(false);
+  const options = useMemo(
+    () => [...new Set([...crops, ...CROP_IDS])].map((id) => cropOption(t, id)),
+    [t, crops],
+  );
   const near = [...new Set([...crops.slice(0, MAX_CHIPS), value].filter(Boolean))];
   return (
     <Field label={t('forums.whichCrop')} icon="leaf-outline">
@@ -33,7 +37,7 @@ export function CropChoice({ value, onChange }) {
         onClose={() => setChoosing(false)}
         value={value}
         onChange={onChange}
-        options={[...new Set([...crops, ...CROP_IDS])].map((id) => cropOption(t, id))}
+        options={options}
       />
     </Field>
   );

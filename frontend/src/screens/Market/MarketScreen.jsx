@@ -97,7 +97,7 @@ export function MarketScreen({ navigation }) {
       contentContainerStyle={[screenContent, styles.content]}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={4}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={2}
       windowSize={7}
       refreshControl={usePullToRefresh(market.refresh)}
       ListHeaderComponent={header}

@@ -21,12 +21,18 @@ import { QuoteCard } from './QuoteCard.jsx';
 import { QuoteRow } from './QuoteRow.jsx';
 import { usePriceTable } from './usePriceTable.js';
 
-const Commodity = memo(function Commodity({ districtId, quotes, view }) {
+const Piece = memo(function Piece({ districtId, piece: { quotes, opens, closes }, view }) {
   const t = useT();
   const navigation = useNavigation();
   const [{ crop, commodity }] = quotes;
   return (
-    <QuoteCard crop={crop} title={commodityName(t, commodity)} hint={t('prices.modal')}>
+    <QuoteCard
+      crop={crop}
+      title={commodityName(t, commodity)}
+      hint={t('prices.modal')}
+      opens={opens}
+      closes={closes}
+    >
       {quotes.map((quote) => (
         <QuoteRow
           key={quote.id}
@@ -47,7 +53,7 @@ export function PriceTable({
   onChooseDistrict,
 }) {
   const t = useT();
-  const { lists, soughtCrop, unquotedCrops } = usePriceTable(quotes, filter);
+  const { pieces, soughtCrop, unquotedCrops } = usePriceTable(quotes, filter);
   const place = districtName(t, districtId);
 
   function whyEmpty() {
@@ -99,13 +105,13 @@ export function PriceTable({
   );
   return (
     <FlatList
-      data={lists}
-      keyExtractor={([{ commodityId }]) => commodityId}
-      renderItem={({ item }) => <Commodity districtId={districtId} quotes={item} view={view} />}
+      data={pieces}
+      renderItem={({ item }) => <Piece districtId={districtId} piece={item} view={view} />}
       contentContainerStyle={screenContent}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={3}
       maxToRenderPerBatch={1}
+      windowSize={9}
       refreshControl={usePullToRefresh(saved.refresh)}
       ListHeaderComponent={header}
       ListEmptyComponent={whyEmpty()}
