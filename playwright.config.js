@@ -8,11 +8,12 @@ const NEEDS_ONLY_SAMPLE_DATA = /everyScreen\.spec\.js$/;
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/support/e2eSetup.js',
-  workers: 2,
+  // A journey waits for about a third of its time, so three of them fill two cores.
+  workers: 3,
+  // Node runs the project's files as they are.
+  build: { external: ['**/*.js'] },
   reporter: 'list',
   forbidOnly: true,
-  // The Functions emulator now and then hands a request to the wrong Function. A retried test is reported as flaky.
-  retries: 1,
   // These only end a test that is stuck. Speed is the benchmark's business.
   timeout: 300_000,
   expect: { timeout: 40_000 },
