@@ -6,7 +6,8 @@ make() { ffmpeg -v error -y "$@"; }
 
 WORDS='This is a sample recording for the farm app. Walk through your field early in the morning and look under the leaves. Test your soil before you buy fertiliser. Do not spray when rain is near. Ask for a bill with every bag of seed.'
 VOICE="flite=voice=slt:text='$WORDS',apad=pad_dur=1,aloop=loop=-1:size=1000000"
-FIELD="color=0xBFE3F5:s=320x180:r=10,drawtext=text='●':fontsize=56:fontcolor=0xF5B82E:x='mod(t*32,384)-56':y='60-50*sin(PI*mod(t,12)/12)',drawbox=y=110:h=70:c=0x15803D:t=fill,drawbox=y=130:h=8:c=0x1B5E20:t=fill,drawbox=y=156:h=12:c=0x1B5E20:t=fill"
+SUN="color=0xF5B82E:s=48x48:r=10,format=rgba,geq=r='r(X,Y)':g='g(X,Y)':b='b(X,Y)':a='255*clip(23-hypot(X-24,Y-24),0,1)'"
+FIELD="$SUN[sun];color=0xBFE3F5:s=320x180:r=10[sky];[sky][sun]overlay=x='mod(t+4,12)*32-56':y='60-50*sin(PI*mod(t+4,12)/12)',drawbox=y=110:h=70:c=0x15803D:t=fill,drawbox=y=130:h=8:c=0x1B5E20:t=fill,drawbox=y=156:h=12:c=0x1B5E20:t=fill"
 CODECS='-c:v libx264 -profile:v baseline -pix_fmt yuv420p -crf 33 -g 20 -sc_threshold 0 -c:a aac -ar 16000 -b:a 16k'
 
 make -f lavfi -i "$VOICE" -t 60 -c:a libmp3lame -b:a 16k talk.mp3
