@@ -16,7 +16,16 @@ const UnlessLightMode = ({ children }) => (useLightMode() ? null : children);
  * A `large` picture is not fetched on a slow link or with data saver on.
  * `sharpUri` replaces `uri` once it has come.
  */
-export function ProductPicture({ uri, sharpUri, category, size = 64, large = false, tagged = false, style }) {
+export function ProductPicture({
+  uri,
+  sharpUri,
+  category,
+  size = 64,
+  large = false,
+  tagged = false,
+  onLoad,
+  style,
+}) {
   const { icon, ink, ground } = CATEGORY_LOOKS[category] ?? CATEGORY_LOOKS.other;
   const [loaded, setLoaded] = useState(null);
   const headroom = tagged ? TAG_ROOM : 0;
@@ -28,7 +37,10 @@ export function ProductPicture({ uri, sharpUri, category, size = 64, large = fal
       recyclingKey={uri}
       accessibilityLabel=""
       contentFit="contain"
-      onLoad={() => setLoaded(uri)}
+      onLoad={() => {
+        setLoaded(uri);
+        onLoad?.();
+      }}
       style={[StyleSheet.absoluteFill, { top: headroom }]}
     />
   ) : null;

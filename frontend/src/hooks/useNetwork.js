@@ -8,15 +8,18 @@ export const useOnline = () => useStore(usePhone().server.connection.store, ({ o
 export const useInForeground = () =>
   useStore(usePhone().server.connection.store, ({ inForeground }) => inForeground);
 
-/**
- * True with data saver on or on a slow link: nothing large loads or plays until it is tapped.
- * It may set off the 3 KB speed test, so use it only where something large is about to load.
- */
+/** True with data saver on or on a link known to be slow: nothing large loads or plays until it is tapped. */
+export function useKnownLightMode() {
+  const dataSaver = useDevice((device) => device.dataSaver);
+  return useStore(usePhone().server.speed.store, ({ slow }) => slow) || dataSaver;
+}
+
+/** The same, but it may set off the 3 KB speed test. Use it only where something large is about to load. */
 export function useLightMode() {
   const { speed } = usePhone().server;
   const dataSaver = useDevice((device) => device.dataSaver);
   useEffect(() => {
     if (!dataSaver) speed.check();
   }, [speed, dataSaver]);
-  return useStore(speed.store, ({ slow }) => slow) || dataSaver;
+  return useKnownLightMode();
 }

@@ -10,19 +10,19 @@ import { PhotoViewer } from '../../components/PhotoViewer.jsx';
 import { ProductPicture } from '../../components/ProductPicture.jsx';
 import { DiscountTag, ProductPrice } from '../../components/ProductPrice.jsx';
 import { colors, space } from '../../constants/theme.js';
-import { useLightMode } from '../../hooks/useNetwork.js';
 import { useT } from '../../i18n/language.js';
+import { useSharpPicture } from './useSharpPicture.js';
 
 /** In light mode only the list's small picture shows, until a tap opens them all. */
 function Pictures({ card, images }) {
   const t = useT();
-  const light = useLightMode();
+  const sharp = useSharpPicture(images[0]);
   const [open, setOpen] = useState(null);
   return (
     <View>
       <ProductPicture
         uri={card.image}
-        sharpUri={light ? null : images[0]}
+        {...sharp}
         large={card.largeImage}
         category={card.category}
         size={208}
