@@ -7,6 +7,8 @@ import { usedIcons } from './usedIcons.js';
 const FOLDER = new URL('../frontend/assets/fonts/', import.meta.url);
 const IONICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 const WEIGHTS = { regular: '400Regular', bold: '700Bold' };
+// In Kannada's bold the Latin letters are as thin as in its regular.
+const OWN_WEIGHTS = { Kannada: { bold: '800ExtraBold' } };
 const LICENCE_NAME_IDS = [13, 14];
 
 const range = (first, last) =>
@@ -25,7 +27,7 @@ async function cut(source, text, name) {
 
 for (const { script } of LANGUAGES.filter((language) => language.script !== 'Latin')) {
   const family = `@expo-google-fonts/noto-sans-${script.toLowerCase()}`;
-  for (const [weight, style] of Object.entries(WEIGHTS))
+  for (const [weight, style] of Object.entries({ ...WEIGHTS, ...OWN_WEIGHTS[script] }))
     await cut(`${family}/${style}/NotoSans${script}_${style}.ttf`, TEXT, `${script}-${weight}.ttf`);
 }
 

@@ -51,7 +51,9 @@ async function draw(visit, file) {
   if (more)
     await page.setViewportSize({ width, height: Math.min(height + more, MAX_WHOLE_HEIGHT) }).then(settle);
   await page.screenshot({ path: inProject(`screenshots/${file}.png`) });
-  console.log([file, ...(await layoutFaults(visit))].join('\n  '));
+  const faults = await layoutFaults(visit);
+  console.log([file, ...faults].join('\n  '));
+  if (faults.length > 0) process.exitCode = 1;
   if (more) await page.setViewportSize({ width, height });
 }
 

@@ -4,7 +4,6 @@
  */
 export function pageFaults(ownWords) {
   const SLACK = 1.5;
-  const ROOM_FOR_A_WORD = innerWidth - 96;
   const MARKERS = /\[missing |{{|\bundefined\b|\bNaN\b|\[object /;
   const CONTROLS = 'a[href], button, input, select, textarea, [tabindex="0"]';
 
@@ -45,8 +44,7 @@ export function pageFaults(ownWords) {
     for (const { 0: word, index } of withoutAddresses(node.data).matchAll(/₹?[\d,.]*\d|[\p{L}\p{M}]+/gu)) {
       const pieces = [...rangeOf(node, index, index + word.length).getClientRects()];
       const split = pieces.some(({ top }) => Math.abs(top - pieces[0].top) > pieces[0].height / 2);
-      const width = pieces.reduce((sum, piece) => sum + piece.width, 0);
-      if (split && width < ROOM_FOR_A_WORD) note('word split', word);
+      if (split) note('word split', word);
     }
   }
 

@@ -9,6 +9,7 @@ async function staysStill(quietTime) {
   const observer = new MutationObserver(() => (changed = true));
   observer.observe(document.body, { childList: true, subtree: true });
   await Promise.all([document.fonts.ready, new Promise((passed) => setTimeout(passed, quietTime))]);
+  await window.whenIdle();
   observer.disconnect();
 
   const visible = (selector) =>

@@ -6,6 +6,7 @@ import { SAMPLE_MEMBERS } from '../../dev/seed/members.js';
 import { signIn } from '../support/app.js';
 import { CALL_PERMISSIONS } from '../support/calls.js';
 import { DESK, signInToConsole } from '../support/console.js';
+import { followWorkers } from '../support/followWorkers.js';
 import { addMember, unusedPhone } from '../support/members.js';
 import { addressOf, PATHS } from './registry.js';
 import { STUCK_TIME, watchUntilSettled } from './settle.js';
@@ -48,6 +49,7 @@ export async function startVisit(browser, backend, person, { language, width = 3
   const device = person === 'operator' ? DESK : { viewport: { width, height: 640 }, ...CALL_PERMISSIONS };
   const context = await browser.newContext({ baseURL: addresses.appUrl, ...device });
   context.setDefaultTimeout(STUCK_TIME);
+  await context.addInitScript(followWorkers);
   const page = await context.newPage();
   const devTools = await context.newCDPSession(page);
   await devTools.send('Page.setFontSizes', { fontSizes: { standard: BROWSER_FONT_SIZE * textScale } });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, TOUCH_TARGET } from '../constants/theme.js';
+import { colors, LARGE_TEXT_SCALE, radius, space, TOUCH_TARGET } from '../constants/theme.js';
+import { useTextScale } from '../hooks/useTextScale';
 import { Badge } from './Badge.jsx';
 import { Icon, IconDisc } from './Icon.jsx';
 import { PictureRow } from './PictureRow.jsx';
@@ -8,8 +9,14 @@ import { Touchable } from './Touchable.jsx';
 
 /** A row that leads somewhere. `picture` replaces the icon's disc, and `after` the chevron. */
 export function LinkRow({ icon, picture, tone, title, hint, badge, after, style, ...props }) {
+  // With large text a tick stands above its words, and could be taken for the row before's.
+  const isBoxed = useTextScale() >= LARGE_TEXT_SCALE && 'aria-checked' in props;
   return (
-    <Touchable label={[title, hint, badge].filter(Boolean).join(', ')} style={[styles.row, style]} {...props}>
+    <Touchable
+      label={[title, hint, badge].filter(Boolean).join(', ')}
+      style={[styles.row, isBoxed && styles.boxed, style]}
+      {...props}
+    >
       <PictureRow
         picture={picture ?? <IconDisc name={icon} tone={tone} />}
         after={
@@ -53,6 +60,14 @@ export function SwitchRow({ value, onChange, ...props }) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', minHeight: TOUCH_TARGET },
+  boxed: {
+    marginHorizontal: -space.sm,
+    padding: space.sm - 1,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
   track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.inputBorder },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.green },
   thumb: {

@@ -1,9 +1,14 @@
 import { createContext, use } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Dimensions, Text as NativeText } from 'react-native';
 import { colors, MAX_BOLD_SCALE, MAX_TEXT_SCALE, tones, type } from '../constants/theme.js';
 import { scaledText } from '../hooks/useTextScale';
 import { fontStyle } from '../i18n/fonts.js';
 import { useScript } from '../i18n/language.js';
+import { scaleThatFits } from '../i18n/textWidth.js';
+
+// What the gutters, a card's padding and an icon take from the screen's width.
+const MARGINS = 92;
+const BOLD_WIDENING = 1.1;
 
 /** A colour's or a tone's name, or a colour itself. */
 export const inkOf = (color) => colors[color] ?? tones[color]?.ink ?? color;
@@ -26,12 +31,14 @@ export function Text({
   const { bold: boldByDefault, maxScale, ...size } = type[variant];
   const isBold = bold ?? boldByDefault;
   const ownLimit = maxFontSizeMultiplier ?? maxScale ?? (isBold ? MAX_BOLD_SCALE : MAX_TEXT_SCALE);
-  const limit = Math.min(ownLimit, use(MaxTextScale));
+  const words = typeof props.children === 'string' ? props.children : '';
+  const room = (Dimensions.get('window').width - MARGINS) / size.fontSize / (isBold ? BOLD_WIDENING : 1);
+  const limit = Math.min(ownLimit, use(MaxTextScale), scaleThatFits(words, room));
   const look = { color: inkOf(color), ...(center && { textAlign: 'center' }), flexShrink: 1, minWidth: 0 };
   return (
     <NativeText
       maxFontSizeMultiplier={limit}
-      style={scaledText([size, fontStyle(script ?? ownScript, isBold), look, style], limit)}
+      style={scaledText([size, fontStyle(script ?? ownScript, isBold, words), look, style], limit)}
       // A phone's Text, unlike its View, ignores aria-live.
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}

@@ -14,12 +14,12 @@ import teluguBold from '../../assets/fonts/Telugu-bold.ttf';
 
 // Cheap phones often lack a script or draw it badly. English uses the phone's own font.
 const FONTS = {
-  Devanagari: { regular: devanagariRegular, bold: devanagariBold },
-  Gujarati: { regular: gujaratiRegular, bold: gujaratiBold },
-  Gurmukhi: { regular: gurmukhiRegular, bold: gurmukhiBold },
-  Kannada: { regular: kannadaRegular, bold: kannadaBold },
-  Tamil: { regular: tamilRegular, bold: tamilBold },
-  Telugu: { regular: teluguRegular, bold: teluguBold },
+  Devanagari: { block: 0x900, regular: devanagariRegular, bold: devanagariBold },
+  Gujarati: { block: 0xa80, regular: gujaratiRegular, bold: gujaratiBold },
+  Gurmukhi: { block: 0xa00, regular: gurmukhiRegular, bold: gurmukhiBold },
+  Kannada: { block: 0xc80, regular: kannadaRegular, bold: kannadaBold },
+  Tamil: { block: 0xb80, regular: tamilRegular, bold: tamilBold },
+  Telugu: { block: 0xc00, regular: teluguRegular, bold: teluguBold },
 };
 
 export async function loadFont(script, weights = ['regular', 'bold']) {
@@ -29,8 +29,21 @@ export async function loadFont(script, weights = ['regular', 'bold']) {
   );
 }
 
-/** A loaded font has one weight, so bold is a family of its own. */
-export function fontStyle(script, bold) {
-  if (FONTS[script]) return { fontFamily: `${script}-${bold ? 'bold' : 'regular'}` };
+// The dandas are left out: they are in Devanagari's block, but every script uses them.
+const INDIAN_LETTER = /[\u0904-\u0963\u0980-\u0d7f]/;
+const BLOCK_SIZE = 0x80;
+
+function canDraw({ block }, text) {
+  const letter = INDIAN_LETTER.exec(text)?.[0].charCodeAt(0) ?? block;
+  return letter >= block && letter < block + BLOCK_SIZE;
+}
+
+/**
+ * A loaded font has one weight, so bold is a family of its own. The phone would fill in for it
+ * with thin letters, so a bold `text` in another script, such as a name, is left to the phone whole.
+ */
+export function fontStyle(script, bold, text = '') {
+  const font = FONTS[script];
+  if (font && (!bold || canDraw(font, text))) return { fontFamily: `${script}-${bold ? 'bold' : 'regular'}` };
   return { fontWeight: bold ? '700' : '400' };
 }

@@ -7,6 +7,7 @@ import { useBarScale } from '../../hooks/useBarScale.js';
 import { useOnline } from '../../hooks/useNetwork.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
+import { emsOf } from '../../i18n/textWidth.js';
 import { CallButtons } from '../Calls/CallButtons.jsx';
 
 export function ConversationHeader({
@@ -20,7 +21,7 @@ export function ConversationHeader({
   const online = useOnline();
   const openInfo = () => navigation.navigate('ChatInfo', { conversationId: id });
   // The call buttons leave a direct chat's name less room.
-  const isLong = name.length > (isDirect(id) ? 14 : 22);
+  const isLong = emsOf(name) > (isDirect(id) ? 7 : 11);
   const about =
     head.memberCount && !left ? t('chat.memberCount', { count: head.memberCount }) : t('chat.tapForInfo');
 

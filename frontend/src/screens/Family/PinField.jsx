@@ -5,6 +5,7 @@ export function PinField(props) {
   return (
     <TextField
       secureTextEntry
+      icon="keypad-outline"
       inputMode="numeric"
       autoComplete="off"
       inputStyle={digitStyles.code}

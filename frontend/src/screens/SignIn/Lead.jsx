@@ -1,14 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { IconDisc, Stack, Text } from '../../components/index.js';
-import { space } from '../../constants/theme.js';
+import { IconDisc, MaxTextScale, Stack, Text } from '../../components/index.js';
+import { LARGE_TEXT_SCALE, MAX_INPUT_SCALE, space } from '../../constants/theme.js';
+import { useTextScale } from '../../hooks/useTextScale';
 
-/** The picture, question and hint that open each step of signing in. */
+/** The picture, question and hint that open each step of signing in. They leave the field in view. */
 export function Lead({ icon, title, hint }) {
   return (
     <Stack gap="xs" style={styles.lead}>
-      <IconDisc name={icon} size={56} />
-      <Text variant="price">{title}</Text>
-      {hint ? <Text color="secondary">{hint}</Text> : null}
+      {useTextScale() < LARGE_TEXT_SCALE && <IconDisc name={icon} size={56} />}
+      <MaxTextScale value={MAX_INPUT_SCALE}>
+        <Text variant="price">{title}</Text>
+        {hint ? <Text color="secondary">{hint}</Text> : null}
+      </MaxTextScale>
     </Stack>
   );
 }
