@@ -71,9 +71,11 @@ describe('every screen', () => {
     expect(Object.keys(SCREEN_CASES).sort()).toEqual(routes.map(({ name }) => name).sort());
   });
 
+  const linkTo = ({ path }, valueOf) => path.replace(/:(\w+)\??/g, (_, name) => valueOf(name));
+
   async function draw(route) {
     const { params, shows, sheet } = SCREEN_CASES[route.name];
-    openLink(route.path.replace(/:(\w+)\??/g, (_, name) => ({ ...ids, ...params })[name]));
+    openLink(linkTo(route, (name) => ({ ...ids, ...params })[name]));
     await see(shows, await findScreen(route));
     if (!sheet) return;
     await press(sheet);
@@ -85,6 +87,14 @@ describe('every screen', () => {
   test.each(SCREENS)('$name opens from its link, and Back closes it', async (route) => {
     await draw(route).finally(goBack);
     expect(screen.UNSAFE_queryAllByType(route.getComponent()).length).toBe(0);
+  });
+
+  const withAnId = SCREENS.filter(({ path }) => /:(\w+Id|uid|code)/.test(path));
+
+  test.each(withAnId)('$name offers a way on from a link that leads nowhere', async (route) => {
+    const { wayOn = t('common.goBack') } = SCREEN_CASES[route.name];
+    openLink(linkTo(route, (name) => (name === 'queue' ? 'own' : 'nothing')));
+    await see(wayOn, await findScreen(route)).finally(goBack);
   });
 });
 

@@ -34,7 +34,7 @@ export const SCREEN_CASES = {
   Complaint: { shows: t('common.send') },
   TogetherList: { shows: t('together.yours') },
   StartTogether: { shows: t('together.howLong') },
-  Together: { shows: t('together.yours'), sheet: t('together.addItem') },
+  Together: { shows: t('together.yours'), sheet: t('together.addItem'), wayOn: t('together.start') },
 
   Friends: { shows: FRIEND },
   AddFriend: { shows: t('friends.number') },
@@ -57,10 +57,10 @@ export const SCREEN_CASES = {
   EditChatGroup: { shows: t('chat.groupName') },
   AddChatMembers: { shows: FRIEND },
   ChatInvite: { shows: '/join/' },
-  ForwardMessage: { params: { messageId: 'any' }, shows: CHAT_GROUP },
   JoinChatGroup: { shows: CHAT_GROUP },
   SafetyNumber: { shows: /^\d{5}$/ },
-  // A link cannot carry a card, so the share button has a test of its own.
+  // A link cannot carry a card or a message, so the picker of these two has a test of its own.
+  ForwardMessage: { params: { messageId: 'none' }, shows: t('errors.item/gone') },
   ShareInChat: { shows: t('errors.item/gone') },
 
   Notices: { shows: `${FRIEND} answered` },

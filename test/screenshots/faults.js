@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { findLanguage } from '@haatbaat/domain/languages.js';
-import { shown } from '../support/app.js';
+import { button, shown } from '../support/app.js';
 import { pageFaults } from './pageFaults.js';
 
 const textsIn = (tree) => (typeof tree === 'string' ? [tree] : Object.values(tree).flatMap(textsIn));
@@ -8,7 +8,8 @@ const textsIn = (tree) => (typeof tree === 'string' ? [tree] : Object.values(tre
 /** Text that is missing, cut, split or out of its box, and controls with no name or role. */
 export async function layoutFaults({ page, t }) {
   const locale = await findLanguage(t.language).load();
-  if (await shown(page, t('common.notLoaded')).count()) return ['did not open'];
+  const refusals = shown(page, t('common.notLoaded')).or(button(page, t('common.goBack')));
+  if (await refusals.count()) return ['did not open'];
   return page.evaluate(pageFaults, textsIn(locale.default).join('\n'));
 }
 

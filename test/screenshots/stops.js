@@ -69,7 +69,12 @@ const farmer = {
       await callScreen(visit).waitFor({ state: 'detached' });
     },
   },
-  ForwardMessage: { screen: 'ForwardMessage', params: () => ({ messageId: 'any' }) },
+  ForwardMessage: {
+    async act(visit) {
+      await tap('chat.messageOptions').act(visit);
+      await tap('chat.forward').act(visit);
+    },
+  },
   ...byPath('Chats', 'NewChat', 'NewChatGroup', 'ChatInfo', 'EditChatGroup', 'AddChatMembers'),
   ...byPath('ChatInvite', 'JoinChatGroup', 'SafetyNumber'),
 

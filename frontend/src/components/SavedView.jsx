@@ -1,16 +1,21 @@
 import { formatMoment } from '@haatbaat/domain/dates.js';
 import { UNREACHABLE } from '@haatbaat/domain/errors.js';
+import { isBadId, isGone } from '@haatbaat/domain/gone.js';
 import { useNow } from '../hooks/useNow.js';
 import { useT } from '../i18n/language.js';
 import { ErrorState, Loading } from './EmptyState.jsx';
+import { Gone } from './Gone.jsx';
 import { Icon } from './Icon.jsx';
 import { Row } from './Layout.jsx';
 import { Text } from './Text.jsx';
 
-/** The loading, error and offline states of a useSaved result. `children(data)` draws the rest. */
-export function SavedView({ saved, children }) {
-  if (saved.data !== undefined) return children(saved.data);
-  return saved.error ? <ErrorState error={saved.error} onRetry={saved.refresh} /> : <Loading />;
+/** The loading, error, offline and gone states of a useSaved result. `children(data)` draws the rest. */
+export function SavedView({ saved: { data, error, refresh }, children }) {
+  const t = useT();
+  if (data !== undefined) return children(data);
+  if (!error) return <Loading />;
+  if (isGone(error)) return <Gone title={t.error(error)} />;
+  return isBadId(error) ? <Gone /> : <ErrorState error={error} onRetry={refresh} />;
 }
 
 /** "Updated <time>" for a useSaved result, and why it is no newer. With `onlyIfStale` it shows only then. */

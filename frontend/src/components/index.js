@@ -7,6 +7,7 @@ export { Chip, ChipRow } from './Chip.jsx';
 export { CropPicture } from './CropPicture.jsx';
 export { EmptyState, ErrorState, Loading, NoMatch } from './EmptyState.jsx';
 export { Field } from './Field.jsx';
+export { Gone } from './Gone.jsx';
 export { Header } from './Header.jsx';
 export { Icon, IconDisc } from './Icon.jsx';
 export { Divider, Row, Stack } from './Layout.jsx';

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { GONE } from '@haatbaat/domain/gone.js';
+import { useEffect, useMemo, useState } from 'react';
 import { useT } from '../i18n/language.js';
 import { groupDirectory, withMembership } from '../services/forums/groups.js';
 import { useQueued } from './useQueued.js';
@@ -24,4 +25,16 @@ export function useGroups() {
     return { groups, joined: groups.filter((group) => group.joined) };
   }, [saved.data, unsent]);
   return { ...saved, ...lists };
+}
+
+/** One group, as SavedView takes it. It may be newer than the saved list, so only a fresh list rules it out. */
+export function useGroup(groupId) {
+  const { groups, error, refresh } = useGroups();
+  const [soughtId, setSoughtId] = useState(null);
+  const group = groups.find(({ id }) => id === groupId);
+  const isMissing = !group;
+  useEffect(() => {
+    if (isMissing) refresh().then(() => setSoughtId(groupId));
+  }, [isMissing, refresh, groupId]);
+  return { data: group, error: error ?? (soughtId === groupId ? GONE : null), refresh };
 }

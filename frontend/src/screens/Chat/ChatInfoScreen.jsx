@@ -1,18 +1,16 @@
 import { isDirect } from '@haatbaat/domain/chat/ids.js';
-import { Avatar, Loading, Stack, SwitchRow, Text } from '../../components/index.js';
+import { Avatar, SavedView, Stack, SwitchRow, Text } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
 import { setMuted } from '../../services/chat/cursors.js';
 import { DirectInfo } from './DirectInfo.jsx';
 import { GroupInfo } from './GroupInfo.jsx';
-import { useAppearance, useChat, useChatState, useConversation } from './useChat.js';
+import { useAppearance, useChat } from './useChat.js';
+import { useLinkedChat } from './useLinkedChat.js';
 
-export function ChatInfoScreen({ route }) {
+function ChatInfo({ conversation }) {
   const t = useT();
   const chat = useChat();
-  const conversation = useConversation(route.params.conversationId);
   const appearance = useAppearance(conversation);
-  if (!useChatState(({ loaded }) => loaded)) return <Loading />;
-
   const Info = isDirect(conversation.id) ? DirectInfo : GroupInfo;
   return (
     <Info
@@ -34,5 +32,13 @@ export function ChatInfoScreen({ route }) {
         />
       }
     />
+  );
+}
+
+export function ChatInfoScreen({ route }) {
+  return (
+    <SavedView saved={useLinkedChat(route.params.conversationId)}>
+      {(conversation) => <ChatInfo conversation={conversation} />}
+    </SavedView>
   );
 }

@@ -1,7 +1,7 @@
 import { directId, isDirect, peerOf } from '@haatbaat/domain/chat/ids.js';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Header, Loading, Notice } from '../../components/index.js';
+import { Header, Notice, SavedView } from '../../components/index.js';
 import { ReportSheet } from '../../components/ReportSheet.jsx';
 import { colors, space } from '../../constants/theme.js';
 import { useFriendship } from '../../hooks/useFriendship.js';
@@ -11,7 +11,8 @@ import { Composer } from './Composer.jsx';
 import { ConversationHeader } from './ConversationHeader.jsx';
 import { ReplacedNotice, useIsReplaced } from './ReplacedNotice.jsx';
 import { Timeline } from './Timeline.jsx';
-import { useAppearance, useChatState, useConversation, useKnownFriends } from './useChat.js';
+import { useAppearance, useKnownFriends } from './useChat.js';
+import { useLinkedChat } from './useLinkedChat.js';
 import { useMessageOptions } from './useMessageOptions.js';
 import { useThread } from './useThread.js';
 
@@ -30,10 +31,10 @@ function BlockedNotice({ person }) {
   );
 }
 
-function Conversation({ conversationId }) {
+function Conversation({ conversation }) {
   const t = useT();
   const { uid } = useSession();
-  const conversation = useConversation(conversationId);
+  const conversationId = conversation.id;
   const appearance = useAppearance(conversation);
   const { friends, blocked } = useKnownFriends();
   const thread = useThread(conversation, blocked);
@@ -78,18 +79,17 @@ function Conversation({ conversationId }) {
 export function ConversationScreen({ route: { params = {} }, navigation }) {
   const t = useT();
   const { uid } = useSession();
-  const loaded = useChatState((state) => state.loaded);
-  const conversationId = params.withUid ? directId(uid, params.withUid) : params.conversationId;
+  const conversationId = params.withUid ? directId(uid, params.withUid) : (params.conversationId ?? '');
+  const linked = useLinkedChat(conversationId);
   useEffect(() => {
     if (params.withUid) navigation.replaceParams({ conversationId });
   }, [navigation, params.withUid, conversationId]);
 
-  const isValid = /^[\w-]{1,128}$/.test(conversationId ?? '');
-  if (loaded && isValid) return <Conversation key={conversationId} conversationId={conversationId} />;
+  if (linked.data) return <Conversation key={conversationId} conversation={linked.data} />;
   return (
     <>
       <Header title={t('common.tabs.chats')} onBack={navigation.goBack} />
-      {isValid ? <Loading /> : <EmptyState icon="chatbubbles-outline" title={t('errors.item/gone')} />}
+      <SavedView saved={linked} />
     </>
   );
 }

@@ -1,11 +1,12 @@
 import { groupNameSchema } from '@haatbaat/domain/chat/schemas.js';
-import { Button, ErrorNotice, Loading, Screen } from '../../components/index.js';
+import { Button, ErrorNotice, Loading, SavedView, Screen } from '../../components/index.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../i18n/language.js';
 import { editGroup } from '../../services/chat/groups.js';
 import { GroupFields } from './GroupFields.jsx';
-import { useChat, useConversation } from './useChat.js';
+import { useChat } from './useChat.js';
+import { useManagedGroup } from './useLinkedChat.js';
 
 const formNameOf = (conversationId) => `chat-group/${conversationId}`;
 
@@ -29,8 +30,14 @@ function EditGroupForm({ conversation: { id, head }, draft, onSaved }) {
 }
 
 export function EditGroupScreen({ route, navigation }) {
-  const conversation = useConversation(route.params.conversationId);
-  const draft = useDraft(formNameOf(conversation.id));
-  if (!draft.loaded || !conversation.head.name) return <Loading />;
-  return <EditGroupForm conversation={conversation} draft={draft} onSaved={navigation.goBack} />;
+  const { conversationId } = route.params;
+  const group = useManagedGroup(conversationId);
+  const draft = useDraft(formNameOf(conversationId));
+  const drawForm = (conversation) =>
+    draft.loaded && conversation.head.name ? (
+      <EditGroupForm conversation={conversation} draft={draft} onSaved={navigation.goBack} />
+    ) : (
+      <Loading />
+    );
+  return <SavedView saved={group}>{drawForm}</SavedView>;
 }

@@ -18,12 +18,12 @@ import { useT } from '../../i18n/language.js';
 import { groupInvite, setInviteActive } from '../../services/chat/groups.js';
 import { shareText } from '../../services/device/share';
 import { confirm, toastError } from '../../stores/feedback.js';
-import { useChat, useConversation } from './useChat.js';
+import { useChat } from './useChat.js';
+import { useManagedGroup } from './useLinkedChat.js';
 
-export function InviteScreen({ route }) {
+function Invite({ conversation: { id, head } }) {
   const t = useT();
   const chat = useChat();
-  const { id, head } = useConversation(route.params.conversationId);
   const saved = useSaved(groupInvite(id));
   const { run: setActive, busy, error } = useAction((active) => setInviteActive(chat, id, active));
   const link = saved.data?.code && linkTo(chat.session.settings, `join/${saved.data.code}`);
@@ -68,5 +68,13 @@ export function InviteScreen({ route }) {
         }
       </SavedView>
     </Screen>
+  );
+}
+
+export function InviteScreen({ route }) {
+  return (
+    <SavedView saved={useManagedGroup(route.params.conversationId)}>
+      {(conversation) => <Invite conversation={conversation} />}
+    </SavedView>
   );
 }

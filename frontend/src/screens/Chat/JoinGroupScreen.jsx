@@ -1,15 +1,4 @@
-import { isPassing } from '@haatbaat/domain/errors.js';
-import {
-  Avatar,
-  Button,
-  Card,
-  EmptyState,
-  ErrorNotice,
-  SavedView,
-  Screen,
-  Stack,
-  Text,
-} from '../../components/index.js';
+import { Avatar, Button, Card, ErrorNotice, SavedView, Screen, Stack, Text } from '../../components/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useSaved } from '../../hooks/useSaved.js';
 import { useT } from '../../i18n/language.js';
@@ -26,9 +15,6 @@ export function JoinGroupScreen({ route: { params }, navigation }) {
     navigation.replace('Conversation', { conversationId: group.conversationId });
   });
 
-  if (saved.error && !isPassing(saved.error)) {
-    return <EmptyState icon="link" tone="warn" title={t('common.notLoaded')} hint={t.error(saved.error)} />;
-  }
   const label = t(group?.isMember ? 'chat.invite.open' : 'chat.invite.join');
   return (
     <Screen

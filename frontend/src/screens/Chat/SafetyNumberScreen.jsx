@@ -2,6 +2,7 @@ import { chunk } from '@haatbaat/domain/chunk.js';
 import {
   Card,
   EmptyState,
+  Gone,
   IconDisc,
   Row,
   SavedView,
@@ -10,17 +11,20 @@ import {
   Text,
   UpdatedLabel,
 } from '../../components/index.js';
+import { LARGE_TEXT_SCALE } from '../../constants/theme.js';
 import { useSaved } from '../../hooks/useSaved.js';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useT } from '../../i18n/language.js';
 import { safetyNumberWith } from '../../services/chat/identity.js';
-import { useChat, usePersonName } from './useChat.js';
-
-const GROUPS_PER_LINE = 3;
+import { useChat, usePerson, usePersonName } from './useChat.js';
 
 export function SafetyNumberScreen({ route: { params } }) {
   const t = useT();
   const saved = useSaved(safetyNumberWith(useChat(), params.uid));
   const name = usePersonName(params.uid);
+  const person = usePerson(params.uid);
+  const groupsPerLine = useTextScale() < LARGE_TEXT_SCALE ? 3 : 2;
+  if (person && !person.name) return <Gone icon="person-outline" title={t('errors.friends/gone')} />;
   return (
     <Screen>
       <UpdatedLabel onlyIfStale saved={saved} />
@@ -33,7 +37,7 @@ export function SafetyNumberScreen({ route: { params } }) {
                 <Text center>{t('chat.safety.compare', { name })}</Text>
               </Stack>
               <Card gap="sm">
-                {chunk(groups, GROUPS_PER_LINE).map((line, row) => (
+                {chunk(groups, groupsPerLine).map((line, row) => (
                   <Row wrap key={row} gap="xl" style={{ justifyContent: 'center', rowGap: 0 }}>
                     {line.map((digits, column) => (
                       <Text key={column} variant="title" script="Latin" color="greenDeep">

@@ -1,14 +1,12 @@
 import { CARD_TYPES } from '@haatbaat/domain/chat/content.js';
 import { useEffect } from 'react';
-import { Card, EmptyState } from '../../components/index.js';
-import { useT } from '../../i18n/language.js';
+import { Card, Gone } from '../../components/index.js';
 import { sendCard } from '../../services/chat/outbox.js';
 import { ChatPicker } from './ChatPicker.jsx';
 import { CardSummary, screenOf } from './SharedCard.jsx';
 import { useChat } from './useChat.js';
 
 export function ShareInChatScreen({ route, navigation }) {
-  const t = useT();
   const chat = useChat();
   const card = route.params?.card;
 
@@ -18,8 +16,7 @@ export function ShareInChatScreen({ route, navigation }) {
     if (id && CARD_TYPES.includes(kind)) navigation.replace(...screenOf({ kind, id }));
   }, [card, navigation]);
 
-  if (!CARD_TYPES.includes(card?.kind))
-    return <EmptyState icon="share-social-outline" title={t('errors.item/gone')} />;
+  if (!CARD_TYPES.includes(card?.kind)) return <Gone />;
   return (
     <ChatPicker
       header={

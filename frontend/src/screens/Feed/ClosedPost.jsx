@@ -1,4 +1,4 @@
-import { EmptyState, Notice } from '../../components/index.js';
+import { Gone, Notice } from '../../components/index.js';
 import { useQueued } from '../../hooks/useQueued.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
@@ -18,7 +18,7 @@ export function ClosedPost({ group, large }) {
     onPress: () => setMembership(session, group.id, true),
   };
   return large ? (
-    <EmptyState icon="lock-closed-outline" tone="neutral" title={text} action={action} />
+    <Gone icon="lock-closed-outline" title={text} {...(action && { action })} />
   ) : (
     <Notice icon="lock-closed" tone="neutral" text={text} action={action} />
   );

@@ -1,5 +1,5 @@
-import { EmptyState, Screen } from '../../components/index.js';
-import { useGroups } from '../../hooks/useGroups.js';
+import { EmptyState, SavedView, Screen } from '../../components/index.js';
+import { useGroup } from '../../hooks/useGroups.js';
 import { useT } from '../../i18n/language.js';
 import { groupPosts } from '../../services/feed/resources.js';
 import { ClosedPost } from './ClosedPost.jsx';
@@ -10,8 +10,10 @@ import { WritePrompt } from './WritePrompt.jsx';
 export function GroupPostsScreen({ route }) {
   const t = useT();
   const { groupId } = route.params;
-  const group = useGroups().groups.find(({ id }) => id === groupId);
+  const found = useGroup(groupId);
+  const group = found.data;
   const posts = usePostList(groupPosts(groupId, t.language), (post) => post.group?.id === groupId);
+  if (!group && posts.items.length === 0) return <SavedView saved={found} />;
   if (group?.joined === false) {
     return (
       <Screen>

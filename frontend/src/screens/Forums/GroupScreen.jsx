@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Button, ChipRow, EmptyState, Header, LinkRow, Screen } from '../../components/index.js';
-import { useGroups } from '../../hooks/useGroups.js';
+import { Button, ChipRow, EmptyState, Header, LinkRow, SavedView, Screen } from '../../components/index.js';
+import { useGroup } from '../../hooks/useGroups.js';
 import { usePaged } from '../../hooks/usePaged.js';
 import { useT } from '../../i18n/language.js';
 import { groupQuestions } from '../../services/forums/resources.js';
@@ -12,9 +12,20 @@ export function GroupScreen({ navigation, route }) {
   const t = useT();
   const { groupId } = route.params;
   const [sort, setSort] = useState('newest');
-  const group = useGroups().groups.find(({ id }) => id === groupId);
+  const found = useGroup(groupId);
+  const group = found.data;
   const paged = usePaged(groupQuestions(groupId, sort, t.language));
   const questions = useWithUnsent(paged.items, (question) => question.groupId === groupId);
+
+  const bar = <Header title={group?.name ?? t('common.tabs.forums')} onBack={navigation.goBack} />;
+  if (!group && questions.length === 0) {
+    return (
+      <>
+        {bar}
+        <SavedView saved={found} />
+      </>
+    );
+  }
 
   const header = (
     <>
@@ -42,7 +53,7 @@ export function GroupScreen({ navigation, route }) {
   );
   return (
     <>
-      <Header title={group?.name ?? t('common.tabs.forums')} onBack={navigation.goBack} />
+      {bar}
       <Screen
         scroll={false}
         footer={

@@ -1,12 +1,4 @@
-import {
-  EmptyState,
-  ErrorState,
-  Heading,
-  Notice,
-  PagedList,
-  SavedView,
-  Screen,
-} from '../../components/index.js';
+import { EmptyState, Heading, Notice, PagedList, SavedView, Screen } from '../../components/index.js';
 import { ReportSheet } from '../../components/ReportSheet.jsx';
 import { useMember } from '../../hooks/useMember.js';
 import { useOnline } from '../../hooks/useNetwork.js';
@@ -26,11 +18,10 @@ export function Thread({ thread, notice, sendLabel, otherActions, onSent }) {
   const menus = useThreadMenus(paged);
   const cardOf = ({ authorId }) => (authorId === uid ? profile : paged.members[authorId]);
 
-  const isGone = paged.error?.code === 'item/gone';
-  if (isGone || !question) {
+  if (!question) {
     return (
       <Screen footer={otherActions}>
-        {isGone ? <ErrorState error={paged.error} /> : <SavedView saved={paged} />}
+        <SavedView saved={paged} />
         {thread.unsent.map((answer) => (
           <AnswerCard key={answer.id} answer={answer} author={profile} />
         ))}

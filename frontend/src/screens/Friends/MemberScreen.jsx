@@ -1,4 +1,4 @@
-import { EmptyState, Header, SavedView, Screen, Text, UpdatedLabel } from '../../components/index.js';
+import { EmptyState, Gone, Header, SavedView, Screen, Text, UpdatedLabel } from '../../components/index.js';
 import { useFriendship } from '../../hooks/useFriendship.js';
 import { useSaved } from '../../hooks/useSaved.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -41,7 +41,7 @@ export function MemberScreen({ route, navigation }) {
   const friendship = useFriendship({ uid, name: saved.data?.name });
 
   function drawMember(member) {
-    if (!member) return <EmptyState icon="person-outline" tone="neutral" title={t('errors.friends/gone')} />;
+    if (!member) return <Gone icon="person-outline" title={t('errors.friends/gone')} />;
     const showsPosts = isSelf || member.status === 'accepted';
     return (
       <Screen

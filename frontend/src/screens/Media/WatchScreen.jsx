@@ -1,6 +1,6 @@
 import { findLanguage } from '@haatbaat/domain/languages.js';
 import { isLive } from '@haatbaat/domain/media/catalogue.js';
-import { Card, Notice, Pill, Row, SavedView, Screen, Text } from '../../components/index.js';
+import { Card, Gone, Notice, Pill, Row, SavedView, Screen, Text } from '../../components/index.js';
 import { VideoPlayer } from '../../components/VideoPlayer.jsx';
 import { useLightMode } from '../../hooks/useNetwork.js';
 import { useSaved } from '../../hooks/useSaved.js';
@@ -44,7 +44,7 @@ export function WatchScreen({ route }) {
   const saved = useSaved(mediaItem(useT().language, route.params.itemId));
   return (
     <Screen>
-      <SavedView saved={saved}>{(item) => <Programme item={item} />}</SavedView>
+      <SavedView saved={saved}>{(item) => (item.streamUrl ? <Programme item={item} /> : <Gone />)}</SavedView>
     </Screen>
   );
 }

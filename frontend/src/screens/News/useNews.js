@@ -1,4 +1,5 @@
 import { formatDayOf } from '@haatbaat/domain/dates.js';
+import { isGone } from '@haatbaat/domain/gone.js';
 import { stateName } from '@haatbaat/domain/places/index.js';
 import { useCached } from '../../hooks/useCached.js';
 import { useMember } from '../../hooks/useMember.js';
@@ -20,10 +21,7 @@ export function useArticle(newsId) {
   const mustFetch = list !== undefined && (!listed || listed.partial);
   const saved = useSaved(mustFetch ? newsArticle(language, newsId) : null);
   if (!mustFetch) return { data: listed };
-  // Advice that was withdrawn must not live on in a saved copy.
-  return saved.error?.code === 'item/gone'
-    ? { error: saved.error }
-    : { ...saved, data: saved.data ?? listed };
+  return isGone(saved.error) ? saved : { ...saved, data: saved.data ?? listed };
 }
 
 /** "Today · Gujarat". */

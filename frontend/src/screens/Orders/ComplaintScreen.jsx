@@ -8,16 +8,18 @@ import {
   Field,
   LinkRow,
   Loading,
+  SavedView,
   Screen,
   Section,
   TextField,
 } from '../../components/index.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useSaved } from '../../hooks/useSaved.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useShop } from '../../hooks/useShop.js';
 import { useT } from '../../i18n/language.js';
-import { actOnOrder } from '../../services/orders/orders.js';
+import { actOnOrder, oneOrder } from '../../services/orders/orders.js';
 import { toast, toastError } from '../../stores/feedback.js';
 import { OnlineButton } from './OnlineButton.jsx';
 import { Choices } from './Choices.jsx';
@@ -107,5 +109,7 @@ function Form({ orderId, draft }) {
 export function ComplaintScreen({ route }) {
   const { orderId } = route.params;
   const draft = useDraft(`complaint/${orderId}`);
-  return draft.loaded ? <Form orderId={orderId} draft={draft} /> : <Loading />;
+  const order = useSaved({ ...oneOrder(orderId, useT().language), freshFor: Infinity });
+  if (!draft.loaded) return <Loading />;
+  return <SavedView saved={order}>{() => <Form orderId={orderId} draft={draft} />}</SavedView>;
 }

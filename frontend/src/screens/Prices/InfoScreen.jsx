@@ -1,4 +1,4 @@
-import { districtName } from '@haatbaat/domain/places/index.js';
+import { districtName, findDistrict } from '@haatbaat/domain/places/index.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -24,8 +24,9 @@ const SECTION_ICONS = { prices: 'stats-chart', weather: 'partly-sunny', news: 'n
 
 export function InfoScreen({ navigation, route }) {
   const t = useT();
-  const { section = 'prices', districtId, ...filter } = route.params ?? {};
-  const district = useDistrict(districtId);
+  const { section: asked, districtId, ...filter } = route.params ?? {};
+  const section = asked in SECTION_ICONS ? asked : 'prices';
+  const district = useDistrict(findDistrict(districtId)?.id);
   const [choosing, setChoosing] = useState(false);
   const chooseDistrict = () => setChoosing(true);
   const change = (params) => navigation.setParams(params);

@@ -1,3 +1,4 @@
+import { GONE } from '@haatbaat/domain/gone.js';
 import { expect, test } from 'vitest';
 import { openTestDatabase } from '../../../../test/support/sqlite.js';
 import { eraseAccountData } from './accountData.js';
@@ -52,12 +53,13 @@ test('trimming drops the oldest first, a list whole, and never what is kept', as
   expect(await reopened.list('chat').page()).toEqual([]);
 });
 
-test('a refresh keeps the saved copy when it is unchanged or the request fails', async () => {
+test('a refresh keeps the saved copy when it is unchanged or the request fails, and drops what is gone', async () => {
   const cache = open(await openTestDatabase());
   const replies = [
     async () => ({ result: ['onion'], tag: 'v1' }),
     async (have) => ({ tag: have }),
     () => Promise.reject(new Error('cut')),
+    () => Promise.reject(GONE),
   ];
   const { refresh } = createRefresher({
     cache,
@@ -71,4 +73,7 @@ test('a refresh keeps the saved copy when it is unchanged or the request fails',
   await expect(refresh({ key: 'prices' })).rejects.toThrow('cut');
   expect(cache.peek('prices')).toMatchObject({ value: ['onion'], tag: 'v1' });
   expect(cache.peek('prices').savedAt).toBeGreaterThan(savedAt);
+
+  await expect(refresh({ key: 'prices' })).rejects.toBe(GONE);
+  expect(await cache.read('prices')).toBeNull();
 });

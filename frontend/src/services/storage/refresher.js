@@ -1,3 +1,5 @@
+import { isGone } from '@haatbaat/domain/gone.js';
+
 /**
  * Fetches resources into the cache. A resource is `{ key, route, input? }`, or
  * `{ key, load(session, savedValue) }` when one call is not enough, and may set `keep` and `freshFor`.
@@ -19,13 +21,21 @@ export function createRefresher(session) {
     return result;
   }
 
+  // What was withdrawn must not live on in a saved copy.
+  async function dropIfGone(key, error) {
+    if (isGone(error)) await session.cache.remove(key);
+    throw error;
+  }
+
   return {
     refresh(resource) {
       const { key } = resource;
       if (!underWay.has(key))
         underWay.set(
           key,
-          fetchInto(resource).finally(() => underWay.delete(key)),
+          fetchInto(resource)
+            .catch((error) => dropIfGone(key, error))
+            .finally(() => underWay.delete(key)),
         );
       return underWay.get(key);
     },
