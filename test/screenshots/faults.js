@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { findLanguage } from '@haatbaat/domain/languages.js';
+import axe from 'axe-core';
 import { button, shown } from '../support/app.js';
 import { pageFaults } from './pageFaults.js';
 
@@ -15,9 +15,10 @@ export async function layoutFaults({ page, t }) {
 
 /** What axe rates serious or critical. */
 export async function axeFaults({ page }) {
-  // The app has no frames, so axe can finish in the page itself, in place of opening a second one.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const { violations } = await axe.analyze();
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
