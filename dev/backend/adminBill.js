@@ -4,7 +4,7 @@ import { v1 } from 'firebase-admin/firestore';
 const COUNTED_FOR_ONE_READ = 1000;
 
 export const readsOfQuery = (documents) => Math.max(documents, 1);
-export const readsOfCount = (count) => readsOfQuery(Math.ceil(count / COUNTED_FOR_ONE_READ));
+const readsOfCount = (count) => readsOfQuery(Math.ceil(count / COUNTED_FOR_ONE_READ));
 
 /** From the replies to one request. They have the same shape in gRPC and REST. */
 export const READS_OF = {

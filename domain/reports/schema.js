@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { choice, documentId } from '../fields.js';
 
-export const REPORT_KINDS = ['post', 'comment', 'question', 'answer', 'member'];
+const REPORT_KINDS = ['post', 'comment', 'question', 'answer', 'member'];
 export const REPORT_REASONS = ['spam', 'fraud', 'abuse', 'harmful', 'indecent', 'other'];
 export const REPORT_STATUSES = ['open', 'hidden', 'closed'];
 

@@ -36,7 +36,7 @@ export function launch() {
 }
 
 /** Fails on a crash, a console error or a warning since the last check, and on a fault in what is drawn. */
-export function expectNoFaults() {
+function expectNoFaults() {
   expect([...new Set([...complaints.splice(0), ...faultsIn(screen.toJSON())])]).toEqual([]);
 }
 
