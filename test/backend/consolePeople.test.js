@@ -41,7 +41,7 @@ describe('experts and the audit log', () => {
   const operate = (route, input) => call('operator', `console.${route}`, input);
   beforeAll(() => addMember(context, { uid: 'operator', role: 'operator', name: 'Meera' }));
 
-  test('an expert has tags and a badge for as long as they have the role', async () => {
+  test('an expert is told once, and has tags and a badge for as long as they have the role', async () => {
     const { uid, phone } = await addMember(context);
     const find = async () => (await operate('people', { view: 'experts', phone: `0${phone}` })).items[0];
     await expect(operate('setRole', { uid, role: 'expert' })).rejects.toThrow('field/choose');
@@ -52,6 +52,10 @@ describe('experts and the audit log', () => {
       expertTags: ['onion', 'pest'],
       expertLanguages: ['hi'],
     });
+
+    await operate('setRole', { uid, role: 'expert', expertTags: ['wheat'] });
+    const { docs: notices } = await context.db.collection(`accounts/${uid}/notices`).get();
+    expect(notices.map((notice) => notice.get('link'))).toEqual(['/queue']);
 
     await operate('setRole', { uid, role: 'member', expertTags: ['onion'] });
     expect(await find()).toMatchObject({ role: 'member', expertTags: [] });

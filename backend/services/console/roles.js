@@ -1,20 +1,23 @@
 // These are transactions, so that two operators who remove each other at once cannot both succeed.
 import { AppError } from '@haatbaat/domain/errors.js';
+import { notifyMember } from '../notices/notify.js';
 import { addAccount, findUidByPhone } from '../signIn/signIn.js';
 import { audited } from './audit.js';
+
+const APPOINTED = { kind: 'answers', text: 'forums.notices.appointed', link: '/queue' };
 
 function changeAccount({ db }, uid, change) {
   return db.runTransaction(async (transaction) => {
     const [account, profile] = await transaction.getAll(db.doc(`accounts/${uid}`), db.doc(`profiles/${uid}`));
     if (!account.exists) throw new AppError('item/gone');
-    await change(transaction, account, profile);
+    return change(transaction, account, profile);
   });
 }
 
-export function setRole(context, { uid, role, expertTags = [], expertLanguages = [] }) {
+export async function setRole(context, { uid, role, expertTags = [], expertLanguages = [] }) {
   const operators = context.db.collection('accounts').where('role', '==', 'operator').limit(2);
   const expert = role === 'expert';
-  return changeAccount(context, uid, async (transaction, account, profile) => {
+  const roleBefore = await changeAccount(context, uid, async (transaction, account, profile) => {
     if (role !== 'member' && account.get('suspended')) throw new AppError('people/suspended');
     if (expert && !profile.exists) throw new AppError('people/no-profile');
     const stepsDown = account.get('role') === 'operator' && role !== 'operator';
@@ -26,7 +29,10 @@ export function setRole(context, { uid, role, expertTags = [], expertLanguages =
       expertLanguages: expert ? expertLanguages : [],
     });
     if (profile.exists) transaction.update(profile.ref, { expert });
+    return account.get('role');
   });
+  if (expert && roleBefore !== role)
+    await notifyMember(context, uid, { ...APPOINTED, id: `expert-${context.now()}` });
 }
 
 /** An operator must lose the role first, so there is always one who can sign in. */

@@ -1,18 +1,19 @@
 import { languagesOf, tagName } from '@haatbaat/domain/forums/experts.js';
 import { findLanguage } from '@haatbaat/domain/languages.js';
-import { useState } from 'react';
-import { EmptyState, Screen, SectionTabs, Text } from '../../components/index.js';
+import { useEffect, useState } from 'react';
+import { EmptyState, Gone, SavedView, Screen, SectionTabs, Text } from '../../components/index.js';
 import { useMember } from '../../hooks/useMember.js';
+import { useSaved } from '../../hooks/useSaved.js';
 import { useT } from '../../i18n/language.js';
 import { QUEUES } from '../../services/forums/resources.js';
+import { ownMember } from '../../services/profile/member.js';
 import { QuestionList } from './QuestionList.jsx';
 import { useExpertQueue } from './useExpertQueue.js';
 
 const ICONS = { own: 'ribbon', general: 'file-tray-full' };
 
-export function ExpertQueueScreen({ navigation }) {
+function Queues({ account, navigation }) {
   const t = useT();
-  const { account } = useMember();
   const [queue, setQueue] = useState('own');
   const queues = { own: useExpertQueue('own'), general: useExpertQueue('general') };
   const languages = languagesOf(account);
@@ -51,4 +52,21 @@ export function ExpertQueueScreen({ navigation }) {
       />
     </Screen>
   );
+}
+
+/** The member may have been appointed a moment ago, so their role is fetched again. */
+function NotAnExpert() {
+  const t = useT();
+  const { error, refresh } = useSaved(ownMember);
+  const [checked, setChecked] = useState(false);
+  useEffect(() => {
+    refresh().then(() => setChecked(true));
+  }, [refresh]);
+  if (!checked || error) return <SavedView saved={{ error, refresh }} />;
+  return <Gone icon="lock-closed-outline" title={t('errors.access/denied')} />;
+}
+
+export function ExpertQueueScreen({ navigation }) {
+  const { account } = useMember();
+  return account.role === 'expert' ? <Queues account={account} navigation={navigation} /> : <NotAnExpert />;
 }
