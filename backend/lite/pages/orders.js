@@ -20,7 +20,7 @@ import {
 import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { indianDay } from '@haatbaat/domain/time.js';
 import { emptyState, menu, paragraph, redForm, rows } from '../blocks.js';
-import { goTo, linkTo } from '../links.js';
+import { goTo, linkTo, publicLink } from '../links.js';
 import { FEW, pageOf, pageOfRun } from '../paging.js';
 
 const readOrder = ({ call, query }) => call('orders.get', { orderId: query.id });
@@ -99,6 +99,7 @@ export const order = {
             href: linkTo('items', { id }),
           },
           canCancel(found) && { label: t('orders.cancel.action'), href: linkTo('cancel', { id }) },
+          { label: t('orders.complaint.title'), href: publicLink(visit, 'help') },
         ]),
         rows(
           shown.map((step) => ({
