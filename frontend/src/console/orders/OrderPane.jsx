@@ -6,6 +6,7 @@ import { linePaise } from '@haatbaat/domain/orders/totals.js';
 import { lineDetail, refundText, stepText } from '@haatbaat/domain/orders/wording.js';
 import { Divider, Notice, Row, Stack, Text } from '../../components/index.js';
 import { useT } from '../../i18n/language.js';
+import { toast } from '../../stores/feedback.js';
 import { useMoment } from '../hooks/useMoment.js';
 import { useLookup } from '../hooks/useServer.js';
 import { Action, Cell, Fact, Loaded, Pane, Section, SendAction, TextLink } from '../kit/index.js';
@@ -82,6 +83,11 @@ function Buttons({ order, actions }) {
   const t = useT();
   const lists = listsOf(order);
   const input = { orderId: order.id };
+
+  function tellIfStillFailed({ refunds }) {
+    const failed = refunds.find(({ state }) => state === 'failed');
+    if (failed) toast(refundWords(t, failed), { tone: 'danger' });
+  }
   return (
     <>
       <OrderButtons orders={[order]} actions={actions} />
@@ -96,7 +102,13 @@ function Buttons({ order, actions }) {
         <SendAction kind="primary" icon="cash-outline" route="collectCash" input={input} />
       )}
       {lists.includes('refundFailed') && (
-        <SendAction kind="primary" icon="refresh" route="retryRefunds" input={input} />
+        <SendAction
+          kind="primary"
+          icon="refresh"
+          route="retryRefunds"
+          input={input}
+          onDone={tellIfStillFailed}
+        />
       )}
       {canRefundLines(order) && (
         <Action

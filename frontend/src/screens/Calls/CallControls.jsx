@@ -6,6 +6,7 @@ import { useT } from '../../i18n/language.js';
 import { useDial, useSwitchboard } from './useCall.js';
 
 const DISC = 60;
+const WOULD_FAIL_AGAIN = ['call/not-friends', 'call/no-smartphone', 'call/other-phone'];
 
 /** With `on` it is a switch. */
 function Control({ icon, label, on, ground = on ? 'white' : 'forest', onPress }) {
@@ -42,12 +43,13 @@ function useControls(call) {
   if (phase === 'over') {
     return [
       { icon: 'close', label: t('common.close'), onPress: dismiss },
-      !state.connectedAt && {
-        icon: 'call',
-        ground: 'green',
-        label: t(state.outgoing ? 'calls.callAgain' : 'calls.callBack'),
-        onPress: () => dial({ peerId, video }),
-      },
+      !state.connectedAt &&
+        !WOULD_FAIL_AGAIN.includes(state.error?.code) && {
+          icon: 'call',
+          ground: 'green',
+          label: t(state.outgoing ? 'calls.callAgain' : 'calls.callBack'),
+          onPress: () => dial({ peerId, video }),
+        },
     ];
   }
   if (phase === 'incoming' || phase === 'answering') {
