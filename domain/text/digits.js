@@ -7,3 +7,6 @@ export const toAsciiDigits = (text) =>
 /** A code, PIN code or phone number as typed or pasted, without its spacing and direction marks. */
 export const compactDigits = (text) =>
   toAsciiDigits(text).replace(/[\s().\-\u200b-\u2015\u202a-\u202e]/g, '');
+
+/** Keeps a number that is written in groups, such as an order's, on one line. */
+export const keepNumbersWhole = (text) => text.replace(/(\d) (?=\d)/g, '$1\u00a0');

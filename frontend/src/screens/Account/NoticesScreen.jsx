@@ -1,4 +1,5 @@
 import { formatMoment } from '@haatbaat/domain/dates.js';
+import { keepNumbersWhole } from '@haatbaat/domain/text/digits.js';
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import {
@@ -40,7 +41,7 @@ function NoticeCard({ notice, sender, isNew }) {
     <Card onPress={() => linkTo(notice.link)}>
       <PictureRow align="flex-start" picture={<IconDisc name={NOTICE_ICONS[notice.kind]} />}>
         <Text bold>{t(`${notice.text}.title`, values)}</Text>
-        <Text color="body">{t(`${notice.text}.body`, values)}</Text>
+        <Text color="body">{keepNumbersWhole(t(`${notice.text}.body`, values))}</Text>
         <Row spread wrap>
           <Text variant="caption" color="secondary">
             {formatMoment(t, notice.createdAt, useNow())}

@@ -57,7 +57,7 @@ export function MediaCard({ item }) {
         {isShow ? (
           <Icon name="chevron-forward" size={20} color="secondary" />
         ) : (
-          <Icon name="play-circle" size={36} color="green" />
+          <Icon name="play-circle" size={56} color="green" />
         )}
       </Summary>
     </Card>
