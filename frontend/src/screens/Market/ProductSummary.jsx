@@ -16,7 +16,7 @@ import { useSharpPicture } from './useSharpPicture.js';
 /** In light mode only the list's small picture shows, until a tap opens them all. */
 function Pictures({ card, images }) {
   const t = useT();
-  const sharp = useSharpPicture(images[0]);
+  const sharp = useSharpPicture(images[0] === card.image ? null : images[0]);
   const [open, setOpen] = useState(null);
   return (
     <View>
