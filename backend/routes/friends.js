@@ -1,14 +1,16 @@
 import { documentId } from '@haatbaat/domain/fields.js';
-import { findFriendSchema } from '@haatbaat/domain/friends/schema.js';
+import { findFriendSchema, peoplePageSchema } from '@haatbaat/domain/friends/schema.js';
 import { reportSchema } from '@haatbaat/domain/reports/schema.js';
 import { DAY, HOUR } from '@haatbaat/domain/time.js';
 import { number, object } from 'yup';
 import { changeFriendship } from '../services/friends/change.js';
-import { listPeople } from '../services/friends/list.js';
+import { listChanges, listPeople } from '../services/friends/list.js';
 import { findMemberByPhone, readMemberPage } from '../services/friends/members.js';
 import { fileReport } from '../services/reports/file.js';
+import { route } from './route.js';
 
 const otherMember = object({ uid: documentId() });
+const figure = () => number().required().integer().min(0).max(1e14);
 
 const stepRoute = (step, limit) => ({
   access: 'member',
@@ -18,11 +20,8 @@ const stepRoute = (step, limit) => ({
 });
 
 export default {
-  list: {
-    access: 'signedIn',
-    input: object({ since: number().integer().min(0).max(1e14) }),
-    run: (context, { uid }, input) => listPeople(context, uid, input),
-  },
+  list: route('signedIn', peoplePageSchema, listPeople),
+  changes: route('signedIn', object({ since: figure(), total: figure() }), listChanges),
   member: {
     access: 'signedIn',
     input: otherMember,

@@ -1,6 +1,9 @@
 import { eraseMember } from '@haatbaat/backend/services/friends/erase.js';
-import { blockedEitherWay, friendsAmong } from '@haatbaat/backend/services/friends/sides.js';
-import { DAY } from '@haatbaat/domain/time.js';
+import { blockedEitherWay, friendsAmong, sidesOf } from '@haatbaat/backend/services/friends/sides.js';
+import { writeEach } from '@haatbaat/backend/services/store/pages.js';
+import { PEOPLE_A_PAGE } from '@haatbaat/domain/friends/listOrder.js';
+import { DAY, HOUR } from '@haatbaat/domain/time.js';
+import { morePeople, ownPeople } from '@haatbaat/frontend/src/services/friends/people.js';
 import { Transaction } from 'firebase-admin/firestore';
 import { expect, test, vi } from 'vitest';
 import { addMembers, makeFriends } from '../support/friends.js';
@@ -100,16 +103,60 @@ test("a blocked member's request seems to go, and reaches nobody", async () => {
   expect(await friendsAmong(context, asha, [pest])).toEqual([]);
 });
 
-test('the list gives only what changed, with a total that shows a removal', async () => {
-  const [uid, old, recent] = await addMembers(context, 3);
+test('the list gives only what changed, and has to be read anew once somebody has gone', async () => {
+  const [uid, old, asker, recent, another] = await addMembers(context, 5);
   await makeFriends(context, uid, old);
+  await step(asker, 'request', uid);
   await context.db.doc(`friendships/${uid}_${old}`).update({ updatedAt: new Date(Date.now() - DAY) });
-  const { since } = await call(uid, 'friends.list');
+  const first = await call(uid, 'friends.list');
 
   await makeFriends(context, uid, recent);
-  expect(await call(uid, 'friends.list', { since })).toMatchObject({ people: [{ uid: recent }], total: 2 });
+  await step(uid, 'accept', asker);
+  const changes = await call(uid, 'friends.changes', first);
+  expect(changes).toMatchObject({ people: [{ uid: recent }, { uid: asker, status: 'accepted' }], total: 3 });
   await step(old, 'remove', uid);
-  expect((await call(uid, 'friends.list', { since })).total).toBe(1);
+  await makeFriends(context, uid, another);
+  expect(await call(uid, 'friends.changes', changes)).toBeNull();
+});
+
+test('a long list that was stored without labels comes to the phone in pages, by name, and is searched', async () => {
+  const [uid, pest] = await addMembers(context, 2);
+  const names = Array.from({ length: PEOPLE_A_PAGE + 5 }, (_, index) => `Grower ${100 + index}`);
+  const uids = names.map((_, index) => `${999 - index}-${uid}`);
+  const profileOf = (index) => context.db.doc(`profiles/${uids.at(index)}`);
+  await Promise.all(names.map((name, index) => profileOf(index).set({ name, village: 'प्याज़पुर' })));
+  await makeFriends(context, uid, ...uids);
+  await step(uid, 'block', pest);
+
+  const phone = {
+    now: context.now,
+    read: async ({ route, input }) => ({ result: await call(uid, route, input) }),
+  };
+  const namesIn = ({ people }) =>
+    people.filter(({ status }) => status === 'accepted').map(({ name }) => name);
+  let saved = await ownPeople.load(phone, await ownPeople.load(phone));
+  expect(namesIn(saved)).toEqual(names.slice(0, PEOPLE_A_PAGE));
+  expect(saved.people.at(-1)).toMatchObject({ uid: pest, status: 'blocked' });
+
+  await writeEach(sidesOf(context, uid), (batch, { ref }) => batch.update(ref, { updatedAt: new Date(0) }));
+  clock.advance(HOUR);
+  saved = await ownPeople.load(phone, saved);
+  expect([namesIn(saved), saved.next]).toEqual([names, null]);
+
+  // The later pages stay on the phone while the list is read anew.
+  await Promise.all([0, -1].map((index) => step(uid, 'remove', uids.at(index))));
+  saved = await morePeople.load(phone, saved);
+  expect(namesIn(saved).sort()).toEqual(names.slice(1));
+  await profileOf(-2).update({ name: 'Zorawar Singh' });
+  saved = await morePeople.load(phone, saved);
+  expect(namesIn(saved).sort()).toEqual([...names.slice(1, -2), 'Zorawar Singh']);
+
+  const found = async (text) => namesIn(await call(uid, 'friends.list', { text }));
+  expect(await found('प्याज ZORAWA')).toEqual(['Zorawar Singh']);
+  expect(await found('152')).toEqual(['Grower 152']);
+
+  const whole = { people: saved.people, since: 1, wholeAt: context.now() };
+  expect(namesIn(await ownPeople.load(phone, whole)).sort()).toEqual(namesIn(saved).sort());
 });
 
 test('an erased member is named nowhere, and what they wrote stays readable', async () => {

@@ -175,6 +175,22 @@ describe('an order', () => {
   });
 });
 
+test('friends come eight to a page by name, and are searched', async () => {
+  const { uid, browser } = await newMember();
+  const friends = await Promise.all(
+    [...'IHGFEDCBA'].map((letter) => addMember(context, { name: `${letter}ram Patil` })),
+  );
+  await makeFriends(context, uid, ...friends.map((friend) => friend.uid));
+  const initialsOn = async (address) =>
+    (await browser.open(address)).text.match(/[A-I](?=ram Patil)/g).join('');
+  const [more] = /friends\?after=[^"]+/.exec((await browser.open('friends')).text);
+  expect(await Promise.all(['friends', more, 'friends?q=ira'].map(initialsOn))).toEqual([
+    'ABCDEFGH',
+    'I',
+    'I',
+  ]);
+});
+
 test('a member asks a neighbour by number, blocks them, and leaves their group', async () => {
   const [asha, bala] = [await newMember(), await newMember({ name: 'Bala Patil' })];
   const sideOf = async ({ uid }, other) => (await call(uid, 'friends.member', { uid: other.uid })).status;

@@ -3,13 +3,13 @@ import { AppError } from '@haatbaat/domain/errors.js';
 import { choice, parse } from '@haatbaat/domain/fields.js';
 import { FRIEND_STEPS } from '@haatbaat/domain/friends/friendship.js';
 import { placeOf } from '@haatbaat/domain/friends/place.js';
-import { findFriendSchema } from '@haatbaat/domain/friends/schema.js';
+import { findFriendSchema, peoplePageSchema } from '@haatbaat/domain/friends/schema.js';
+import { pageOfPeople } from '../../services/friends/list.js';
 import { emptyState, form, menu, paragraph, phoneField, redForm, shortcut } from '../blocks.js';
 import { readForm } from '../failures.js';
 import { goTo, linkTo } from '../links.js';
-import { pageOf } from '../paging.js';
-
-const LIST_ORDER = ['received', 'accepted', 'sent', 'blocked'];
+import { MENU_SIZE } from '../paging.js';
+import { noMatch, searchBox, searchedFor } from '../search.js';
 
 /** By the member's side of a friendship, the buttons that they get: each a text's name and its route. */
 const BUTTONS = {
@@ -24,12 +24,12 @@ const chatWith = (uid, friend) => linkTo('chat', { id: directId(uid, friend.uid)
 
 export const friends = {
   access: 'member',
-  async show({ t, uid, query, call }) {
-    const rank = ({ status }) => LIST_ORDER.indexOf(status);
-    const people = (await call('friends.list')).people
-      .filter(({ name }) => name)
-      .sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name, t.language));
-    const { shown, next } = pageOf(people, query);
+  async show(visit) {
+    const { t, context, uid, query } = visit;
+    const { after, text } = parse(peoplePageSchema, { after: query.after, text: searchedFor(visit) });
+    const { people, next } = await pageOfPeople(context, uid, { after, text, size: MENU_SIZE });
+    const shown = people.filter(({ name }) => name);
+    const nobody = text ? noMatch(t) : emptyState(t('friends.none'), t('friends.noneHint'));
     const entryOf = (one) =>
       one.status === 'accepted'
         ? { label: one.name, details: [placeOf(t, one)], href: chatWith(uid, one) }
@@ -42,9 +42,10 @@ export const friends = {
       title: t('friends.title'),
       blocks: [
         shortcut({ label: t('friends.add'), href: 'add-friend' }),
-        shown.length > 0 ? menu(shown.map(entryOf)) : emptyState(t('friends.none'), t('friends.noneHint')),
+        shown.length > 0 ? menu(shown.map(entryOf)) : !next && nobody,
+        (next || after || text) && searchBox(visit, 'friends', t('friends.search')),
       ],
-      more: next && linkTo('friends', { p: next }),
+      more: next && linkTo('friends', { q: text, after: next }),
     };
   },
 };

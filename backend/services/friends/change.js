@@ -13,7 +13,7 @@ async function checkRoomForFriend(context, uid) {
   if (friends >= MAX_FRIENDS) throw new AppError('friends/too-many', { max: MAX_FRIENDS });
 }
 
-function moveSides(context, pairs, step) {
+function moveSides(context, pairs, step, cards) {
   return context.db.runTransaction(async (transaction) => {
     const sides = await transaction.getAll(...pairs.map((pair) => context.db.doc(sidePath(...pair))));
     const before = sides.map(statusOf);
@@ -21,7 +21,7 @@ function moveSides(context, pairs, step) {
     for (const [index, [userId, friendId]] of pairs.entries()) {
       if (after[index] === before[index]) continue;
       if (after[index] === 'accepted') await checkRoomForFriend(context, userId);
-      writeSide(context, transaction, userId, friendId, after[index]);
+      writeSide(context, transaction, userId, friendId, after[index], cards[friendId]);
     }
     return { before, after };
   });
@@ -41,7 +41,7 @@ export async function changeFriendship(context, uid, otherId, step) {
   const {
     before,
     after: [mine, theirs],
-  } = await moveSides(context, pairs, step);
+  } = await moveSides(context, pairs, step, cards);
 
   // A trigger does this too, in case we stop here. Doing it now shows in the very next feed page.
   if (mine !== before[0] && [before[0], mine].includes('accepted')) {

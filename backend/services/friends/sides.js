@@ -1,16 +1,18 @@
 // What other areas ask about friends and blocks. A block ends a friendship, so friends are never blocked.
 import { FieldValue } from 'firebase-admin/firestore';
 import { countOf, readAll } from '../store/pages.js';
+import { labelsOf } from './labels.js';
 
 export const sidePath = (userId, friendId) => `friendships/${userId}_${friendId}`;
 
 export const statusOf = (side) => side.get('status') ?? null;
 
-/** Adds one member's side to a batch or a transaction. A null `status` removes it. */
-export function writeSide({ db }, writer, userId, friendId, status) {
+/** Adds one member's side to a batch or a transaction. A null `status` removes it. `card` is the friend's. */
+export function writeSide({ db }, writer, userId, friendId, status, card) {
   const side = db.doc(sidePath(userId, friendId));
   if (!status) return writer.delete(side);
-  return writer.set(side, { userId, friendId, status, updatedAt: FieldValue.serverTimestamp() });
+  const labels = card && labelsOf({ ...card, uid: friendId, status });
+  return writer.set(side, { userId, friendId, status, ...labels, updatedAt: FieldValue.serverTimestamp() });
 }
 
 export const sidesOf = ({ db }, uid) => db.collection('friendships').where('userId', '==', uid);

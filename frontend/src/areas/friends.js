@@ -1,6 +1,7 @@
 import { AddFriendScreen } from '../screens/Friends/AddFriendScreen.jsx';
 import { FriendsScreen } from '../screens/Friends/FriendsScreen.jsx';
 import { MemberScreen } from '../screens/Friends/MemberScreen.jsx';
+import { refreshSavedPeople } from '../services/friends/people.js';
 import { reportSenders } from '../services/friends/reports.js';
 
 export default {
@@ -10,4 +11,5 @@ export default {
     Member: { getComponent: () => MemberScreen, path: 'member/:uid' },
   },
   senders: reportSenders,
+  start: refreshSavedPeople,
 };

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlatList } from 'react-native';
 import { useFriends } from '../hooks/useFriends.js';
-import { usePeopleSearch } from '../hooks/usePeopleSearch.js';
+import { useFriendSearch } from '../hooks/useFriendSearch.js';
 import { useT } from '../i18n/language.js';
 import { EmptyState, NoMatch } from './EmptyState.jsx';
 import { Stack } from './Layout.jsx';
 import { CheckRow } from './LinkRow.jsx';
+import { MoreButton } from './MoreButton.jsx';
 import { PersonRow } from './PersonRow.jsx';
 import { SavedView } from './SavedView.jsx';
 import { screenContent } from './Screen.jsx';
@@ -37,7 +38,7 @@ function Nobody({ searching, hasFriends }) {
 export function FriendPicker({ onPick, value, onChange, exclude = [], header }) {
   const t = useT();
   const saved = useFriends();
-  const { query, setQuery, found } = usePeopleSearch(saved.friends);
+  const { query, setQuery, found, more, onEndReached } = useFriendSearch(saved, saved.friends);
   const [excluded, picked] = [new Set(exclude), new Set(value)];
 
   function drawFriend({ item: friend }) {
@@ -69,9 +70,13 @@ export function FriendPicker({ onPick, value, onChange, exclude = [], header }) 
           )}
         </Stack>
       }
+      onEndReached={onEndReached}
+      ListFooterComponent={saved.hasMore ? <MoreButton paged={more} /> : null}
       ListEmptyComponent={
         <SavedView saved={saved}>
-          {() => <Nobody searching={query !== ''} hasFriends={saved.friends.length > 0} />}
+          {() =>
+            !more.loadingMore && <Nobody searching={query !== ''} hasFriends={saved.friends.length > 0} />
+          }
         </SavedView>
       }
     />

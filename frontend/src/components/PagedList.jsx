@@ -1,14 +1,11 @@
 import { FlatList } from 'react-native';
-import { useT } from '../i18n/language.js';
-import { Button } from './Button.jsx';
 import { Stack } from './Layout.jsx';
-import { ErrorNotice } from './Notice.jsx';
+import { MoreButton } from './MoreButton.jsx';
 import { SavedView, UpdatedLabel } from './SavedView.jsx';
 import { screenContent, usePullToRefresh } from './Screen.jsx';
 
 /** A usePaged result as a list with all its states. `items` may stand in for its own, to add unsent ones. */
 export function PagedList({ paged, items = paged.items, renderItem, header, empty, ...props }) {
-  const t = useT();
   const stale = paged.error && paged.savedAt;
   return (
     <FlatList
@@ -32,20 +29,7 @@ export function PagedList({ paged, items = paged.items, renderItem, header, empt
         ) : null
       }
       ListEmptyComponent={<SavedView saved={paged}>{() => (paged.hasMore ? null : empty)}</SavedView>}
-      ListFooterComponent={
-        paged.hasMore ? (
-          <Stack>
-            <ErrorNotice error={paged.moreError} />
-            <Button
-              kind="plain"
-              icon="chevron-down"
-              label={t('common.showMore')}
-              busy={paged.loadingMore}
-              onPress={paged.loadMore}
-            />
-          </Stack>
-        ) : null
-      }
+      ListFooterComponent={paged.hasMore ? <MoreButton paged={paged} /> : null}
       {...props}
     />
   );

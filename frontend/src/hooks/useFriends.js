@@ -1,23 +1,23 @@
+import { listOrderOf } from '@haatbaat/domain/friends/listOrder.js';
 import { groupBy } from '@haatbaat/domain/groupBy.js';
 import { useMemo } from 'react';
-import { ownPeople } from '../services/friends/people.js';
+import { morePeople } from '../services/friends/people.js';
 import { useSaved } from './useSaved.js';
 
-// Each script's code points are in alphabetical order, and localeCompare is slow on Hermes.
 function byName(people) {
   return people
     .filter(({ name }) => name)
-    .map((person) => [person.name.toLowerCase(), person])
+    .map((person) => [listOrderOf(person), person])
     .sort(([a], [b]) => Number(a > b) - Number(a < b))
     .map(([, person]) => person);
 }
 
 /**
  * A useSaved result with `friends`, `received`, `sent` and `blocked`, each a list by name of
- * `{ uid, name, village, districtId, photoUrl?, expert? }`, and `statusOf(uid)`.
+ * `{ uid, name, village, districtId, photoUrl?, expert? }`, `statusOf(uid)`, and whether the server `hasMore`.
  */
-export function useFriends({ freshFor } = {}) {
-  const saved = useSaved({ ...ownPeople, freshFor });
+export function useFriends(resource = morePeople) {
+  const saved = useSaved(resource);
   const people = saved.data?.people;
   const lists = useMemo(() => {
     const byStatus = groupBy(byName(people ?? []), ({ status }) => status);
@@ -30,5 +30,6 @@ export function useFriends({ freshFor } = {}) {
       statusOf: (uid) => people?.find((person) => person.uid === uid)?.status ?? null,
     };
   }, [people]);
-  return { ...saved, ...lists };
+  const hasMore = Boolean(saved.data?.next) && people.length !== saved.data.total;
+  return { ...saved, ...lists, hasMore };
 }

@@ -1,4 +1,4 @@
-import { directId, isDirect } from '@haatbaat/domain/chat/ids.js';
+import { directId, isDirect, peerOf } from '@haatbaat/domain/chat/ids.js';
 import { placeOf } from '@haatbaat/domain/friends/place.js';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
@@ -15,20 +15,23 @@ import {
   SearchBox,
   Stack,
 } from '../../components/index.js';
+import { MoreButton } from '../../components/MoreButton.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useFriends } from '../../hooks/useFriends.js';
+import { useFriendSearch } from '../../hooks/useFriendSearch.js';
 import { useOnline } from '../../hooks/useNetwork.js';
-import { usePeopleSearch } from '../../hooks/usePeopleSearch.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { toast } from '../../stores/feedback.js';
+import { useChatState } from './useChat.js';
 import { useChatList } from './useChatList.js';
 
 /** Groups and friends, those written to most lately first. */
-function useDestinations(friends) {
+function useDestinations({ friends, hasMore, statusOf }) {
   const t = useT();
   const { uid } = useSession();
   const { chats } = useChatList();
+  const known = useChatState(({ people }) => people);
   return useMemo(() => {
     const times = new Map(chats.map(({ id, at }) => [id, at]));
     const groups = chats
@@ -40,13 +43,17 @@ function useDestinations(friends) {
         icon: 'people',
         hint: t('chat.memberCount', { count: head.memberCount ?? 1 }),
       }));
-    const people = friends.map((friend) => ({
+    // Until every friend is on the phone, the people in the member's chats stand in for the rest.
+    const unlisted = (hasMore ? chats : [])
+      .map(({ id }) => isDirect(id) && known[peerOf(id, uid)])
+      .filter((peer) => peer?.name && !statusOf(peer.uid));
+    const people = [...friends, ...unlisted].map((friend) => ({
       ...friend,
       id: directId(uid, friend.uid),
       hint: placeOf(t, friend),
     }));
     return [...groups, ...people].sort((a, b) => (times.get(b.id) ?? 0) - (times.get(a.id) ?? 0));
-  }, [t, uid, chats, friends]);
+  }, [t, uid, chats, known, friends, hasMore, statusOf]);
 }
 
 /** Picks chats, awaits `onSend(conversationId)` for each, and goes back. */
@@ -55,7 +62,7 @@ export function ChatPicker({ header, onSend }) {
   const navigation = useNavigation();
   const online = useOnline();
   const saved = useFriends();
-  const { query, setQuery, found } = usePeopleSearch(useDestinations(saved.friends));
+  const { query, setQuery, found, more, onEndReached } = useFriendSearch(saved, useDestinations(saved));
   const [picked, setPicked] = useState([]);
   const toggle = (id) =>
     setPicked((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
@@ -118,15 +125,19 @@ export function ChatPicker({ header, onSend }) {
             <SearchBox value={query} onChange={setQuery} />
           </Stack>
         }
+        onEndReached={onEndReached}
+        ListFooterComponent={saved.hasMore ? <MoreButton paged={more} /> : null}
         ListEmptyComponent={
           <SavedView saved={saved}>
-            {() => (
-              <EmptyState
-                icon="people-outline"
-                title={t(query ? 'common.noMatch' : 'friends.none')}
-                action={addFriend}
-              />
-            )}
+            {() =>
+              !more.loadingMore && (
+                <EmptyState
+                  icon="people-outline"
+                  title={t(query ? 'common.noMatch' : 'friends.none')}
+                  action={addFriend}
+                />
+              )
+            }
           </SavedView>
         }
       />

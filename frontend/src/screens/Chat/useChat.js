@@ -1,5 +1,4 @@
 import { isDirect, peerOf } from '@haatbaat/domain/chat/ids.js';
-import { HOUR } from '@haatbaat/domain/time.js';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useFriends } from '../../hooks/useFriends.js';
@@ -8,6 +7,7 @@ import { useT } from '../../i18n/language.js';
 import { countUnreadChats } from '../../services/chat/chatList.js';
 import { blankConversation } from '../../services/chat/conversations.js';
 import { chatOf } from '../../services/chat/index.js';
+import { ownPeople } from '../../services/friends/people.js';
 
 export const useChat = () => chatOf(useSession());
 
@@ -40,4 +40,4 @@ export function useAppearance({ id, head }) {
 }
 
 /** Chat only glances at the friends list, so it does not fetch it for every screen. */
-export const useKnownFriends = () => useFriends({ freshFor: HOUR });
+export const useKnownFriends = () => useFriends(ownPeople);

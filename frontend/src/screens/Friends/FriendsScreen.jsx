@@ -15,10 +15,11 @@ import {
   UpdatedLabel,
   usePullToRefresh,
 } from '../../components/index.js';
+import { MoreButton } from '../../components/MoreButton.jsx';
 import { PersonRow } from '../../components/PersonRow.jsx';
 import { useFriends } from '../../hooks/useFriends.js';
+import { useFriendSearch } from '../../hooks/useFriendSearch.js';
 import { useFriendship } from '../../hooks/useFriendship.js';
-import { usePeopleSearch } from '../../hooks/usePeopleSearch.js';
 import { useT } from '../../i18n/language.js';
 import { AnswerButtons } from './AnswerButtons.jsx';
 import { InviteRow } from './InviteRow.jsx';
@@ -42,7 +43,7 @@ export function FriendsScreen({ navigation }) {
     () => [...received, ...friends, ...sent, ...blocked],
     [received, friends, sent, blocked],
   );
-  const { query, setQuery, found } = usePeopleSearch(people);
+  const { query, setQuery, found, more, onEndReached } = useFriendSearch(saved, people);
   const sections = [...groupBy(found, ({ status }) => status)].map(([key, data]) => ({ key, data }));
   const searchable = people.length >= SEARCH_FROM || query !== '';
 
@@ -76,7 +77,9 @@ export function FriendsScreen({ navigation }) {
         renderItem={drawPerson}
         renderSectionHeader={({ section }) => (
           <Text role="heading" variant="heading">
-            {[t(`friends.sections.${section.key}`), section.data.length].join(' · ')}
+            {[t(`friends.sections.${section.key}`), !saved.hasMore && section.data.length]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         )}
         stickySectionHeadersEnabled={false}
@@ -92,7 +95,9 @@ export function FriendsScreen({ navigation }) {
             </Stack>
           ) : null
         }
-        ListEmptyComponent={<SavedView saved={saved}>{() => nobody}</SavedView>}
+        onEndReached={onEndReached}
+        ListFooterComponent={saved.hasMore ? <MoreButton paged={more} /> : null}
+        ListEmptyComponent={<SavedView saved={saved}>{() => !more.loadingMore && nobody}</SavedView>}
       />
     </Screen>
   );

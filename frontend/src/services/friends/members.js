@@ -1,5 +1,5 @@
 import { dropFromLists, refreshLists } from '../feed/openLists.js';
-import { notePerson } from './people.js';
+import { notePeople } from './people.js';
 
 export const memberPage = (uid) => ({ key: `member/${uid}`, route: 'friends.member', input: { uid } });
 
@@ -14,7 +14,7 @@ export async function findByPhone(session, phone) {
 export async function changeFriendship(session, uid, step) {
   const person = await session.call(`friends.${step}`, { uid });
   const { status } = person;
-  await notePerson(session, person);
+  await notePeople(session, [person]);
   await session.cache.update(memberPage(uid).key, (page) => page && { ...page, status });
   if (status !== 'accepted') {
     await dropFromLists(session, (post) => post.authorId === uid && (status === 'blocked' || !post.group));
