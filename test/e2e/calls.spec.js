@@ -1,5 +1,6 @@
 import { RING_TIME } from '@haatbaat/domain/calls/rules.js';
 import { directId } from '@haatbaat/domain/chat/ids.js';
+import { addresses } from '../../dev/environment.js';
 import {
   CALL_PERMISSIONS,
   callScreen,
@@ -102,7 +103,17 @@ test('calls: a voice call is heard both ways, mutes, restarts ICE and retunes; o
   await expect(button(bala.page, 'Answer')).toBeVisible();
   await asha.page.clock.fastForward(RING_TIME);
   await expect(callScreen(asha)).toContainText('No answer');
-  await bala.page.getByRole('button', { name: 'Missed call, Call back' }).click();
+  const missed = bala.page.getByRole('button', { name: 'Missed call, Call back' });
+  await expect(missed).toHaveCount(1);
+
+  await test.step('a call that is missed while the app is closed joins the saved ones', async () => {
+    await bala.page.goto(addresses.devPageUrl);
+    const times = { startedAt: Date.now() - RING_TIME, expiresAt: Date.now() };
+    await call.ref.parent.add({ ...call.data(), ...times, state: 'missed' });
+    await bala.page.goto(`/chat/${directId(asha.uid, bala.uid)}`);
+    await expect(missed).toHaveCount(2);
+  });
+  await missed.first().click();
   await expect(button(asha.page, 'Answer')).toBeVisible();
 });
 

@@ -8,7 +8,7 @@ import { loadPeople } from '../chat/people.js';
 import { letPass, listen } from '../chat/remote.js';
 import { loadCallKit } from '../device/loadCallKit.js';
 import { createCall } from './call.js';
-import { noteFinishedCall } from './history.js';
+import { noteFinishedCall, noteHeard, resumeHearing } from './history.js';
 import { createLine } from './line.js';
 
 const SHOW_END_FOR = 3 * SECOND;
@@ -74,6 +74,19 @@ function createSwitchboard(session) {
     }
   }
 
+  function listenFrom(time) {
+    const filters = [
+      ['memberIds', 'array-contains', session.uid],
+      ['expiresAt', '>', time],
+    ];
+    return listen(session, { path: 'calls', filters }, async (latest) => {
+      await chat.ready;
+      records = latest;
+      review();
+      await noteHeard(session, latest);
+    });
+  }
+
   const restore = () => store.setState({ minimised: false });
   return {
     store,
@@ -91,17 +104,12 @@ function createSwitchboard(session) {
     },
 
     start() {
-      const filters = [
-        ['memberIds', 'array-contains', session.uid],
-        ['expiresAt', '>', session.now()],
-      ];
-      const stopListening = listen(session, { path: 'calls', filters }, async (latest) => {
-        await chat.ready;
-        records = latest;
-        review();
-      });
+      let stopListening;
+      let stopped = false;
+      resumeHearing(session).then((from) => (stopListening = !stopped && listenFrom(from)));
       return () => {
-        stopListening();
+        stopped = true;
+        if (stopListening) stopListening();
         records = [];
         going?.hangUp();
         store.setState({ call: null });
