@@ -1,5 +1,5 @@
 // The chat script's requests: `POST call` with `{ name, input, have }`.
-import { groupId, memberId } from '@haatbaat/domain/chat/schemas.js';
+import { groupId, kid, memberId, moment } from '@haatbaat/domain/chat/schemas.js';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { documentId, parse } from '@haatbaat/domain/fields.js';
 import { checkUnpaused } from '@haatbaat/domain/floods.js';
@@ -9,7 +9,7 @@ import { readGrants, readGroupKey, readNextNeed, readPublicKey } from '../servic
 import { answerNeed, markRead, publishKey, storeMessage } from '../services/lite/chatWrites.js';
 import { readThread } from '../services/lite/thread.js';
 import { tagOf } from '../services/store/tagOf.js';
-import { grant, kid, messageId, moment, newKey, publicKey, sealedText, threadCursor } from './chatSchemas.js';
+import { grant, messageId, newKey, publicKey, sealedText, threadCursor } from './chatSchemas.js';
 import { checkFormToken } from './cookie.js';
 import { describeFailure } from './failures.js';
 import { presentThread } from './presentThread.js';
@@ -30,9 +30,19 @@ const service =
 const [reading, writing] = [service('signedIn'), service('member')];
 const route = (name) => (visit, input) => visit.call(name, input);
 
+const noteRead = writing(inChat({ readAt: moment() }), markRead);
+const showThread = reading(inChat({ kid: kid(), after: threadCursor() }), readThread, presentThread);
+
+/** It also takes how far the member has read, which saves a request. One who may not write still reads. */
+async function thread(visit, input) {
+  const passRefusal = (error) => /^access\//.test(error.code) || Promise.reject(error);
+  if (input.readAt) await noteRead(visit, input).catch(passRefusal);
+  return showThread(visit, input);
+}
+
 const CALLS = new Map(
   Object.entries({
-    thread: reading(inChat({ kid: kid(), after: threadCursor() }), readThread, presentThread),
+    thread,
     publicKey: reading(object({ uid: memberId(), kid: kid() }), readPublicKey),
     groupKey: reading(inGroup({ keyId: documentId() }), readGroupKey),
     grants: reading(inGroup({ keyId: documentId(), kid: kid() }), readGrants),
@@ -48,15 +58,16 @@ const CALLS = new Map(
       storeMessage,
     ),
     answerNeed: writing(inGroup({ needId: documentId(), grant }), answerNeed),
-    markRead: writing(inChat({ readAt: moment() }), markRead),
+    markRead: noteRead,
   }),
 );
 
 export async function answerChatCall(site, request, response) {
   const visit = await openVisit(site, request, response);
-  const { name, input, have } = request.body ?? {};
+  const { name, input, have, token } = request.body ?? {};
   try {
-    checkFormToken(visit.cookie, request.get('X-Form-Token'));
+    // A page that is closing sends a beacon, which can have no header.
+    checkFormToken(visit.cookie, request.get('X-Form-Token') ?? (typeof token === 'string' ? token : ''));
     if (!CALLS.has(name)) throw new AppError('input/invalid');
     await identifyVisitor(visit);
     const result = (await CALLS.get(name)(visit, input ?? {})) ?? null;

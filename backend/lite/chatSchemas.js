@@ -1,7 +1,7 @@
 // What the chat script may send. A field that is not named here is refused, so none can carry plain text.
 import { isPublicKey } from '@haatbaat/domain/chat/device.js';
 import { DEVICES_PER_NEED, MAX_CIPHER_TEXT_LENGTH } from '@haatbaat/domain/chat/limits.js';
-import { memberId } from '@haatbaat/domain/chat/schemas.js';
+import { kid, memberId } from '@haatbaat/domain/chat/schemas.js';
 import { documentId } from '@haatbaat/domain/fields.js';
 import { array, number, object, string } from 'yup';
 
@@ -9,10 +9,8 @@ const exactly = (fields) => object(fields).strict().noUnknown().default(undefine
 const matching = (pattern) => string().required().matches(pattern);
 const base64 = () => matching(/^[A-Za-z0-9+/=]+$/);
 
-export const kid = () => matching(/^[0-9a-f]{32}$/);
 export const publicKey = () => string().test('key', isPublicKey);
 export const messageId = () => matching(/^[A-Za-z0-9-]{1,40}$/);
-export const moment = () => number().required().integer().min(0);
 export const threadCursor = () => string().matches(/^\d{1,11}\.\d{1,9}\.[A-Za-z0-9-]{1,40}$/);
 
 export const sealedText = exactly({

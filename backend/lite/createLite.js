@@ -33,7 +33,9 @@ export function createLite(context, { path, loadAssets }) {
     .use(router);
 }
 
-function serveScript({ script, scriptVersion }, request, response) {
+async function serveScript({ script, packedScript, scriptVersion }, request, response) {
   if (request.query.v === scriptVersion) response.set('Cache-Control', 'public, max-age=31536000, immutable');
-  response.type('js').send(script);
+  response.type('js').vary('Accept-Encoding');
+  if (request.acceptsEncodings('br')) response.set('Content-Encoding', 'br').send(await packedScript());
+  else response.send(script);
 }

@@ -1,17 +1,11 @@
 // A page of messages as the chat script gets it. All but the sealed content is worded here, so the
 // script carries no translations and trusts no phone's clock.
 import { kidOf } from '@haatbaat/domain/chat/device.js';
+import { withWrapFor } from '@haatbaat/domain/chat/direct.js';
 import { receiptOf } from '@haatbaat/domain/chat/receipts.js';
 import { formatMoment } from '@haatbaat/domain/dates.js';
 
 const nameOf = (t, person) => person.name ?? t('common.formerMember');
-
-/** The other devices' wraps are most of a short direct message. */
-const withWrapFor = (kid, cipherText) =>
-  cipherText
-    ?.split('.')
-    .filter((part, index) => index === 0 || part.startsWith(kid))
-    .join('.');
 
 function presentMessage({ t, uid, context }, { people, peerId, peerCursor }, kid, message) {
   const { id, senderId, senderKid, keyId, type, sentAt, deletedAt, cipherText } = message;

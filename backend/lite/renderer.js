@@ -1,4 +1,7 @@
 import { createHash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { brotliCompress } from 'node:zlib';
+import { remember } from '@haatbaat/domain/remember.js';
 import { Eta } from 'eta';
 
 const sha256 = (text, encoding) => createHash('sha256').update(text).digest(encoding);
@@ -21,6 +24,8 @@ export function createRenderer({ views, style, gate, script }, path) {
   const scriptVersion = sha256(script, 'hex').slice(0, 10);
   return {
     script,
+    // A sixth smaller than what the middleware makes in its hurry.
+    packedScript: remember(() => promisify(brotliCompress)(script)),
     scriptVersion,
     headers: {
       'Cache-Control': 'private, no-store',

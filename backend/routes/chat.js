@@ -1,4 +1,4 @@
-import { groupId, groupSchema, memberId, memberIds } from '@haatbaat/domain/chat/schemas.js';
+import { groupId, groupSchema, kid, memberId, memberIds, moment } from '@haatbaat/domain/chat/schemas.js';
 import { PEOPLE_PER_REQUEST } from '@haatbaat/domain/chat/limits.js';
 import { choice, documentId } from '@haatbaat/domain/fields.js';
 import { DAY, HOUR } from '@haatbaat/domain/time.js';
@@ -7,6 +7,7 @@ import { leaveGroup, removeMember, setRole } from '../services/chat/departures.j
 import { createGroup, editGroup } from '../services/chat/groups.js';
 import { joinByInvite, readInvite, setInvite } from '../services/chat/invites.js';
 import { addMembers, listMembers } from '../services/chat/members.js';
+import { readMessages } from '../services/chat/messages.js';
 import { askForKey, readSendState } from '../services/chat/needs.js';
 import { readPeople } from '../services/chat/people.js';
 import { route } from './route.js';
@@ -15,6 +16,13 @@ const group = object({ conversationId: groupId() });
 const invite = object({ code: documentId() });
 const role = () => choice(['admin', 'member']);
 const lastListed = object({ id: memberId(), role: role(), joinedAt: number().required().min(0).max(1e14) });
+const stretch = object({
+  conversationId: documentId(),
+  kid: kid(),
+  from: moment(),
+  before: object({ id: documentId(), sentAt: moment() }).default(undefined),
+  countsRest: boolean(),
+});
 
 export default {
   people: {
@@ -22,6 +30,7 @@ export default {
     input: object({ uids: memberIds().max(PEOPLE_PER_REQUEST) }),
     run: (context, _, { uids }) => readPeople(context, uids),
   },
+  messages: route('signedIn', stretch, readMessages),
   sendState: route('member', group, readSendState),
   askForKey: route(
     'signedIn',

@@ -42,6 +42,14 @@ export async function sealDirect(device, draft, ownProfile, peerProfile) {
   return { ...fields, cipherText: [body].concat(wraps.filter(Boolean)).join('.') };
 }
 
+/** The other devices' wraps are most of a short direct message, so a reply leaves them out. */
+export const withWrapFor = (kid, cipherText) =>
+  cipherText &&
+  cipherText
+    .split('.')
+    .filter((part, index) => index === 0 || part.startsWith(kid))
+    .join('.');
+
 /** False for a message from before this device's key was published. */
 export const isSealedFor = (device, message) => Boolean(wrapFor(device, message));
 

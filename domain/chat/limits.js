@@ -7,6 +7,9 @@ export const MAX_TITLE_LENGTH = 200;
 export const MAX_CIPHER_TEXT_LENGTH = 40000;
 export const DELETE_WINDOW = HOUR;
 
+export const MESSAGES_A_PAGE = 20;
+export const MAX_UNREAD_COUNTED = 100;
+
 export const DEVICES_PER_NEED = 50;
 /** Kept small, because the first message under a new key waits while these are wrapped. */
 export const FIRST_GRANT_DEVICES = 20;

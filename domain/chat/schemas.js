@@ -1,4 +1,4 @@
-import { array, object } from 'yup';
+import { array, number, object, string } from 'yup';
 import { documentId, text } from '../fields.js';
 import { MEMBERS_PER_REQUEST } from './limits.js';
 
@@ -6,6 +6,12 @@ const withoutUnderscore = () => documentId().matches(/^[^_]+$/);
 
 export const groupId = withoutUnderscore;
 export const memberId = withoutUnderscore;
+
+export const kid = () =>
+  string()
+    .required()
+    .matches(/^[0-9a-f]{32}$/);
+export const moment = () => number().required().integer().min(0).max(1e14);
 
 export const memberIds = () => array(memberId()).default([]).max(MEMBERS_PER_REQUEST);
 

@@ -108,6 +108,18 @@ test('a leaver passes on admin and has the key changed within a day, and the las
   ]);
 });
 
+test('a member is handed the messages since they joined, and none once they are removed', async () => {
+  const read = async (uid) => (await act(uid, 'messages', { kid: 'a'.repeat(32), from: 0 })).messages;
+  await storeMessage();
+  clock.advance(MINUTE);
+  await admitMembers(context, conversationId, [stranger]);
+  const { sentAt } = await storeMessage();
+  expect(await read(bala)).toHaveLength(2);
+  expect(await read(stranger)).toMatchObject([{ sentAt: sentAt.toMillis() }]);
+  await act(asha, 'removeMember', { memberId: stranger });
+  await refused(read(stranger), 'chat/not-member');
+});
+
 test('a push goes once to each member who has not muted the group or blocked the sender', async () => {
   await admitMembers(context, conversationId, [stranger]);
   await storeBlock(context, stranger, asha);
@@ -117,6 +129,20 @@ test('a push goes once to each member who has not muted the group or blocked the
   expect(sent.pushes).toMatchObject([
     { userId: bala, payload: { title: 'Growers', body: 'New message from Asha More' } },
   ]);
+});
+
+test("a group's push is in each member's language, and passes over one who switched messages off", async () => {
+  await admitMembers(context, conversationId, [stranger]);
+  await db.doc(`preferences/${stranger}`).set({ mutedKinds: ['messages'] });
+  await announceMessage(context, conversationId, await storeMessage());
+  expect(pushed().sort()).toEqual([bala, chetan].sort());
+
+  await db.doc(`profiles/${chetan}`).update({ language: 'ta' });
+  await announceMessage(context, conversationId, await storeMessage());
+  expect(Object.fromEntries(sent.pushes.map(({ userId, payload }) => [userId, payload.body]))).toEqual({
+    [bala]: 'New message from Asha More',
+    [chetan]: expect.stringMatching(/\p{Script=Tamil}/u),
+  });
 });
 
 test('a failing notifier does not stop a message', async () => {

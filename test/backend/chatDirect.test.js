@@ -1,5 +1,8 @@
 // The app's engine against the running stack: real rules, triggers, queue and SQLite.
+import { sealDirect } from '@haatbaat/domain/chat/direct.js';
 import { directId } from '@haatbaat/domain/chat/ids.js';
+import { AppError } from '@haatbaat/domain/errors.js';
+import { MINUTE } from '@haatbaat/domain/time.js';
 import { setMuted } from '@haatbaat/frontend/src/services/chat/cursors.js';
 import {
   deleteForEveryone,
@@ -138,10 +141,40 @@ test('counts what was missed without fetching it, and then fetches only what is 
   await eventually(() => back.summary(id)).toMatchObject({ unread: 33, hasUnopened: false });
   expect(await back.texts(id)).toEqual(['gap', ...Array.from({ length: 20 }, (_, index) => `${index + 13}`)]);
 
-  const fetched = vi.spyOn(back.session, 'firestore');
+  const fetched = vi.spyOn(back.session, 'read');
   await say(asha, id, 'new');
   await eventually(() => back.summary(id)).toMatchObject({ unread: 34, last: { text: 'new' } });
-  expect(fetched.mock.settledResults.flatMap(({ value }) => value?.docs ?? [])).toHaveLength(1);
+  expect(fetched.mock.settledResults.flatMap(({ value }) => value.result.messages)).toHaveLength(1);
+
+  // An open chat hears only the newest two. The rest are fetched, or else left as a gap.
+  const thread = openThread(back, id);
+  await eventually(() => thread.store.getState().heard).toBe(true);
+  let sentAt = Date.now();
+  async function arrive(text, gapMs = MINUTE) {
+    const draft = { conversationId: id, id: text, type: 'text', content: { text } };
+    const fields = await sealDirect(asha.chat.device, draft, asha.chat.device, back.chat.device);
+    await collectionIn(id, 'messages')
+      .doc(text)
+      .set({ ...fields, sentAt: new Date((sentAt += gapMs)) });
+  }
+  async function missed(...texts) {
+    setOnline(back, false);
+    for (const text of texts) await arrive(text);
+    setOnline(back, true);
+    await eventually(() => back.summary(id).last.text).toBe(texts.at(-1));
+    return (await back.texts(id)).slice(-5);
+  }
+  expect(await missed('a', 'b', 'c', 'd')).toEqual(['new', 'a', 'b', 'c', 'd']);
+  fetched.mockRejectedValueOnce(new AppError('server/failed'));
+  expect(await missed('e', 'f', 'g')).toEqual(['c', 'd', 'gap', 'f', 'g']);
+  await thread.fill((await back.rows(id)).at(-3));
+  expect((await back.texts(id)).slice(-4)).toEqual(['d', 'e', 'f', 'g']);
+
+  await arrive('second');
+  await arrive('third', 100);
+  await eventually(() => back.summary(id).last.text).toBe('third');
+  await arrive('overtaken', -200);
+  await eventually(async () => (await back.texts(id)).slice(-3)).toEqual(['overtaken', 'second', 'third']);
 });
 
 test('survives two key changes in a row, and the first phone can take chat back', async () => {

@@ -158,7 +158,9 @@ test('lite: a feature phone and the app exchange Hindi text, direct and in a gro
     }).toPass();
     await press(keypad, asha.name);
     await expect(log(keypad)).toContainText(texts[1]);
+    await press(keypad, 'Main menu');
     await expect(app.getByRole('img', { name: 'Read', exact: true })).toBeVisible();
+    await keypad.goto(`${LITE_URL}chat?id=${directId(asha.uid, bala.uid)}`);
   });
 
   await test.step('a send whose reply is lost keeps its text, and is not doubled', async () => {
@@ -190,6 +192,7 @@ test('lite: a feature phone and the app exchange Hindi text, direct and in a gro
     ]);
     await chooser.setFiles(inProject('frontend/assets/icon.png'));
     await expect(log(keypad)).toContainText('[Photo]Opens only in the smartphone app');
+    await expect(app.getByRole('img', { name: 'Read', exact: true })).toHaveCount(2);
 
     const product = await addProduct(backend, { name: { en: 'Shared Compost' } });
     await app.goto(`/product/${product.id}`);

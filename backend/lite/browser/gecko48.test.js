@@ -5,9 +5,9 @@ import { buildLiteAssets } from '../../../scripts/buildLiteAssets.js';
 
 // Every global and method that the scripts may use. Add one only if Firefox 48 has it.
 const IN_GECKO_48 = `
-  Array Boolean Date Error Float64Array Int32Array JSON Map Math Number Object Promise Proxy String
+  Array Blob Boolean Date Error Float64Array Int32Array JSON Map Math Number Object Promise Proxy String
   TextDecoder TextEncoder TypeError Uint16Array Uint8Array XMLHttpRequest arguments clearTimeout crypto
-  document localStorage require self setTimeout window
+  document localStorage navigator require self setTimeout window
 
   Array.from Date.now JSON.parse JSON.stringify Math.abs Math.floor Math.min Number.isFinite
   Object.assign Object.create Object.defineProperties Object.defineProperty Object.getOwnPropertyDescriptor
@@ -17,7 +17,7 @@ const IN_GECKO_48 = `
   .addEventListener .appendChild .apply .bind .call .catch .charCodeAt .concat .createElement .decode
   .encode .every .filter .focus .forEach .getAttribute .getElementById .getItem .getRandomValues .has
   .includes .indexOf .isEqualNode .join .map .next .padStart .preventDefault .push .reduce .replace
-  .scrollTo .send .set .setItem .setRequestHeader .slice .some .sort .split .startsWith .subarray .test
+  .scrollTo .send .sendBeacon .set .setItem .setRequestHeader .slice .some .sort .split .startsWith .subarray .test
   .then .throw .toString .trim
 `.split(/\s+/);
 

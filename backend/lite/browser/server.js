@@ -2,10 +2,13 @@ const TIMEOUT_MS = 20000;
 
 /** A failure is `{ code, message }`, worded for the member. Gecko 48 cannot give up on a fetch, hence XHR. */
 export function connect({ token, conversationId, texts }) {
+  const bodyOf = (name, input, more) =>
+    JSON.stringify({ name, input: { conversationId, ...input }, ...more });
+
   /** Gives `{ tag, result }`, without the result if its tag is `have`. */
   const request = (name, input, have) =>
     new Promise((resolve, reject) => {
-      const body = JSON.stringify({ name, input: { conversationId, ...input }, have });
+      const body = bodyOf(name, input, { have });
       const xhr = new XMLHttpRequest();
       xhr.open('POST', 'call');
       xhr.responseType = 'json';
@@ -20,5 +23,9 @@ export function connect({ token, conversationId, texts }) {
       xhr.send(body);
     });
 
-  return { request, call: (name, input) => request(name, input).then((reply) => reply.result) };
+  /** It outlives the page, and has no reply. */
+  const beacon = (name, input) =>
+    navigator.sendBeacon('call', new Blob([bodyOf(name, input, { token })], { type: 'application/json' }));
+
+  return { request, beacon, call: (name, input) => request(name, input).then((reply) => reply.result) };
 }

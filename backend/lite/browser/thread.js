@@ -17,19 +17,21 @@ export function followThread(chat, onStored) {
   let turn = Promise.resolve();
   let wait = SHORTEST_WAIT;
   let readAt = 0;
+  let reportedAt = 0;
   let after;
   let timer;
 
   function tidyUp({ newestAt, needsAt }, entries) {
-    if (newestAt > readAt)
-      inBackground(server.call('markRead', { readAt: newestAt }).then(() => (readAt = newestAt)));
+    if (newestAt > readAt) readAt = newestAt;
     if (needsAt) inBackground(keys.answerNeeds(needsAt));
     entries.forEach((entry) => entry.status === 'waiting' && inBackground(keys.askFor(entry.message.keyId)));
   }
 
   async function load() {
     await chat.ensurePublished();
-    const reply = await server.request('thread', { kid: device.kid, after }, last.tag);
+    const input = { kid: device.kid, after, readAt: readAt > reportedAt ? readAt : undefined };
+    const reply = await server.request('thread', input, last.tag);
+    reportedAt = input.readAt || reportedAt;
     if (reply.result) {
       last = reply;
       wait = SHORTEST_WAIT;
@@ -43,12 +45,15 @@ export function followThread(chat, onStored) {
     return page;
   }
 
+  /** What has been read goes with the next load, unless the member leaves before it. */
+  const reportOnLeaving = () => void (readAt > reportedAt && server.beacon('markRead', { readAt }));
+
   /** Loads run one after another, so that an older answer never draws over a newer one. */
   const refresh = () => (turn = turn.then(load, load));
 
   async function poll() {
     clearTimeout(timer);
-    if (document.hidden) return;
+    if (document.hidden) return reportOnLeaving();
     wait = Math.min(wait * 1.3, LONGEST_WAIT);
     await refresh().then(() => showProblem(null), showProblem);
     clearTimeout(timer);
@@ -63,6 +68,8 @@ export function followThread(chat, onStored) {
   onPress('newest', () => turnTo(undefined));
   onPress('earlier', () => turnTo(last.result.next));
   document.addEventListener('visibilitychange', poll);
+  // The page is hidden only once the next one has come, too late for that one's unread counts.
+  window.addEventListener('beforeunload', reportOnLeaving);
   poll();
   return { refresh, current: async () => last.result || refresh(), showNewest: () => turnTo(undefined) };
 }

@@ -1,4 +1,5 @@
 // Where chat's documents are, and the checks that every group operation starts with.
+import { directId, isDirect, peerOf } from '@haatbaat/domain/chat/ids.js';
 import { AppError } from '@haatbaat/domain/errors.js';
 import { FieldPath } from 'firebase-admin/firestore';
 
@@ -30,6 +31,16 @@ export async function requireMember({ db }, conversationId, uid) {
   const membership = await db.doc(membershipPath(conversationId, uid)).get();
   if (!membership.exists) throw new AppError('chat/not-member');
   return membership;
+}
+
+/** Refuses anybody who is not in the conversation. Gives the time from which the member may read it. */
+export async function requireInChat(context, uid, conversationId) {
+  if (!isDirect(conversationId)) {
+    return (await requireMember(context, conversationId, uid)).get('joinedAt').toMillis();
+  }
+  const peerId = peerOf(conversationId, uid);
+  if (!peerId || conversationId !== directId(uid, peerId)) throw new AppError('access/denied');
+  return 0;
 }
 
 export async function requireAdmin(context, conversationId, uid) {

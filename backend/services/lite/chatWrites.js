@@ -9,13 +9,17 @@ import {
   parseGroupKeyId,
   peerOf,
 } from '@haatbaat/domain/chat/ids.js';
+import { AppError } from '@haatbaat/domain/errors.js';
 import { FieldValue } from 'firebase-admin/firestore';
-import { epochOf, headOf, membershipPath, requireMember } from '../chat/documents.js';
+import { epochOf, headOf, membershipPath, requireInChat, requireMember } from '../chat/documents.js';
 import { sidePath, statusOf } from '../friends/sides.js';
 import { createdFirst, retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
-import { refuseUnless, requireInChat } from './chatAccess.js';
 
 const STALE = 'lite/stale-keys';
+
+function refuseUnless(isAllowed, code = 'access/denied') {
+  if (!isAllowed) throw new AppError(code);
+}
 
 const inChat = (db, conversationId, collection, id) =>
   headOf(db, conversationId).collection(collection).doc(id);

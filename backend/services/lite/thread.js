@@ -1,11 +1,10 @@
 // One page of a conversation, still sealed, with all that a device needs to open it and to answer.
 import { isDirect, peerOf } from '@haatbaat/domain/chat/ids.js';
-import { headOf } from '../chat/documents.js';
+import { headOf, requireInChat } from '../chat/documents.js';
 import { readPeople } from '../chat/people.js';
 import { hasBlocked } from '../friends/sides.js';
 import { newestFirst } from '../store/newestFirst.js';
 import { plain, recordOf } from '../store/plain.js';
-import { requireInChat } from './chatAccess.js';
 
 const MESSAGES_A_PAGE = 6;
 

@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { ADDRESS } from '../../support/orders.js';
 import { CURSOR, DIRECT_CHAT, GROUP_KEY_ID, ownerDevice, PHONE } from './village.js';
 
-const { publicKey } = ownerDevice;
+const { kid, publicKey } = ownerDevice;
 const { stateId, districtId } = ADDRESS;
 const language = 'en';
 const [DENIED, GONE, NO_ORDER, NOT_IN_GROUP] = [
@@ -129,6 +129,11 @@ export const memberRoutes = ({ postId, code, version }) => ({
   'calls.history': ['signedIn', { peerId: 'friend' }],
 
   'chat.people': ['signedIn', { uids: ['owner'] }],
+  'chat.messages': [
+    'signedIn',
+    { conversationId: DIRECT_CHAT, kid, from: 0, before: { id: 'last', sentAt: 5 } },
+    DENIED,
+  ],
   'chat.sendState': ['member', group, NOT_IN_GROUP],
   'chat.askForKey': ['signedIn', { ...group, keyId: GROUP_KEY_ID, publicKey }, NOT_IN_GROUP],
   'chat.createGroup': ['member', { ...group, name: 'Growers', memberIds: [] }, NOT_IN_GROUP],
@@ -142,7 +147,8 @@ export const memberRoutes = ({ postId, code, version }) => ({
   'chat.removeMember': ['member', { ...group, memberId: 'friend' }, NOT_IN_GROUP],
   'chat.leave': ['evenSuspended', group],
 
-  'friends.list': ['signedIn', { since: 5 }],
+  'friends.list': ['signedIn', { after: '1a', text: 'asha' }],
+  'friends.changes': ['signedIn', { since: 5, total: 1 }],
   'friends.member': ['signedIn', { uid: 'owner' }],
   'friends.find': ['member', { phone: ADDRESS.mobile }],
   'friends.request': ['member', neighbour],

@@ -8,6 +8,7 @@ import { useT } from '../../i18n/language.js';
 import { CallRow } from '../Calls/CallRow.jsx';
 import { MessageRow } from './MessageRow.jsx';
 import { DayLine, GapLine, KeyChangeLine, Line, UnreadLine } from './TimelineLines.jsx';
+import { createPaging } from './useGapFill.js';
 
 const FAR_FROM_NEWEST = 400;
 
@@ -23,6 +24,7 @@ function Beginning({ conversation: { head, left }, thread: { entries, heard } })
 export function Timeline({ ref, conversation, thread, onOptions }) {
   const t = useT();
   const [scrolledUp, setScrolledUp] = useState(false);
+  const [paging] = useState(createPaging);
   const latestEntries = useLatest(thread.entries);
 
   const showMessage = useCallback(
@@ -32,6 +34,11 @@ export function Timeline({ ref, conversation, thread, onOptions }) {
     },
     [latestEntries, ref],
   );
+
+  function noteScroll({ nativeEvent: { contentOffset } }) {
+    setScrolledUp(contentOffset.y > FAR_FROM_NEWEST);
+    paging.setState({ scrolled: contentOffset.y > 0 });
+  }
 
   const drawers = {
     message: ({ message, state, quote, startsRun }) => (
@@ -50,7 +57,7 @@ export function Timeline({ ref, conversation, thread, onOptions }) {
       </View>
     ),
     day: ({ day }) => <DayLine day={day} />,
-    gap: ({ gap }) => <GapLine gap={gap} fill={thread.fill} />,
+    gap: ({ gap }, index) => <GapLine gap={gap} index={index} fill={thread.fill} paging={paging} />,
     keyChange: ({ uid }) => <KeyChangeLine uid={uid} />,
     otherDevice: () => <Line icon="phone-portrait-outline" text={t('chat.otherDevice')} />,
     unread: () => <UnreadLine />,
@@ -62,7 +69,7 @@ export function Timeline({ ref, conversation, thread, onOptions }) {
         inverted
         ref={ref}
         data={thread.entries}
-        renderItem={({ item }) => drawers[item.kind](item)}
+        renderItem={({ item, index }) => drawers[item.kind](item, index)}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={12}
@@ -70,7 +77,7 @@ export function Timeline({ ref, conversation, thread, onOptions }) {
         windowSize={5}
         onEndReached={thread.loadEarlier}
         onEndReachedThreshold={0.5}
-        onScroll={({ nativeEvent }) => setScrolledUp(nativeEvent.contentOffset.y > FAR_FROM_NEWEST)}
+        onScroll={noteScroll}
         scrollEventThrottle={100}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           ref.current.scrollToOffset({ offset: index * averageItemLength })

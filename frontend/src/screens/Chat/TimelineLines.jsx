@@ -1,16 +1,14 @@
 // The lines between messages.
 import { formatDay } from '@haatbaat/domain/dates.js';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Icon, Row, Text, Touchable } from '../../components/index.js';
 import { colors, radius, shadows, space, TOUCH_TARGET } from '../../constants/theme.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useLatest } from '../../hooks/useLatest.js';
 import { useOnline } from '../../hooks/useNetwork.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../i18n/language.js';
 import { usePersonName } from './useChat.js';
+import { useGapFill } from './useGapFill.js';
 
 export function Line({ icon, text, color = 'body' }) {
   return (
@@ -46,18 +44,14 @@ export function KeyChangeLine({ uid }) {
   );
 }
 
-/** Messages that are not on the phone yet. They are fetched as soon as this line is drawn. */
-export function GapLine({ gap, fill }) {
+/** Messages that are not on the phone yet. */
+export function GapLine(props) {
   const t = useT();
   const online = useOnline();
-  const { run, error } = useAction(() => fill(gap));
-  const latestRun = useLatest(run);
-  useEffect(() => {
-    if (online) latestRun.current();
-  }, [online, latestRun]);
+  const { run, busy } = useGapFill(props);
 
   if (!online) return <Line icon="cloud-offline-outline" text={t('chat.earlierOffline')} />;
-  return <Button kind="plain" icon="refresh" label={t('chat.earlier')} busy={!error} onPress={run} />;
+  return <Button kind="plain" icon="refresh" label={t('chat.earlier')} busy={busy} onPress={run} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 // Delivered and read marks, and mutes: each is its member's own document.
-import { isDirect } from '@haatbaat/domain/chat/ids.js';
+import { isDirect, peerOf } from '@haatbaat/domain/chat/ids.js';
 import { RECEIPTS_GROUP } from '@haatbaat/domain/chat/limits.js';
 import { arrayRemove, arrayUnion, doc, setDoc } from 'firebase/firestore/lite';
 import { changeConversation, conversationOf } from './conversations.js';
@@ -33,11 +33,9 @@ export async function reportCursor(chat, conversationId) {
 /** A message counts as delivered or read once it is so for everybody else. */
 export function listenToReceipts(chat, conversationId) {
   const { uid } = chat.session;
-  const target = {
-    path: pathIn(conversationId, 'reads'),
-    filters: [['uid', '!=', uid]],
-    limit: RECEIPTS_GROUP,
-  };
+  const target = isDirect(conversationId)
+    ? pathIn(conversationId, 'reads', peerOf(conversationId, uid))
+    : { path: pathIn(conversationId, 'reads'), filters: [['uid', '!=', uid]], limit: RECEIPTS_GROUP };
 
   return listen(chat.session, target, async (cursors) => {
     const { head, others } = conversationOf(chat, conversationId);

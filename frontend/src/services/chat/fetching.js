@@ -1,30 +1,32 @@
 // Bringing messages to the phone: only those that it lacks, the newest page first.
 import { isDirect } from '@haatbaat/domain/chat/ids.js';
+import { MESSAGES_A_PAGE } from '@haatbaat/domain/chat/limits.js';
 import { MINUTE, SECOND } from '@haatbaat/domain/time.js';
 import { dropAttachment } from './attachments.js';
 import { changeConversation, conversationOf, joinedAtOf, markHandled } from './conversations.js';
 import { pathIn } from './describeQuery.js';
-import { CURSOR_ID, findRow, MAX_UNREAD_COUNTED, PAGE_SIZE, reviseHistory } from './history.js';
+import { CURSOR_ID, findRow, reviseHistory } from './history.js';
 import { toRow } from './opening.js';
-import { countOf, readMany } from './remote.js';
+import { readMany } from './remote.js';
 
 /** A server time is taken just before its write is stored, so two writers' documents can land out of order. */
 export const OVERLAP = SECOND;
 
-export const messagesFrom = (conversationId, from) => ({
+export const messagesFrom = (conversationId, from, limit = MESSAGES_A_PAGE) => ({
   path: pathIn(conversationId, 'messages'),
   filters: [['sentAt', '>=', new Date(from)]],
   order: [
     ['sentAt', 'desc'],
     ['__name__', 'desc'],
   ],
-  limit: PAGE_SIZE,
+  limit,
 });
 
-const messagesIn = (conversationId, { from, before }) => ({
-  ...messagesFrom(conversationId, from),
-  after: [new Date(before.sentAt), before.id],
-});
+export async function fetchPage(chat, conversationId, stretch) {
+  const input = { conversationId, kid: chat.device.kid, ...stretch };
+  const { messages, rest } = (await chat.session.read({ route: 'chat.messages', input })).result;
+  return { messages: messages.map((message) => ({ ...message, conversationId })), rest };
+}
 
 const gapBefore = ({ id, sentAt }, from) => ({
   id: `/gap/${from}`,
@@ -62,13 +64,13 @@ async function rowsFor(chat, messages) {
   return rows.filter(Boolean);
 }
 
-/** Stores the newest messages, newest first. `skipsSome` says that older ones were left out on purpose. */
+/** Stores the newest messages, newest first. `skipsSome` says that older ones were left out. */
 export async function storeNewest(chat, conversationId, messages, { skipsSome = false, unread = 0 } = {}) {
   if (messages.length === 0) return;
   const [newest, oldest] = [messages[0], messages.at(-1)];
   await reviseHistory(chat, conversationId, async () => {
     const from = await cursorOf(chat, conversationId);
-    const leavesGap = (skipsSome || messages.length === PAGE_SIZE) && oldest.sentAt >= from;
+    const leavesGap = (skipsSome || messages.length >= MESSAGES_A_PAGE) && oldest.sentAt >= from;
     const mayBeOvertaken = !isDirect(conversationId) && chat.session.now() - newest.sentAt < MINUTE;
     const next = mayBeOvertaken ? newest.sentAt - OVERLAP : newest.sentAt + 1;
     const cursor = { id: CURSOR_ID, sentAt: -1, from: Math.max(from, next) };
@@ -86,23 +88,15 @@ export async function catchUp(chat, conversationId) {
   const cursor = await cursorOf(chat, conversationId);
   const wasReadElsewhere = readAt > handled.lastMessageAt;
   const from = Math.max(cursor, wasReadElsewhere ? Math.min(readAt + 1, head.lastMessageAt) : 0);
-  const messages = await readMany(chat.session, messagesFrom(conversationId, from));
-
-  const before = messages[PAGE_SIZE - 1];
-  const unread =
-    before &&
-    (await countOf(chat.session, {
-      ...messagesIn(conversationId, { from, before }),
-      limit: MAX_UNREAD_COUNTED,
-    }));
-  await storeNewest(chat, conversationId, messages, { skipsSome: from > cursor, unread });
+  const { messages, rest } = await fetchPage(chat, conversationId, { from, countsRest: true });
+  await storeNewest(chat, conversationId, messages, { skipsSome: from > cursor, unread: rest });
   if (messages.length === 0) await markHandled(chat, conversationId, { lastMessageAt: head.lastMessageAt });
 }
 
 export async function fillGap(chat, conversationId, gap) {
   const from = Math.max(gap.from, joinedAtOf(conversationOf(chat, conversationId)));
-  const messages = await readMany(chat.session, messagesIn(conversationId, { ...gap, from }));
-  const oldest = messages[PAGE_SIZE - 1];
+  const { messages } = await fetchPage(chat, conversationId, { from, before: gap.before });
+  const oldest = messages[MESSAGES_A_PAGE - 1];
   await reviseHistory(chat, conversationId, async () => {
     const put = await rowsFor(chat, messages);
     return oldest ? { put: [...put, gapBefore(oldest, gap.from)] } : { put, remove: [gap.id] };

@@ -1,11 +1,8 @@
 // A conversation's messages in SQLite. Two other kinds of row lie among them: a gap, where messages
 // are still to be fetched, and the cursor. They share the list so that clearing it forgets all three.
-import { MAX_QUOTE_LENGTH } from '@haatbaat/domain/chat/limits.js';
+import { MAX_QUOTE_LENGTH, MAX_UNREAD_COUNTED, MESSAGES_A_PAGE } from '@haatbaat/domain/chat/limits.js';
 import { cutText } from '@haatbaat/domain/text/length.js';
 import { changeConversation, conversationOf } from './conversations.js';
-
-export const PAGE_SIZE = 20;
-export const MAX_UNREAD_COUNTED = 100;
 
 /** No message's id can hold a slash. */
 export const CURSOR_ID = '/cursor';
@@ -22,7 +19,7 @@ export const findRow = async (chat, conversationId, id) =>
   (await listOf(chat, conversationId).get(id))?.value;
 
 /** Newest first, from just before the row `before`. */
-export async function readRows(chat, conversationId, { before, limit = PAGE_SIZE } = {}) {
+export async function readRows(chat, conversationId, { before, limit = MESSAGES_A_PAGE } = {}) {
   const from = before && { id: before.id, position: before.sentAt };
   const rows = await listOf(chat, conversationId).page({ before: from, limit });
   return rows.filter(({ id }) => id !== CURSOR_ID).map(({ value }) => value);
@@ -41,7 +38,7 @@ function previewOf({ id, senderId, type, status, sentAt, provisional, content })
 async function summarise(chat, conversationId) {
   const before = () => conversationOf(chat, conversationId);
   const newest = await readRows(chat, conversationId);
-  const isAllUnread = newest[PAGE_SIZE - 1]?.sentAt > before().readAt;
+  const isAllUnread = newest[MESSAGES_A_PAGE - 1]?.sentAt > before().readAt;
   const rows = isAllUnread ? await readRows(chat, conversationId, { limit: MAX_UNREAD_COUNTED }) : newest;
 
   const received = rows.filter((row) => isMessage(row) && row.senderId !== chat.session.uid);

@@ -5,7 +5,6 @@ import {
   collection,
   collectionGroup,
   doc,
-  getCount,
   getDoc,
   getDocs,
   limit,
@@ -43,10 +42,6 @@ export async function readOne(session, path) {
 
 export async function readMany(session, description) {
   return (await session.firestore((db) => getDocs(buildQuery(SDK, db, description)))).docs.map(toRecord);
-}
-
-export async function countOf(session, description) {
-  return (await session.firestore((db) => getCount(buildQuery(SDK, db, description)))).data().count;
 }
 
 /** Hands `onRecords` each answer of the server for a query or a document's path. Gives its own stop. */

@@ -1,13 +1,16 @@
 // One open conversation: the rows in view, a listener for new ones, and paging backwards.
 import { directMembers, isDirect } from '@haatbaat/domain/chat/ids.js';
+import { MESSAGES_A_PAGE } from '@haatbaat/domain/chat/limits.js';
+import { receiptOf } from '@haatbaat/domain/chat/receipts.js';
 import { DAY } from '@haatbaat/domain/time.js';
 import { createStore } from 'zustand/vanilla';
 import { conversationOf } from './conversations.js';
-import { cursorOf, fillGap, messagesFrom, storeNewest } from './fetching.js';
-import { CURSOR_ID, isMessage, PAGE_SIZE, readRows, reviseHistory } from './history.js';
+import { fillGap } from './fetching.js';
+import { hearMessages } from './hearing.js';
+import { CURSOR_ID, isMessage, readRows, reviseHistory } from './history.js';
 import { openRows } from './opening.js';
 import { loadPeople, recallPeople } from './people.js';
-import { letPass, listen } from './remote.js';
+import { letPass } from './remote.js';
 
 const newestFirst = (a, b) => b.sentAt - a.sentAt || (a.id < b.id ? 1 : -1);
 
@@ -46,7 +49,7 @@ export function createThread(chat, conversationId) {
       const senders = page.filter(isMessage).map(({ senderId }) => senderId);
       const uids = isDirect(conversationId) ? directMembers(conversationId) : senders;
       await recallPeople(chat, uids);
-      store.setState({ rows: show(page), loaded: true, hasEarlier: page.length === PAGE_SIZE });
+      store.setState({ rows: show(page), loaded: true, hasEarlier: page.length === MESSAGES_A_PAGE });
       return uids;
     });
     chat.lastRevision = turn.catch(() => {});
@@ -54,21 +57,7 @@ export function createThread(chat, conversationId) {
     openLoaded();
   }
 
-  function listenToMessages() {
-    let stop = null;
-    let stopped = false;
-    cursorOf(chat, conversationId).then((from) => {
-      if (stopped) return;
-      stop = listen(session, messagesFrom(conversationId, from), async (messages) => {
-        await storeNewest(chat, conversationId, messages);
-        store.setState({ heard: true });
-      });
-    });
-    return () => {
-      stopped = true;
-      stop?.();
-    };
-  }
+  const listenToMessages = () => hearMessages(chat, conversationId, () => store.setState({ heard: true }));
 
   /** Gives its own close. */
   function open() {
@@ -87,7 +76,20 @@ export function createThread(chat, conversationId) {
       seen = conversations[conversationId];
     }
 
-    const stops = [chat.store.subscribe(follow), session.connection.onReturn(openLoaded)];
+    // Once wanted, receipts are heard until the thread closes: each start of a listener is a request.
+    function checkTicks() {
+      const { others } = conversationOf(chat, conversationId);
+      const isUnread = (row) => row.senderId === session.uid && receiptOf(row, others) !== 'read';
+      if (thread.awaitsReceipts || (others.readAt > 0 && !rows().some(isUnread))) return;
+      thread.awaitsReceipts = true;
+      countOpen();
+    }
+
+    const stops = [
+      chat.store.subscribe(follow),
+      store.subscribe(checkTicks),
+      session.connection.onReturn(openLoaded),
+    ];
     chat.threads.add(thread);
     countOpen();
     loadEarlier();
@@ -112,6 +114,6 @@ export function createThread(chat, conversationId) {
     if (isOldest) await loadEarlier();
   }
 
-  const thread = { conversationId, store, merge, open, read, loadEarlier, fill };
+  const thread = { conversationId, store, awaitsReceipts: false, merge, open, read, loadEarlier, fill };
   return thread;
 }

@@ -1,7 +1,7 @@
 // The listeners behind the chat list. Which of them should stand follows from the state alone.
 import { publicKeysOf } from '@haatbaat/domain/chat/device.js';
 import { directMembers, isDirect, peerOf } from '@haatbaat/domain/chat/ids.js';
-import { DAY } from '@haatbaat/domain/time.js';
+import { DAY, MINUTE } from '@haatbaat/domain/time.js';
 import { allConversations, changeConversation, conversationOf } from './conversations.js';
 import { hasReceipts, listenToOwnCursors, listenToReceipts } from './cursors.js';
 import { pathIn } from './describeQuery.js';
@@ -15,11 +15,15 @@ export const LIST_HEARD = 'chat/heard';
 
 const RECEIPTS_AWAITED = 5;
 
-const changedSince = (times) => [
-  'changedAt',
-  '>',
-  new Date(Math.max(OVERLAP, ...times.filter(Boolean)) - OVERLAP),
-];
+// Far longer than a write takes to land and be heard, on any link and by any clock.
+const SETTLED_AFTER = 5 * MINUTE;
+
+/** The newest change is asked for again, with any that it overtook, until the list has been heard well after it. */
+function changedSince({ session }, times) {
+  const newest = Math.max(OVERLAP, ...times.filter(Boolean));
+  const isSettled = session.cache.peek(LIST_HEARD)?.savedAt > newest + SETTLED_AFTER;
+  return ['changedAt', '>=', new Date(isSettled ? newest + 1 : newest - OVERLAP)];
+}
 
 function storeHead(chat, { id, ...head }) {
   const { head: before, handled, last } = conversationOf(chat, id);
@@ -37,7 +41,7 @@ function storeHead(chat, { id, ...head }) {
 function listenToDirectHeads(chat) {
   const { session } = chat;
   const known = allConversations(chat).map(({ id, head }) => isDirect(id) && head.changedAt);
-  const filters = [['memberIds', 'array-contains', session.uid], changedSince(known)];
+  const filters = [['memberIds', 'array-contains', session.uid], changedSince(chat, known)];
   return listen(session, { path: 'conversations', filters }, async (heads) => {
     await loadPeople(
       chat,
@@ -53,7 +57,7 @@ function listenToDirectHeads(chat) {
 
 function listenToMemberships(chat) {
   const known = allConversations(chat).map(({ membership }) => membership?.changedAt);
-  const filters = [['uid', '==', chat.session.uid], changedSince(known)];
+  const filters = [['uid', '==', chat.session.uid], changedSince(chat, known)];
   const store = ({ conversationId, role, joinedAt, changedAt }) =>
     conversationOf(chat, conversationId).membership?.changedAt !== changedAt &&
     changeConversation(chat, conversationId, { membership: { role, joinedAt, changedAt }, left: false });
@@ -83,7 +87,8 @@ function awaitingReceipts(chat, conversations) {
   const isUnread = ({ last, others }) =>
     last?.senderId === uid && last.sentAt > Math.max(others.readAt, now() - 2 * DAY);
   const newest = conversations.filter(isUnread).sort((a, b) => b.last.sentAt - a.last.sentAt);
-  const open = conversations.filter(({ id }) => chat.store.getState().openIds.includes(id));
+  const threads = [...chat.threads].filter(({ awaitsReceipts }) => awaitsReceipts);
+  const open = conversations.filter(({ id }) => threads.some(({ conversationId }) => conversationId === id));
   return [...open, ...newest.slice(0, RECEIPTS_AWAITED)];
 }
 
