@@ -3,11 +3,16 @@ import { checkFile } from './import/check.js';
 import { readCommandLine, USAGE } from './import/commandLine.js';
 import { printResult } from './import/report.js';
 
+async function work(command) {
+  if (command.dryRun) return checkFile(command);
+  if (command.withdraw) return (await import('./import/withdraw.js')).withdrawFile(command);
+  return (await import('./import/publish.js')).publishFile(command);
+}
+
 async function run(command) {
-  const work = command.dryRun ? checkFile : (await import('./import/publish.js')).publishFile;
   const result = await work(command);
   printResult(command, result);
-  const succeeded = command.dryRun ? result.items.length > 0 : result.published;
+  const succeeded = command.dryRun ? result.items.length > 0 : (result.published ?? result.withdrawn);
   process.exitCode = succeeded ? 0 : 1;
 }
 

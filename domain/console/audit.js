@@ -4,7 +4,7 @@ export const AUDITED_ACTIONS = [
   ...['setTrackingNote', 'collectCash', 'refundLine', 'retryRefunds'],
   ...['replyToComplaint', 'closeComplaint', 'saveShop'],
   ...['createProduct', 'saveProduct', 'retireProduct', 'sellAgain', 'adjustStock'],
-  ...['publishProducts', 'publishPrices', 'publishWeather', 'matchDistricts'],
+  ...['publishProducts', 'publishPrices', 'withdrawPrices', 'publishWeather', 'matchDistricts'],
   ...['saveNews', 'removeNews', 'saveMedia', 'removeMedia', 'saveEpisode', 'removeEpisode'],
   ...['saveForum', 'createCropForums', 'hideContent', 'restoreContent', 'dismissReport'],
   ...['setRole', 'suspend', 'reinstate'],

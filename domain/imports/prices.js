@@ -68,8 +68,8 @@ function checkRows({ rows, problems: tableProblems = [], headings = {}, unrecogn
 
 /**
  * Gives every readable row in `quotes`, and those that may be published in `ready`. Beside readTable's
- * choices it takes `today`, `monthFirst` or `dayFirst`, the operator's district `matches`, and `accepts(line)`, which
- * lets a doubtful row through.
+ * choices it takes `today`, `monthFirst` or `dayFirst`, the operator's district `matches`, and
+ * `accepts(line)`, which lets a doubtful row through.
  */
 export function readPrices(bytes, choices) {
   const table = readTable(bytes, PRICE_COLUMNS, choices);

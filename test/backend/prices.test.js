@@ -1,5 +1,6 @@
 import { previewPrices, publishPrices } from '@haatbaat/backend/services/prices/publishPrices.js';
 import { previewWeather, publishWeather } from '@haatbaat/backend/services/prices/publishWeather.js';
+import { withdrawPrices } from '@haatbaat/backend/services/prices/withdrawPrices.js';
 import { parse } from '@haatbaat/domain/fields.js';
 import { planSteps, runSteps } from '@haatbaat/domain/imports/steps.js';
 import { priceStep, weatherStep } from '@haatbaat/domain/imports/stepSchemas.js';
@@ -7,6 +8,7 @@ import { matchDistrict } from '@haatbaat/domain/places/match.js';
 import { unpackQuotes } from '@haatbaat/domain/prices/packing.js';
 import { addDays, indianDay } from '@haatbaat/domain/time.js';
 import { unpackForecast } from '@haatbaat/domain/weather/merge.js';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { testBackend } from '../support/backend.js';
 import { importLines, PRICE_HEADER } from '../support/importCommand.js';
@@ -141,6 +143,49 @@ it('offers places with a crop: in the state, or else next door, or else anywhere
   }
 });
 
+describe('withdrawing prices', () => {
+  async function storedFor(district) {
+    const digest = context.db.doc(`districtDigests/${idOf(district)}`);
+    const { quotes, dormantQuotes, latestDate } = (await digest.get()).data() ?? {};
+    const days = (await digest.collection('priceDays').get()).docs.map((day) => day.get('quotes'));
+    await context.db.recursiveDelete(digest);
+    return [latestDate, ...[quotes, dormantQuotes, ...days].map((packed) => new Set(unpackQuotes(packed)))];
+  }
+
+  it('leaves a district as if they had never been published', async () => {
+    const row = fc.record({
+      market: fc.constantFrom('Deesa', 'Thara'),
+      age: fc.nat(60),
+      wrong: fc.boolean(),
+    });
+    const rows = fc.uniqueArray(row, {
+      maxLength: 30,
+      size: 'max',
+      selector: ({ market, age }) => market + age,
+    });
+    const quotesIn = (some) => some.map(({ market, age }) => quote('Patan', age, 7000 + age, { market }));
+    const property = fc.asyncProperty(rows, async (all) => {
+      const [wrong, right] = [true, false].map((is) => quotesIn(all.filter((one) => one.wrong === is)));
+      await publish(...quotesIn(all));
+      expect(await withdrawPrices(context, wrong)).toEqual({ withdrawn: wrong.length });
+      const left = await storedFor('Patan');
+      await publish(...right);
+      expect(left).toEqual(await storedFor('Patan'));
+    });
+    await fc.assert(property, {
+      seed: 23,
+      numRuns: 8,
+      examples: [[[{ market: 'Deesa', age: 0, wrong: true }]]],
+    });
+  });
+
+  it('leaves a quote that has been corrected since', async () => {
+    await publish(quote('Navsari', 0, 7100));
+    expect(await withdrawPrices(context, [quote('Navsari', 0, 71_000)])).toEqual({ withdrawn: 0 });
+    expect(await quotesOf('Navsari')).toMatchObject([{ modalPaise: 710000 }]);
+  });
+});
+
 describe('the import command', () => {
   const run = (lines, ...options) =>
     importLines('prices', lines, { options, env: { GCLOUD_PROJECT: projectId } });
@@ -155,6 +200,19 @@ describe('the import command', () => {
       expect.stringContaining('Line 3: Spinach, Maur: The modal price ₹7'),
     ]);
     expect((await quotesOf('Bathinda')).map(({ commodity }) => commodity)).toEqual(['Wheat', 'Onion']);
+  });
+
+  it('names the dates before it publishes, and withdraws a whole file on the record', async () => {
+    const lines = [PRICE_HEADER, 'Punjab,Mansa,Mansa APMC,Wheat,Other,FAQ,03/12/2024,0,0,2400'];
+    expect((await run(lines)).stderr).toContain('Publishing quotes for 3 Dec 2024 to');
+    expect(await run(lines, '--withdraw')).toMatchObject({
+      exitCode: 0,
+      stdout: expect.stringContaining('Withdrawn: 1.'),
+    });
+    expect(await quotesOf('Mansa')).toEqual([]);
+    expect((await context.db.collection('auditLog').get()).docs.map((entry) => entry.data())).toMatchObject([
+      { action: 'withdrawPrices', subject: 'table.csv', note: '−1', outcome: 'done' },
+    ]);
   });
 
   it('says what a file lacks and fails, and reads it with no server once that is supplied', async () => {

@@ -14,6 +14,12 @@ const PRODUCTS = [
   'ZINC-5,Sahyadri Zinc,,Fertiliser,5 kg,400,450,10',
 ];
 
+const MONTH_FIRST = [
+  'State,District,Market,Commodity,Date,Modal price',
+  'Punjab,Moga,Moga,Wheat,03/04/2024,2400',
+  'Punjab,Moga,Moga,Wheat,03/05/2024,2410',
+];
+
 // A title row, semicolons, no state, an unknown column and district, and a price that is for a kilo.
 const pricesOn = (day) => [
   'Daily rates',
@@ -67,6 +73,10 @@ test('console: from an empty database to a delivered order, with the member seei
     await expect(shown(desk, /^Published$/)).toBeVisible();
 
     await tab(desk, 'Mandi prices').click();
+    await chooseFile(desk, MONTH_FIRST);
+    await button(desk, 'Read the month first').click();
+    await expect(shown(desk, 'Dates in this file: 4 Mar 2024 – 5 Mar 2024.')).toBeVisible();
+    await button(desk, 'Another file').click();
     await chooseFile(desk, pricesOn(indianDay(Date.now())));
     await pick(desk, 'Bhav', 'Modal price');
     await pick(desk, 'State', 'Maharashtra');
@@ -179,5 +189,15 @@ test('console: from an empty database to a delivered order, with the member seei
       /Mark shipped/,
       /Mark packed/,
     ]);
+  });
+
+  await test.step('a wrong price is withdrawn, on the record', async () => {
+    await openPage(desk, 'Prices and weather');
+    await desk.getByRole('row', { name: /Nashik/ }).click();
+    await button(desk, 'Withdraw price').click();
+    await button(desk.getByRole('dialog'), 'Withdraw price').click();
+    await expect(shown(desk, 'Nothing here')).toBeVisible();
+    await desk.goto('/console/audit');
+    await expect(desk.getByRole('row', { name: /Withdraw price.*₹1,875/ })).toBeVisible();
   });
 });

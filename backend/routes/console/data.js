@@ -8,6 +8,7 @@ import { readDistrictMatches, saveDistrictMatches } from '../../services/prices/
 import { previewPrices, publishPrices } from '../../services/prices/publishPrices.js';
 import { previewWeather, publishWeather } from '../../services/prices/publishWeather.js';
 import { readDistrict } from '../../services/prices/read.js';
+import { describeWithdrawal, withdrawPrices } from '../../services/prices/withdrawPrices.js';
 import { action, importStep, lookup, previewStep } from './kinds.js';
 
 const matches = array(
@@ -25,6 +26,7 @@ const matches = array(
 export default {
   previewPrices: previewStep(priceStep, previewPrices),
   publishPrices: importStep(priceStep, publishPrices),
+  withdrawPrices: importStep(priceStep, withdrawPrices, describeWithdrawal),
   previewWeather: previewStep(weatherStep, previewWeather),
   publishWeather: importStep(weatherStep, publishWeather),
 

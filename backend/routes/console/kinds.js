@@ -14,13 +14,12 @@ export const action = (input, run, describe = () => ({})) => ({ input, run, desc
 export const previewStep = (rows, preview) =>
   lookup(object({ rows }), (context, input) => preview(context, input.rows));
 
+const describeCounts = ({ added, changed, unchanged }) => ({ note: `+${added} ±${changed} =${unchanged}` });
+
 /** One step of an import. `source` is the file's name, or what was typed by hand. */
-export const importStep = (rows, publish) =>
+export const importStep = (rows, publish, describe = describeCounts) =>
   action(
     object({ rows, source: text({ max: 400 }) }),
     (context, input) => publish(context, input.rows),
-    ({ source }, counts) => ({
-      subject: source,
-      note: counts && `+${counts.added} ±${counts.changed} =${counts.unchanged}`,
-    }),
+    ({ source }, counts) => ({ subject: source, ...(counts && describe(counts)) }),
   );

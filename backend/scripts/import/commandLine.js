@@ -13,6 +13,7 @@ export const USAGE = `Usage: npm run import -- ${Object.keys(KINDS).join('|')} F
   --month-first               The file's dates are month/day/year
   --day-first                 They are day/month/year, although they look otherwise
   --accept-doubtful           Publish doubtful prices too
+  --withdraw                  Take back the prices that this file published
   --dry-run                   Only read and check the file; needs no server
   --json                      Print the result as JSON`;
 
@@ -25,6 +26,7 @@ const OPTIONS = {
   'month-first': { type: 'boolean', default: false },
   'day-first': { type: 'boolean', default: false },
   'accept-doubtful': { type: 'boolean', default: false },
+  withdraw: { type: 'boolean', default: false },
   'dry-run': { type: 'boolean', default: false },
   json: { type: 'boolean', default: false },
   help: { type: 'boolean', short: 'h' },
@@ -52,6 +54,7 @@ export function readCommandLine(args) {
   if (values.state && !matchState(values.state)) throw new Error(`"${values.state}" is not a known state.`);
   if (values['month-first'] && values['day-first'])
     throw new Error('Give --month-first or --day-first, not both.');
+  if (values.withdraw && kindName !== 'prices') throw new Error('Only prices can be withdrawn.');
   const kind = KINDS[kindName];
   const choices = {
     supplied: Object.fromEntries(SUPPLIABLE.map((field) => [field, values[field]])),
@@ -61,5 +64,5 @@ export function readCommandLine(args) {
     dayFirst: values['day-first'],
     accepts: () => values['accept-doubtful'],
   };
-  return { kind, file, choices, dryRun: values['dry-run'], json: values.json };
+  return { kind, file, choices, withdraw: values.withdraw, dryRun: values['dry-run'], json: values.json };
 }

@@ -43,15 +43,16 @@ export const datesOf = (items) =>
 const countsInWords = ({ added, changed, unchanged }) =>
   `Published: ${groupDigits(added)} new, ${groupDigits(changed)} changed, ${groupDigits(unchanged)} unchanged.`;
 
-export function printResult({ kind, json }, { items, ready, problems, unrecognised, published }) {
+export function printResult({ kind, json }, { items, ready, problems, unrecognised, published, withdrawn }) {
   if (!json || items.length === 0) printProblems(problems);
   if (json) {
-    console.log(JSON.stringify({ [kind.list]: items, problems, published }));
+    console.log(JSON.stringify({ [kind.list]: items, problems, published, withdrawn }));
     return;
   }
   if (unrecognised.length > 0) console.log(`Columns not used: ${unrecognised.join(', ')}`);
   const [read, fit, faults] = [items, ready, problems].map(({ length }) => groupDigits(length));
   console.log(`Read ${read} ${kind.list}${datesOf(items)}. Fit to publish: ${fit}. Problems: ${faults}.`);
   if (kind.note) console.log(kind.note);
-  console.log(published ? countsInWords(published) : 'Nothing was published.');
+  if (withdrawn >= 0) console.log(`Withdrawn: ${groupDigits(withdrawn)}.`);
+  else console.log(published ? countsInWords(published) : 'Nothing was published.');
 }

@@ -37,15 +37,20 @@ function countsOf(days, total) {
   return { added, changed, unchanged: total - added - changed };
 }
 
-function nextDigest(digest, news) {
-  const kept = [...unpackQuotes(digest.get('quotes')), ...unpackQuotes(digest.get('dormantQuotes'))];
-  const { current: quotes, dormant } = splitDormant(mergeLatest(kept, news));
+export const latestIn = (digest) => [
+  ...unpackQuotes(digest.get('quotes')),
+  ...unpackQuotes(digest.get('dormantQuotes')),
+];
+
+/** A district's digest, from the latest quote of each of its series. */
+export function digestOf(districtId, latest) {
+  const { current: quotes, dormant } = splitDormant(latest);
   const latestDate = quotes[0].date;
   const crops = [...groupBy(quotes, ({ commodity }) => cropOfCommodity(commodity))]
     .filter(([crop]) => crop)
     .map(([crop, [{ date }]]) => [crop, date]);
   const fields = {
-    stateId: findDistrict(digest.id).stateId,
+    stateId: findDistrict(districtId).stateId,
     latestDate,
     crops: crops.map(([crop]) => crop),
     // A crop that is not listed here was last quoted on `latestDate`.
@@ -88,7 +93,7 @@ export function publishPrices({ db, now }, quotes) {
       setIfUnchanged(batch, day.snapshot, { date: day.snapshot.id, quotes: packQuotes(day.quotes) });
     }
     for (const digest of digests.filter(({ id }) => news.has(id))) {
-      const next = nextDigest(digest, news.get(digest.id));
+      const next = digestOf(digest.id, mergeLatest(latestIn(digest), news.get(digest.id)));
       setIfUnchanged(batch, digest, next.fields);
       const moved = freshMoves(next.quotes, news.get(digest.id), indianDay(now()));
       if (moved.length > 0) moves[digest.id] = packQuotes(moved);

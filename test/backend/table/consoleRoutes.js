@@ -59,6 +59,7 @@ const inputs = () => ({
 
   previewPrices: step(QUOTE),
   publishPrices: step(QUOTE),
+  withdrawPrices: step(QUOTE),
   previewWeather: step(FORECAST),
   publishWeather: step(FORECAST),
   districts: { stale: true, after: districtId },

@@ -11,10 +11,11 @@ import { useT } from '../../i18n/language.js';
 import { useDialog } from '../hooks/useDialog.jsx';
 import { useLocalPages } from '../hooks/useLocalPages.js';
 import { useLookup } from '../hooks/useServer.js';
-import { Action, Cell, Input, Page, PagedTable, Panel, Tabs } from '../kit/index.js';
+import { Action, Cell, IconAction, Input, Page, PagedTable, Panel, Tabs } from '../kit/index.js';
 import { placeName, wordedOptions } from '../kit/options.js';
 import { PriceDate } from './DistrictTables.jsx';
 import { ForecastDialog, PriceDialog } from './TypedDialogs.jsx';
+import { WithdrawDialog } from './WithdrawDialog.jsx';
 
 const NOT_REPORTED = '–';
 
@@ -33,7 +34,7 @@ const BOARDS = {
     rowsOf: ({ quotes }) => withQuoteIds(unpackQuotes(quotes)),
     wordsOf: (t, { commodity, variety, market }) =>
       [commodity, commodityName(t, commodity), variety, market].join(' '),
-    columnsFor: (t) => [
+    columnsFor: (t, withdraw) => [
       {
         title: t('prices.commodity'),
         draw: ({ crop, commodity, variety, grade }) => (
@@ -48,6 +49,18 @@ const BOARDS = {
       { title: t('prices.market'), draw: ({ market }) => market },
       { title: t('console.date'), width: 150, draw: ({ date }) => <PriceDate date={date} /> },
       ...['min', 'max', 'modal'].map((name) => priceColumn(t, name)),
+      {
+        title: t('console.action'),
+        width: 80,
+        end: true,
+        draw: (row) => (
+          <IconAction
+            icon="trash-outline"
+            label={t('console.actions.withdrawPrices')}
+            onPress={() => withdraw(row)}
+          />
+        ),
+      },
     ],
   },
   weather: {
@@ -78,6 +91,7 @@ export function DistrictBoard({ districtId, onBack }) {
   const matches = matcherFor(search);
   const pages = useLocalPages(board.rowsOf(query.data ?? {}).filter((row) => matches(board.wordsOf(t, row))));
   const edit = (row) => open(board.Dialog, { districtId, row });
+  const withdraw = (row) => open(WithdrawDialog, { districtId, row });
 
   const actions = (
     <>
@@ -104,7 +118,7 @@ export function DistrictBoard({ districtId, onBack }) {
         <PagedTable
           label={t(`console.imports.kinds.${kind}`)}
           pages={{ ...pages, query }}
-          columns={board.columnsFor(t)}
+          columns={board.columnsFor(t, withdraw)}
           onOpen={edit}
           empty={{
             icon: 'stats-chart-outline',
