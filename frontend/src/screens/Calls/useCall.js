@@ -22,8 +22,18 @@ export function useDial() {
   return (details) => switchboard.dial(details).catch(explainError);
 }
 
-export const outcomeText = (t, outcome, outgoing) =>
+const outcomeText = (t, outcome, outgoing) =>
   t(`calls.status.${outgoing && outcome === 'missed' ? 'unanswered' : outcome}`);
+
+/** A finished call as `uid` sees it. */
+export function describeCall(t, uid, { callerId, video, state, durationSec }) {
+  const outgoing = callerId === uid;
+  const missed = !outgoing && (state === 'missed' || state === 'busy');
+  const kind = t(video ? 'calls.video' : 'calls.voice');
+  const result = durationSec > 0 ? formatDuration(durationSec) : outcomeText(t, state, outgoing);
+  const [text, detail] = missed ? [t('calls.status.missed'), t('calls.callBack')] : [kind, result];
+  return { outgoing, missed, icon: video ? 'videocam' : 'call', text, detail };
+}
 
 /** A friend's first call rings before chat has fetched them, so the saved friends stand in. */
 export function usePeerCard(peerId) {

@@ -3,8 +3,10 @@ import { formatWhen } from '@haatbaat/domain/dates.js';
 import { StyleSheet } from 'react-native';
 import { Avatar, Badge, Icon, MaxTextScale, Row, Stack, Text, Touchable } from '../../components/index.js';
 import { MAX_BAR_SCALE, space } from '../../constants/theme.js';
+import { useSession } from '../../hooks/useSession.js';
 import { useTextScale } from '../../hooks/useTextScale';
 import { useT } from '../../i18n/language.js';
+import { describeCall } from '../Calls/useCall.js';
 import { wordsFor } from './messageWords.js';
 import { Ticks } from './Ticks.jsx';
 import { useAppearance, usePersonName } from './useChat.js';
@@ -15,13 +17,15 @@ const NAME_WIDTH = 120;
 export function ChatRow({ conversation, today, isFromBlocked, onPress }) {
   const t = useT();
   const textScale = useTextScale();
-  const { id, last, at, unread, muted } = conversation;
+  const { uid } = useSession();
+  const { id, last, call, at, unread, muted } = conversation;
   const appearance = useAppearance(conversation);
   const sender = usePersonName(last?.senderId);
 
-  const { icon, text } = last
+  const message = last
     ? wordsFor(t, isFromBlocked ? { status: 'blocked' } : last)
     : { text: t('chat.noMessages') };
+  const { icon, text, missed } = call ? describeCall(t, uid, call) : message;
   const preview = last && sender && !isDirect(id) ? `${sender.split(' ')[0]}: ${text}` : text;
   const time = formatWhen(t, at, today);
   const spoken = [
@@ -51,8 +55,8 @@ export function ChatRow({ conversation, today, isFromBlocked, onPress }) {
             </Text>
           </Row>
           <Row gap="xs">
-            <Ticks state={last?.state} />
-            {icon && <Icon name={icon} size={16} color="secondary" />}
+            {!call && <Ticks state={last?.state} />}
+            {icon && <Icon name={icon} size={16} color={missed ? 'danger' : 'secondary'} />}
             <Text
               variant="caption"
               color={unread > 0 ? 'text' : 'secondary'}

@@ -9,6 +9,7 @@ import { letPass, listen } from '../chat/remote.js';
 import { loadCallKit } from '../device/loadCallKit.js';
 import { createCall } from './call.js';
 import { noteFinishedCall, noteHeard, resumeHearing } from './history.js';
+import { noteLastCall } from './lastCall.js';
 import { createLine } from './line.js';
 
 const SHOW_END_FOR = 3 * SECOND;
@@ -70,6 +71,7 @@ function createSwitchboard(session) {
       } else if (!noted.has(record.id)) {
         noted.add(record.id);
         noteFinishedCall(session, record);
+        noteLastCall(chat, record);
       }
     }
   }

@@ -4,7 +4,10 @@ import { blankConversation, isBehind, joinedAtOf } from './conversations.js';
 import { gistOf } from './history.js';
 import { unsentMessage } from './timeline.js';
 
-/** The conversations that have begun, newest first. An unsent message counts as the last one. */
+/**
+ * The conversations that have begun, newest first. An unsent message counts as the last one.
+ * `call` is a call that was made after it.
+ */
 export function buildChatList({ uid, conversations, people, queued }) {
   const unsent = new Map(queued.map((item) => [item.payload.conversationId, unsentMessage(item, uid)]));
 
@@ -22,14 +25,16 @@ export function buildChatList({ uid, conversations, people, queued }) {
   return [...new Set([...Object.keys(conversations), ...unsent.keys()])]
     .map((id) => {
       const conversation = conversations[id] ?? blankConversation(id);
-      const { head, membership } = conversation;
+      const { head, membership, lastCall } = conversation;
       const last = lastOf(conversation);
+      const call = lastCall?.startedAt > (last?.sentAt ?? 0) ? lastCall : null;
       return {
         ...conversation,
         last,
+        call,
         name: head.name ?? people[peerOf(id, uid)]?.name ?? '',
         village: people[peerOf(id, uid)]?.village ?? '',
-        at: last?.sentAt ?? (head.name ? membership?.joinedAt : head.lastMessageAt),
+        at: call?.startedAt ?? last?.sentAt ?? (head.name ? membership?.joinedAt : head.lastMessageAt),
       };
     })
     .filter(({ at }) => at)
