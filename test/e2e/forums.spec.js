@@ -83,6 +83,8 @@ test('check 6: an expert answers after a member, and is listed first with a badg
   await addAnswer(backend, neighbour.uid, page.url().split('/').at(-1), {
     body: 'I picked them off by hand.',
   });
+  // An answer that arrives while the question is open is not new for long.
+  await page.goto('about:blank');
 
   await openQueue(expert);
   await questionCard(expert.page, earlier).click();
