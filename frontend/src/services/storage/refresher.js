@@ -7,10 +7,20 @@ import { isGone } from '@haatbaat/domain/gone.js';
 export function createRefresher(session) {
   const underWay = new Map();
   const fetchedAt = new Map();
+  let reading;
+
+  /** Resources that start together wait for each other's saved copies, so that they share a request. */
+  async function readSaved(key) {
+    const own = session.cache.read(key);
+    reading = Promise.allSettled([reading, own]).then(() => {});
+    await own;
+    await reading;
+    return session.cache.peek(key);
+  }
 
   async function fetchInto(resource) {
     const { key, route, input, load, keep } = resource;
-    const saved = await session.cache.read(key);
+    const saved = await readSaved(key);
     const { result = saved.value, tag } = load
       ? { result: (await load(session, saved?.value)) ?? null }
       : await session.read({ route, input, have: saved?.tag ?? undefined });
