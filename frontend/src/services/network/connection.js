@@ -21,23 +21,15 @@ export function createConnection({ ping }) {
   const isOnline = () => store.getState().online;
   let knocking = null;
   let knocks = 0;
-  let otherPing = null;
 
-  const tryPing = (work, patience) =>
-    withDeadline(patience, work).then(
+  const knock = () =>
+    withDeadline(patienceOf(knocks++), ping).then(
       () => report({ answering: true }),
       () => {},
     );
 
-  function knock() {
-    const patience = patienceOf(knocks++);
-    tryPing(ping, patience);
-    setTimeout(() => knocking && otherPing && tryPing(otherPing, patience), KNOCK_EVERY / 2);
-  }
-
   function report(changes) {
     const state = { ...store.getState(), ...changes };
-    if (state.answering) otherPing = null;
     const shouldKnock = state.hasNetwork && state.inForeground && !state.answering;
     if (!shouldKnock) clearInterval(knocking);
     knocking = shouldKnock ? (knocking ?? setInterval(knock, KNOCK_EVERY)) : null;
@@ -61,20 +53,14 @@ export function createConnection({ ping }) {
         const stop = onReturn(() => resolve(stop()));
       }),
 
-    /**
-     * Runs a request under a deadline, and learns from how it went. One to another host than ours brings
-     * a `pingHost`, which is tried between the knocks and leaves a connection open for the next try.
-     */
-    async attempt(timeoutMs, request, pingHost) {
+    /** Runs a request under a deadline, and learns from how it went. */
+    async attempt(timeoutMs, request) {
       try {
         const answer = await withDeadline(timeoutMs, request);
         report({ answering: true });
         return answer;
       } catch (error) {
-        if (error.code === UNREACHABLE && store.getState().hasNetwork) {
-          otherPing ??= pingHost;
-          report({ answering: false });
-        }
+        if (error.code === UNREACHABLE && store.getState().hasNetwork) report({ answering: false });
         throw error;
       }
     },

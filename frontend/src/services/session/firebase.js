@@ -28,14 +28,6 @@ export function throwAsAppError(cause) {
   throw Object.hasOwn(OUR_CODES, cause.code) ? new AppError(OUR_CODES[cause.code], {}, { cause }) : cause;
 }
 
-/** Any answer will do. */
-export function pingFirestore({ emulators }, signal) {
-  const origin = emulators
-    ? `http://${emulators.host}:${emulators.firestorePort}`
-    : 'https://firestore.googleapis.com';
-  return fetch(origin, { signal, mode: 'no-cors', cache: 'no-store' }).then((response) => response.text());
-}
-
 /** Each account has a Firebase app of its own name, so nothing can be sent under another's token. */
 export function openFirebase(name, { firebase, emulators }, persistence) {
   const open = getApps().find((app) => app.name === name);

@@ -4,7 +4,7 @@ import { USUAL_TIMEOUT } from '../network/server.js';
 import { createCache } from '../storage/cache.js';
 import { keepsWaiting, openQueue } from '../storage/queue.js';
 import { createRefresher } from '../storage/refresher.js';
-import { pingFirestore, throwAsAppError, tokenOf } from './firebase.js';
+import { throwAsAppError, tokenOf } from './firebase.js';
 import { checkNotHeldUp } from './refusals.js';
 
 const MAX_CACHE_BYTES = 20 * 1024 * 1024;
@@ -68,15 +68,14 @@ export async function openSession({ uid, firebase, server, database, senders, on
       (await notingSignOut(server.request(route, input, { ...options, getToken }))).result,
 
     /** Runs `work(db)` on the plain-HTTP Firestore client, under a deadline and with our error codes. */
-    firestore(work, { timeoutMs = USUAL_TIMEOUT } = {}) {
-      async function request() {
-        await session.getToken();
-        if (closed) throw new AppError('access/signed-out');
-        return work(firebase.db).catch(throwAsAppError);
-      }
-      const ping = (signal) => pingFirestore(session.settings, signal);
-      return notingSignOut(connection.attempt(timeoutMs, request, ping));
-    },
+    firestore: (work, { timeoutMs = USUAL_TIMEOUT } = {}) =>
+      notingSignOut(
+        connection.attempt(timeoutMs, async () => {
+          await session.getToken();
+          if (closed) throw new AppError('access/signed-out');
+          return work(firebase.db).catch(throwAsAppError);
+        }),
+      ),
 
     /** Runs `work`, which ends this phone's sign-in and makes a new one. The session stays open. */
     async replaceSignIn(work) {
