@@ -1,9 +1,12 @@
 // A push names who wrote and where. The server could not tell more if it wanted to.
 import { directMembers, isDirect } from '@haatbaat/domain/chat/ids.js';
+import pMap from 'p-map';
 import { blockedEitherWay } from '../friends/sides.js';
-import { pushToMany } from '../notices/pushToMany.js';
+import { pushNotice } from '../notices/notify.js';
 import { pagesOf } from '../store/pages.js';
 import { membersOf } from './documents.js';
+
+const PUSHES_AT_ONCE = 25;
 
 async function* pagesOfMembers(db, conversationId) {
   if (isDirect(conversationId)) {
@@ -33,6 +36,6 @@ export async function pushMessage(context, { conversationId, groupName, senderId
   };
   for await (const uids of pagesOfMembers(db, conversationId)) {
     const told = uids.filter((uid) => !skipped.has(uid));
-    await pushToMany(context, told, notice, sender.get('language'));
+    await pMap(told, (uid) => pushNotice(context, uid, notice), { concurrency: PUSHES_AT_ONCE });
   }
 }

@@ -8,23 +8,22 @@ import { readAll } from '../store/pages.js';
 
 const KEPT_FOR = 90 * DAY;
 
-export async function pushIn({ notifier }, language, uid, { kind, text, values, link }) {
-  const t = await translatorFor(language);
-  const [title, body] = [t(`${text}.title`, values), t(`${text}.body`, values)];
-  await notifier.notify(uid, { userId: uid, kind, title, body, link });
-}
-
 /** Pushes in the member's language, unless they switched that kind off. It never fails its caller. */
-export async function pushNotice(context, uid, notice) {
-  const { db, notifier, log } = context;
-  const { kind, values, from } = notice;
+export async function pushNotice({ db, notifier, log }, uid, { kind, text, values, from, link }) {
   if (!notifier) return;
   try {
     const paths = [`profiles/${uid}`, `preferences/${uid}`, ...(from ? [`profiles/${from}`] : [])];
     const [profile, preferences, sender] = await readAll(db, paths);
     if (!profile.exists || preferences.get('mutedKinds')?.includes(kind)) return;
-    const filled = { ...notice, values: { name: sender?.get('name'), ...values } };
-    await pushIn(context, profile.get('language'), uid, filled);
+    const t = await translatorFor(profile.get('language'));
+    const filling = { name: sender?.get('name'), ...values };
+    await notifier.notify(uid, {
+      userId: uid,
+      kind,
+      title: t(`${text}.title`, filling),
+      body: t(`${text}.body`, filling),
+      link,
+    });
   } catch (error) {
     log.warn('A push was not sent', error);
   }
