@@ -1,3 +1,4 @@
+import { listDistricts } from '@haatbaat/backend/services/console/districts.js';
 import { previewPrices, publishPrices } from '@haatbaat/backend/services/prices/publishPrices.js';
 import { previewWeather, publishWeather } from '@haatbaat/backend/services/prices/publishWeather.js';
 import { withdrawPrices } from '@haatbaat/backend/services/prices/withdrawPrices.js';
@@ -177,6 +178,12 @@ describe('withdrawing prices', () => {
       numRuns: 8,
       examples: [[[{ market: 'Deesa', age: 0, wrong: true }]]],
     });
+  });
+
+  it('ends a page of districts plainly when its last one has lost all its prices', async () => {
+    await publish(quote('Tapi', 0, 7100));
+    await withdrawPrices(context, [quote('Tapi', 0, 7100)]);
+    await expect(listDistricts(context, { after: idOf('Tapi') })).rejects.toThrow('item/gone');
   });
 
   it('leaves a quote that has been corrected since', async () => {

@@ -59,11 +59,11 @@ const inputs = () => ({
 
   previewPrices: step(QUOTE),
   publishPrices: step(QUOTE),
-  withdrawPrices: step(QUOTE),
   previewWeather: step(FORECAST),
   publishWeather: step(FORECAST),
   districts: { stale: true, after: districtId },
   district: { districtId },
+  withdrawPrices: step(QUOTE),
   districtMatches: {},
   matchDistricts: { matches: [{ key: '27:nasik', districtId }] },
 
