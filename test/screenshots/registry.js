@@ -27,10 +27,12 @@ const { SCREENS, TABS, PAGES } = await import(
   `data:text/javascript,${encodeURIComponent(outputFiles[0].text)}`
 );
 
+export const CONSOLE_PAGES = PAGES.map(({ name }) => name);
+
 /** Each screen's path, such as `post/:postId`, by its name. */
 export const PATHS = Object.fromEntries([
   ...[...TABS, ...SCREENS].map(({ name, path }) => [name, path]),
-  ...PAGES.map(({ name }) => [`console-${name}`, `console/${name}`]),
+  ...CONSOLE_PAGES.map((name) => [`console-${name}`, `console/${name}`]),
 ]);
 
 export const addressOf = (screen, params = {}) =>

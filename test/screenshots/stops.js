@@ -5,6 +5,7 @@ import { findLanguage } from '@haatbaat/domain/languages.js';
 import { button, field, shown } from '../support/app.js';
 import { callScreen } from '../support/calls.js';
 import { codeSentTo } from '../support/inbox.js';
+import { CONSOLE_PAGES } from './registry.js';
 import { chatWithNeighbour } from './story.js';
 
 const tap = (key, role = 'button') => ({
@@ -118,8 +119,6 @@ const expert = {
   Pin: { act: ({ page, member }) => button(page, member.name).click() },
 };
 
-const CONSOLE_PAGES =
-  'today orders complaints products shop imports prices news media forums reports people audit';
 const operator = byPath(...CONSOLE_PAGES.split(' ').map((name) => `console-${name}`));
 
 const beginner = byPath(
