@@ -3,7 +3,7 @@ import { subscribe } from 'node:diagnostics_channel';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { meterAdminSdk } from './adminBill.js';
-import { unhurried } from './unhurried.js';
+import { unhurried } from './emulatorGaps.js';
 
 const region = 'asia-south1';
 const NOT_A_CALL = /^\/(__\/health|totals)/;

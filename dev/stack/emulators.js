@@ -26,6 +26,12 @@ function firebaseConfig(host, source) {
   };
 }
 
+/** A new Functions process can miss which Function its first request is for, and die. This takes that risk. */
+export async function wakeFunctions(triesLeft = 10) {
+  const { ok } = await fetch(`${addresses.functionsUrl}/api/ping`).catch(() => ({}));
+  return ok || (triesLeft > 0 && wakeFunctions(triesLeft - 1));
+}
+
 /** Starts the Auth, Firestore and Functions emulators, and gives the function that stops them. */
 export async function startEmulators({
   signal,
@@ -81,7 +87,7 @@ export async function startEmulators({
     signal.addEventListener('abort', () => resolve(false));
     cli.then(() => resolve(false));
   });
-  if (ready) return stop;
+  if (ready && (await wakeFunctions())) return stop;
   await stop();
   throw new Error(`The emulators did not start. See ${logFile}`);
 }
