@@ -1,5 +1,6 @@
 // A device's two key pairs (X25519 then Ed25519), and the only code that touches their private halves.
 import nacl from 'tweetnacl';
+import { remember } from '../remember.js';
 import { deriveKey, digest, KEY_BYTES } from './box.js';
 import { concat, fromBase64, toBase64, toHex } from './bytes.js';
 
@@ -9,7 +10,7 @@ export const publicKeysOf = (profile) => [profile.publicKey, profile.litePublicK
 
 export const isPublicKey = (text) => fromBase64(text).length === 2 * KEY_BYTES;
 
-export const kidOf = (publicKey) => toHex(digest(fromBase64(publicKey)).subarray(0, KID_BYTES));
+export const kidOf = remember((publicKey) => toHex(digest(fromBase64(publicKey)).subarray(0, KID_BYTES)));
 
 /** `{ publicKey, secretKey }` as text, ready to be kept. */
 export function createKeyPair(getRandomValues) {

@@ -73,7 +73,7 @@ export function Timeline({ ref, conversation, thread, onOptions }) {
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={12}
-        maxToRenderPerBatch={4}
+        maxToRenderPerBatch={3}
         windowSize={5}
         onEndReached={thread.loadEarlier}
         onEndReachedThreshold={0.5}
