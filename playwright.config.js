@@ -3,7 +3,6 @@ import { addresses } from './dev/environment.js';
 import { launchOptions } from './test/support/chromium.js';
 
 const EMPTIES_THE_DATABASE = /console\.spec\.js$/;
-const NEEDS_ONLY_SAMPLE_DATA = /everyScreen\.spec\.js$/;
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -25,13 +24,10 @@ export default defineConfig({
     launchOptions,
   },
   projects: [
-    { name: 'app', testIgnore: [EMPTIES_THE_DATABASE, NEEDS_ONLY_SAMPLE_DATA] },
+    { name: 'app', testIgnore: EMPTIES_THE_DATABASE },
     // Playwright starts a project that has dependencies only when all that have none are over. Depending
     // on this empty one puts the last journey last, and a --grep for it does not pull the others in.
     { name: 'barrier', testMatch: [] },
     { name: 'last', testMatch: EMPTIES_THE_DATABASE, dependencies: ['barrier'] },
-    // That journey ends by seeding afresh, so the tour after it meets no other test's data.
-    { name: 'second barrier', testMatch: [], dependencies: ['barrier'] },
-    { name: 'tour', testMatch: NEEDS_ONLY_SAMPLE_DATA, dependencies: ['second barrier'] },
   ],
 });

@@ -119,7 +119,7 @@ const expert = {
   Pin: { act: ({ page, member }) => button(page, member.name).click() },
 };
 
-const operator = byPath(...CONSOLE_PAGES.split(' ').map((name) => `console-${name}`));
+const operator = byPath(...CONSOLE_PAGES.map((name) => `console-${name}`));
 
 const beginner = byPath(
   'Feed',

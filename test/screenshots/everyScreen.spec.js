@@ -1,7 +1,7 @@
-import { axeFaults, layoutFaults } from '../screenshots/faults.js';
-import { STOPS } from '../screenshots/stops.js';
-import { LARGE_TEXT, screensWithoutStop, startVisit, tour } from '../screenshots/tour.js';
 import { expect, test } from '../support/e2e.js';
+import { axeFaults, layoutFaults } from './faults.js';
+import { STOPS } from './stops.js';
+import { LARGE_TEXT, screensWithoutStop, startVisit, tour } from './tour.js';
 
 async function faultsSeenBy({ browser, backend }, person, options) {
   const visit = await startVisit(browser, backend, person, options);
