@@ -8,9 +8,8 @@ import { useT } from '../../i18n/language.js';
 import { mediaItem } from '../../services/media/resources.js';
 import { dataCost } from './kinds.js';
 
-function Programme({ item }) {
+function Programme({ item, light }) {
   const t = useT();
-  const light = useLightMode();
   const live = isLive(item.kind);
   const cost = dataCost(t, item);
   return (
@@ -41,10 +40,13 @@ function Programme({ item }) {
 }
 
 export function WatchScreen({ route }) {
+  const light = useLightMode();
   const saved = useSaved(mediaItem(useT().language, route.params.itemId));
   return (
     <Screen>
-      <SavedView saved={saved}>{(item) => (item.streamUrl ? <Programme item={item} /> : <Gone />)}</SavedView>
+      <SavedView saved={saved}>
+        {(item) => (item.streamUrl ? <Programme item={item} light={light} /> : <Gone />)}
+      </SavedView>
     </Screen>
   );
 }

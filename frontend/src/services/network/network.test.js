@@ -45,16 +45,21 @@ function gaugeOn({ kbps, roundTripMs }) {
 }
 
 test.each([
-  [40, 700, true],
-  [90, 50, true],
-  [200, 900, false],
-])('%i kbps with a round trip of %i ms is slow: %s', async (kbps, roundTripMs, slow) => {
-  const { gauge, download } = gaugeOn({ kbps, roundTripMs });
-  expect(await gauge.check()).toBe(slow);
-  download.mockClear();
-  expect(await gauge.check()).toBe(slow);
-  expect(download).not.toHaveBeenCalled();
-});
+  [40, 700, true, 3],
+  [90, 50, true, 3],
+  [200, 900, false, 2],
+  [5000, 60, false, 1],
+])(
+  '%i kbps with a round trip of %i ms is slow: %s, by %i requests',
+  async (kbps, roundTripMs, slow, count) => {
+    const { gauge, download } = gaugeOn({ kbps, roundTripMs });
+    expect(await gauge.check()).toBe(slow);
+    expect(download).toHaveBeenCalledTimes(count);
+    download.mockClear();
+    expect(await gauge.check()).toBe(slow);
+    expect(download).not.toHaveBeenCalled();
+  },
+);
 
 test('a phone that reports 2G is slow with no test', async () => {
   const { gauge, connection, download } = gaugeOn({ kbps: 500, roundTripMs: 50 });

@@ -5,6 +5,9 @@ import { withDeadline } from './deadline.js';
 
 const GOOD_FOR = 15 * MINUTE;
 
+// A later ping was held up, and would make a slow link look fast.
+const LONGEST_ROUND_TRIP = SECOND;
+
 /** Slow-network mode: the phone reports 2G, or a 3 KB sample came in under 100 kbps. */
 export function createSpeedGauge({ connection, download, stopwatch = () => performance.now() }) {
   const store = createStore(() => ({ slow: false }));
@@ -23,12 +26,14 @@ export function createSpeedGauge({ connection, download, stopwatch = () => perfo
     return stopwatch() - start;
   }
 
+  /** Each step can only err towards "slow", so the next is taken only if that is the verdict. */
   async function measure() {
-    // The first request may have to open the connection.
-    const emptyMs = Math.min(await timed('ping'), await timed('ping'));
-    kbps = sampleKbps(emptyMs, await timed('speed'));
-    // One late reply can be a busy server, so "slow" needs a second sample to agree.
-    if (kbps < SLOW_KBPS) kbps = sampleKbps(emptyMs, await timed('speed'));
+    const sampleMs = await timed('speed');
+    const emptyMs =
+      sampleKbps(0, sampleMs) < SLOW_KBPS ? Math.min(await timed('ping'), LONGEST_ROUND_TRIP) : 0;
+    // The first sample may have had to open the connection, or met a busy server.
+    const isDoubtful = sampleKbps(emptyMs, sampleMs) < SLOW_KBPS;
+    kbps = sampleKbps(emptyMs, isDoubtful ? await timed('speed') : sampleMs);
     judge();
   }
 
