@@ -2,7 +2,7 @@ import { replyToComplaint } from '@haatbaat/backend/services/orders/complaints.j
 import { formatOrderNumber } from '@haatbaat/domain/orders/status.js';
 import { addresses } from '../../dev/environment.js';
 import { button, expect, field, received, shown, test } from '../support/e2e.js';
-import { addOrder, amount, stockOf, storeCart } from '../support/orders.js';
+import { addOrder, amount, stockOf } from '../support/orders.js';
 import { addProduct } from '../support/products.js';
 
 const step = (page, hasText) => page.getByRole('listitem').filter({ hasText });
@@ -16,8 +16,8 @@ async function openCheckout(page) {
 
 /** A new member with two ₹600 bags, at the stand-in gateway's page. */
 async function atTheGateway({ backend, newMember }, options) {
-  const [member, product] = await Promise.all([newMember({}, options), addProduct(backend)]);
-  await storeCart(backend, member.uid, [[product, 2]]);
+  const product = await addProduct(backend);
+  const member = await newMember({ cart: [[product, 2]] }, options);
   await openCheckout(member.page);
   await member.page.getByRole('radio', { name: 'Online payment' }).click();
   await button(member.page, 'Place order').click();
@@ -74,8 +74,8 @@ test('check 3: two of the last one orders nothing, and a new price is confirmed 
   backend,
   newMember,
 }) => {
-  const [{ page, uid }, product] = await Promise.all([newMember(), addProduct(backend, { stock: 1 })]);
-  await storeCart(backend, uid, [[product, 2]]);
+  const product = await addProduct(backend, { stock: 1 });
+  const { page, uid } = await newMember({ cart: [[product, 2]] });
   await openCheckout(page);
   await expect(shown(page, 'Behind the school, Ozar')).toBeVisible();
   await button(page, 'Place order').click();

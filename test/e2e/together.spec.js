@@ -1,6 +1,6 @@
 import { button, expect, openTab, shown, test } from '../support/e2e.js';
 import { makeFriends } from '../support/friends.js';
-import { amount, stockOf, storeCart } from '../support/orders.js';
+import { amount, stockOf } from '../support/orders.js';
 import { addProduct } from '../support/products.js';
 
 async function joinFromChat({ page }, product) {
@@ -20,10 +20,9 @@ test('together: three members with ₹400 each reach free delivery, and each see
     name: { en: `Riverbed Silt ${Date.now()}` },
     pricePaise: 400_00,
   });
-  const names = ['Hema Shinde', 'Anil Wagh', 'Bina Kale'];
-  const [host, ...neighbours] = await Promise.all(names.map((name) => newMember({ name })));
+  const people = [{ name: 'Hema Shinde', cart: [[product]] }, { name: 'Anil Wagh' }, { name: 'Bina Kale' }];
+  const [host, ...neighbours] = await Promise.all(people.map((person) => newMember(person)));
   await makeFriends(backend, host.uid, ...neighbours.map(({ uid }) => uid));
-  await storeCart(backend, host.uid, [[product]]);
   const { page } = host;
 
   await page.goto('/cart');

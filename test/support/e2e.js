@@ -4,6 +4,7 @@ import { emulatorContext } from '../../dev/emulatorContext.js';
 import { signIn } from './app.js';
 import { followWorkers } from './followWorkers.js';
 import { addMember } from './members.js';
+import { storeCart } from './orders.js';
 
 export const test = base.extend({
   /** A backend context on the very data that the app sees. */
@@ -28,8 +29,10 @@ export const test = base.extend({
 
   /** `newMember(details, contextOptions)` stores a member and signs them in: `{ uid, phone, name, page, t }`. */
   async newMember({ backend, newPhone }, use) {
-    await use(async (details, options) => {
+    await use(async ({ cart, ...details } = {}, options) => {
       const [member, page] = await Promise.all([addMember(backend, details), newPhone(options)]);
+      // Signing in fetches the cart, so one that was stored afterwards would race with that.
+      if (cart) await storeCart(backend, member.uid, cart);
       return { ...member, page, t: await signIn(page, member) };
     });
   },
