@@ -19,16 +19,21 @@ function withShortMarket(quote) {
   return market === quote.market ? quote : { ...quote, market };
 }
 
-/** For each district-day of a step: its document, and what laying the step over it comes to. */
-async function compareWithHistory(db, quotes) {
-  const days = [...groupBy(quotes.map(withShortMarket), districtDay).values()];
+/** Each district-day of `quotes`, as its own quotes and its document. */
+export async function readDays(db, quotes) {
+  const days = [...groupBy(quotes, districtDay).values()];
   const snapshots = await readAll(
     db,
     days.map(([{ districtId, date }]) => `${historyPath(districtId)}/${date}`),
   );
-  return snapshots.map((snapshot, index) => ({
+  return snapshots.map((snapshot, index) => ({ snapshot, ofDay: days[index] }));
+}
+
+/** For each district-day of a step: its document, and what laying the step over it comes to. */
+async function compareWithHistory(db, quotes) {
+  return (await readDays(db, quotes.map(withShortMarket))).map(({ snapshot, ofDay }) => ({
     snapshot,
-    ...mergeDay(unpackQuotes(snapshot.get('quotes')), days[index]),
+    ...mergeDay(unpackQuotes(snapshot.get('quotes')), ofDay),
   }));
 }
 

@@ -1,6 +1,5 @@
 // Takes quotes back, and leaves their districts as if they had never been published.
 import { groupBy } from '@haatbaat/domain/groupBy.js';
-import { districtDay } from '@haatbaat/domain/imports/steps.js';
 import { mergeLatest, sameFigures } from '@haatbaat/domain/prices/merge.js';
 import { packQuotes, unpackQuotes } from '@haatbaat/domain/prices/packing.js';
 import { seriesId } from '@haatbaat/domain/prices/series.js';
@@ -8,9 +7,9 @@ import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { FieldValue } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
-import { pagesOf, readAll } from '../store/pages.js';
+import { pagesOf } from '../store/pages.js';
 import { digestPath, historyPath } from './paths.js';
-import { digestOf, latestIn } from './publishPrices.js';
+import { digestOf, latestIn, readDays } from './publishPrices.js';
 
 const DAYS_AT_A_TIME = 10;
 const PRICE_FIELDS = ['stateId', 'latestDate', 'crops', 'cropDates', 'quotes', 'dormantQuotes'];
@@ -18,18 +17,13 @@ const NO_PRICES = Object.fromEntries(PRICE_FIELDS.map((field) => [field, FieldVa
 
 /** Each district-day that holds some of `quotes`, parted into what is `gone` and what is `left`. */
 async function findInHistory(db, quotes) {
-  const days = [...groupBy(quotes, districtDay).values()];
-  const snapshots = await readAll(
-    db,
-    days.map(([{ districtId, date }]) => `${historyPath(districtId)}/${date}`),
-  );
-  return snapshots.flatMap((snapshot, index) => {
-    const named = new Map(days[index].map((quote) => [seriesId(quote), quote]));
+  return (await readDays(db, quotes)).flatMap(({ snapshot, ofDay }) => {
+    const named = new Map(ofDay.map((quote) => [seriesId(quote), quote]));
     const parts = groupBy(unpackQuotes(snapshot.get('quotes')), (quote) =>
       sameFigures(quote, named.get(seriesId(quote)) ?? {}),
     );
     const [gone, left = []] = [parts.get(true), parts.get(false)];
-    return gone ? { districtId: days[index][0].districtId, snapshot, gone, left } : [];
+    return gone ? { districtId: ofDay[0].districtId, snapshot, gone, left } : [];
   });
 }
 
