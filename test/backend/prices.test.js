@@ -73,8 +73,8 @@ describe('publishing prices', () => {
     await publish(...steps[0]);
     const progress = [];
     const onProgress = ({ done }) => progress.push(done);
-    const counts = await runSteps(steps, (step) => publish(...step), { onProgress });
-    expect([counts, progress.at(-1)]).toEqual([{ added: 1, changed: 0, unchanged: 100 }, 101]);
+    const counts = await runSteps(steps, (step) => publish(...step), { onProgress, atOnce: 1 });
+    expect([counts, progress]).toEqual([{ added: 1, changed: 0, unchanged: 100 }, [100, 101]]);
     expect(await quotesOf('Morbi')).toMatchObject([{ modalPaise: 710000, previous: { modalPaise: 709900 } }]);
   });
 
