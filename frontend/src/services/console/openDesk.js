@@ -11,8 +11,11 @@ import { MINUTE } from '@haatbaat/domain/time.js';
 // As long as the Function itself may run: a bulk move is one request.
 const TIMEOUT = 2 * MINUTE;
 
+const gzip = (text) =>
+  new Response(new Blob([text]).stream().pipeThrough(new CompressionStream('gzip'))).arrayBuffer();
+
 export async function openDesk({ settings, mediaStore }) {
-  const server = createServer({ functionsUrl: settings.functionsUrl });
+  const server = createServer({ functionsUrl: settings.functionsUrl, gzip });
   const { auth } = openFirebase('console', settings, authPersistence);
   const getToken = () => tokenOf(auth);
   watchNetwork(server.connection);

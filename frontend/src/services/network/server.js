@@ -11,9 +11,12 @@ export const USUAL_TIMEOUT = 30 * SECOND;
 // A reply's own journey explains a smaller difference between the two clocks.
 const CLOCK_TOLERANCE = 20 * SECOND;
 
+const LONG_REQUEST = 10_000;
+
 const unreachable = (cause) => Promise.reject(new AppError(UNREACHABLE, {}, { cause }));
 
-export function createServer({ functionsUrl, clockOffset = 0, onClockOffset = () => {} }) {
+/** `gzip(text)`, on a platform that has one, shrinks long requests. */
+export function createServer({ functionsUrl, gzip, clockOffset = 0, onClockOffset = () => {} }) {
   const url = `${functionsUrl}/api`;
   const download = (path, signal) =>
     fetch(`${url}/${path}`, { signal, cache: 'no-store' }).then((response) => response.arrayBuffer());
@@ -28,12 +31,15 @@ export function createServer({ functionsUrl, clockOffset = 0, onClockOffset = ()
     onClockOffset(offset);
   }
 
-  async function post(body, token, signal) {
+  async function post(request, token, signal) {
+    const json = JSON.stringify(request);
+    const packed = json.length > LONG_REQUEST && (await gzip?.(json));
     const headers = {
       'Content-Type': 'application/json',
+      ...(packed && { 'Content-Encoding': 'gzip' }),
       ...(token && { Authorization: `Bearer ${token}` }),
     };
-    const response = await fetch(url, { method: 'POST', headers, body: JSON.stringify(body), signal }).catch(
+    const response = await fetch(url, { method: 'POST', headers, body: packed || json, signal }).catch(
       unreachable,
     );
     if (!response.headers.get('Content-Type')?.includes('json')) throw new AppError('server/failed');
