@@ -5,6 +5,7 @@ import { RowError } from './problems.js';
 
 const NOT_REPORTED = /^(|[-–—]+|n\.?\/?a\.?|nr|null|nan|not reported)$/i;
 const THOUSANDS_SPACE = /(\d) (?=\d)/g;
+const BARE_RUPEES = /^\d{1,9}$/;
 const EXPONENT = /^-?\d+(\.\d+)?e[+-]?\d{1,2}$/i;
 
 /** One line of plain text: no control characters, full-width letters or runs of spaces. */
@@ -39,6 +40,8 @@ function figure(text, unit) {
 
 /** Rupees in paise, or null for an empty cell or "N/A". `unit` matches what may stand beside the figure. */
 export function readPaise(label, text, unit = '') {
+  // Nearly every cell is bare rupees, and tidying them all would take a third of a file's time.
+  if (BARE_RUPEES.test(text)) return text * 100;
   const amount = figure(text, unit);
   if (NOT_REPORTED.test(amount)) return null;
   // 2.500 is two and a half rupees to some and 2,500 to others.

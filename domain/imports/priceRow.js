@@ -48,37 +48,52 @@ function unitsInAQuintal(unitText) {
   return count;
 }
 
+function nameReader(field, { needed } = {}) {
+  const label = `The ${field}`;
+  return remember((text = '') => {
+    const name = readLine(label, text, MAX_NAME_LENGTH);
+    return needed ? required(label, name) : name;
+  });
+}
+
+const factorOf = remember(unitsInAQuintal);
+
+function priceReader(field, headings) {
+  const label = `The ${field} price`;
+  const headingUnit = /[([](.*?)[)\]]/.exec(cleanLine(headings[field] ?? ''))?.[1] ?? '';
+  return (text = '', unit) => {
+    const paise = readPaise(label, text, PER_QUINTAL) * factorOf(unit || headingUnit);
+    if (paise > MAX_PRICE_PAISE) throw badValue(label, text, 'a possible price');
+    // Mandis write 0 for a price that they did not record.
+    return Math.round(paise) || null;
+  };
+}
+
 /** A function from a row's values to its quote, which throws a RowError for a row that is none. */
 export function quoteReader(headings, { matches, monthFirst }) {
   const findDistrictId = districtFinder(matches);
-  const dayOf = remember((text) => readDay('The date', text, { monthFirst }));
-  const factorOf = remember(unitsInAQuintal);
-  const headingUnit = remember((field) => /[([](.*?)[)\]]/.exec(cleanLine(headings[field] ?? ''))?.[1] ?? '');
-  const nameOf = remember((field) => remember((text) => readLine(`The ${field}`, text, MAX_NAME_LENGTH)));
-  const paiseOf = remember((field) => remember((text) => readPaise(`The ${field} price`, text, PER_QUINTAL)));
+  const dayOf = remember((text = '') => readDay('The date', text, { monthFirst }));
+  const [stateOf, districtOf, marketOf, commodityOf] = ['state', 'district', 'market', 'commodity'].map(
+    (field) => nameReader(field, { needed: true }),
+  );
+  const [varietyOf, gradeOf] = ['variety', 'grade'].map((field) => nameReader(field));
+  const [minOf, maxOf, modalOf] = ['min', 'max', 'modal'].map((field) => priceReader(field, headings));
 
   return (values) => {
-    const name = (field) => nameOf(field)(values[field] ?? '');
-    const needed = (field) => required(`The ${field}`, name(field));
-    // Mandis write 0 for a price that they did not record.
-    const price = (field) => {
-      const paise = paiseOf(field)(values[field] ?? '') * factorOf(values.unit || headingUnit(field));
-      if (paise > MAX_PRICE_PAISE) throw badValue(`The ${field} price`, values[field], 'a possible price');
-      return Math.round(paise) || null;
-    };
-    const [state, district] = [needed('state'), needed('district')];
+    const state = stateOf(values.state);
+    const district = districtOf(values.district);
     return {
       state,
       district,
       districtId: findDistrictId(state, district),
-      market: needed('market'),
-      commodity: needed('commodity'),
-      variety: name('variety'),
-      grade: name('grade'),
-      date: dayOf(values.date ?? ''),
-      minPaise: price('min'),
-      maxPaise: price('max'),
-      modalPaise: required('A modal price above zero', price('modal')),
+      market: marketOf(values.market),
+      commodity: commodityOf(values.commodity),
+      variety: varietyOf(values.variety),
+      grade: gradeOf(values.grade),
+      date: dayOf(values.date),
+      minPaise: minOf(values.min, values.unit),
+      maxPaise: maxOf(values.max, values.unit),
+      modalPaise: required('A modal price above zero', modalOf(values.modal, values.unit)),
     };
   };
 }

@@ -1,5 +1,4 @@
 // Reads and checks a mandi file. Nothing here touches a server.
-import { groupBy } from '../groupBy.js';
 import { formatRupees, groupDigits } from '../money.js';
 import { MAX_SERIES } from '../prices/limits.js';
 import { sameFigures } from '../prices/merge.js';
@@ -8,7 +7,7 @@ import { checkDateOrder } from './dateOrder.js';
 import { unmatchedProblem, unmatchedSpellings } from './districts.js';
 import { PRICE_COLUMNS, quoteReader } from './priceRow.js';
 import { byLine, FileError, problem, readRows } from './problems.js';
-import { districtDay } from './steps.js';
+import { districtDays } from './steps.js';
 import { readTable } from './table.js';
 
 const LEAST_LIKELY_PAISE = 100 * 100;
@@ -33,33 +32,41 @@ function reasonsToHold(line, quote, { today, accepts = () => false }) {
   ].filter(Boolean);
 }
 
-function checkCrowding(quotes) {
-  const [crowded] = [...groupBy(quotes, districtDay).values()].find((day) => day.length > MAX_SERIES) ?? [];
-  if (!crowded) return quotes;
-  const limit = groupDigits(MAX_SERIES);
-  throw new FileError('crowded-day', `${crowded.district} has more than ${limit} quotes on ${crowded.date}.`);
+/** One district's quotes of one day, each series once. Of two rows for a series the later is used. */
+function withoutRepeats(rows, problems) {
+  const kept = new Map();
+  for (const row of rows) {
+    const id = seriesId(row.quote);
+    const earlier = kept.get(id);
+    if (earlier && !sameFigures(earlier.quote, row.quote)) {
+      const message = `Line ${row.line} gives other prices for the same quote, and is used.`;
+      problems.push(problem(earlier.line, 'replaced', message));
+    }
+    kept.set(id, row);
+  }
+  if (kept.size <= MAX_SERIES) return [...kept.values()];
+  const { district, date } = rows[0].quote;
+  throw new FileError(
+    'crowded-day',
+    `${district} has more than ${groupDigits(MAX_SERIES)} quotes on ${date}.`,
+  );
 }
 
 function checkRows({ rows, problems: tableProblems = [], headings = {}, unrecognised = [] }, choices) {
   const { items, problems } = readRows(rows, quoteReader(headings, choices));
-  const ready = new Map();
+  const passed = [];
   for (const { line, item: quote } of items) {
     const reasons = reasonsToHold(line, quote, choices);
-    problems.push(...reasons);
-    if (reasons.length > 0) continue;
-    const key = `${quote.districtId}|${quote.date}|${seriesId(quote)}`;
-    const earlier = ready.get(key);
-    if (earlier && !sameFigures(earlier.quote, quote)) {
-      problems.push(
-        problem(earlier.line, 'replaced', `Line ${line} gives other prices for the same quote, and is used.`),
-      );
-    }
-    ready.set(key, { line, quote });
+    if (reasons.length > 0) problems.push(...reasons);
+    else passed.push({ line, quote, districtId: quote.districtId, date: quote.date });
   }
+  const ready = districtDays(passed)
+    .flat()
+    .flatMap((ofDay) => withoutRepeats(ofDay, problems));
   const quotes = items.map(({ item }) => item);
   return {
     quotes,
-    ready: checkCrowding([...ready.values()].map(({ quote }) => quote)),
+    ready: ready.map(({ quote }) => quote),
     problems: [...tableProblems, ...problems].sort(byLine),
     unmatched: unmatchedSpellings(quotes),
     unrecognised,

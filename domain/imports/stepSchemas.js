@@ -6,7 +6,7 @@ import { calendarDay, pricePaise } from '../prices/fields.js';
 import { MAX_NAME_LENGTH } from '../prices/limits.js';
 import { remember } from '../remember.js';
 import { COLDEST_C, HOTTEST_C, MAX_RAIN_MM, MAX_SUMMARY_LENGTH } from '../weather/limits.js';
-import { districtDay, MAX_STEP_DAYS, MAX_STEP_ROWS } from './steps.js';
+import { districtDays, MAX_STEP_DAYS, MAX_STEP_ROWS } from './steps.js';
 
 const name = (min) => text({ min, max: MAX_NAME_LENGTH });
 const orNull = (field) => field.nullable().default(null);
@@ -30,7 +30,7 @@ const stepOf = (fields) =>
     )
     .required()
     .max(MAX_STEP_ROWS)
-    .test('days', (rows) => new Set(rows?.map(districtDay)).size <= MAX_STEP_DAYS);
+    .test('days', (rows) => districtDays(rows ?? []).flat().length <= MAX_STEP_DAYS);
 
 export const priceStep = stepOf({
   market: name(1),

@@ -14,7 +14,11 @@ export const MAX_STEP_DAYS = 100;
 // As many requests as a browser keeps open to one host.
 const STEPS_AT_ONCE = 6;
 
-export const districtDay = ({ districtId, date }) => `${districtId}|${date}`;
+/** For each district, its rows in a list for each day. */
+export const districtDays = (rows) =>
+  Array.from(groupBy(rows, (row) => row.districtId).values(), (ofDistrict) => [
+    ...groupBy(ofDistrict, (row) => row.date).values(),
+  ]);
 
 /** Quotes or forecasts in steps. A district stays in one step where it fits, so that it is written once. */
 export function planSteps(rows) {
@@ -26,9 +30,11 @@ export function planSteps(rows) {
   const makeRoom = (rowCount, dayCount) => {
     if (!hasRoom(rowCount, dayCount) && steps.at(-1)?.days !== 0) steps.push({ rows: [], days: 0 });
   };
-  for (const ofDistrict of groupBy(rows, (row) => row.districtId).values()) {
-    const days = [...groupBy(ofDistrict, (row) => row.date).values()];
-    makeRoom(ofDistrict.length, days.length);
+  for (const days of districtDays(rows)) {
+    makeRoom(
+      sumOf(days, (ofDay) => ofDay.length),
+      days.length,
+    );
     for (const ofDay of days) {
       makeRoom(ofDay.length, 1);
       steps.at(-1).rows.push(...ofDay);

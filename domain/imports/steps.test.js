@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addDays } from '../time.js';
-import { districtDay, MAX_STEP_DAYS, MAX_STEP_ROWS, planSteps, runSteps } from './steps.js';
+import { MAX_STEP_DAYS, MAX_STEP_ROWS, planSteps, runSteps } from './steps.js';
 
 it('puts every row in one step, and no step over its limits', () => {
   const district = fc.oneof(
@@ -20,7 +20,9 @@ it('puts every row in one step, and no step over its limits', () => {
     for (const step of steps) {
       expect(step.length).toBeGreaterThan(0);
       expect(step.length).toBeLessThanOrEqual(MAX_STEP_ROWS);
-      expect(new Set(step.map(districtDay)).size).toBeLessThanOrEqual(MAX_STEP_DAYS);
+      expect(new Set(step.map(({ districtId, date }) => `${districtId}|${date}`)).size).toBeLessThanOrEqual(
+        MAX_STEP_DAYS,
+      );
     }
   });
   fc.assert(property, { seed: 7, numRuns: 30 });

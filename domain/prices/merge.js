@@ -25,13 +25,23 @@ export function mergeDay(kept, incoming) {
   return { quotes: [...quotes.values()], added, changed };
 }
 
-const asPrevious = ({ date, modalPaise }) => ({ date, modalPaise });
+// Written out, because spreading a quote is several times slower.
+const withPrevious = (quote, previous) => ({
+  market: quote.market,
+  commodity: quote.commodity,
+  variety: quote.variety,
+  grade: quote.grade,
+  date: quote.date,
+  minPaise: quote.minPaise,
+  maxPaise: quote.maxPaise,
+  modalPaise: quote.modalPaise,
+  previous: previous ? { date: previous.date, modalPaise: previous.modalPaise } : null,
+});
 
 function advance(latest, quote) {
-  if (!latest) return { ...quote, previous: null };
-  if (quote.date > latest.date) return { ...quote, previous: asPrevious(latest) };
-  if (quote.date === latest.date) return { ...quote, previous: latest.previous };
-  return quote.date >= (latest.previous?.date ?? '') ? { ...latest, previous: asPrevious(quote) } : latest;
+  if (!latest || quote.date > latest.date) return withPrevious(quote, latest);
+  if (quote.date === latest.date) return withPrevious(quote, latest.previous);
+  return quote.date >= (latest.previous?.date ?? '') ? withPrevious(latest, quote) : latest;
 }
 
 /** The latest quote of each series with the one before it, newest first. */
@@ -44,14 +54,22 @@ export function mergeLatest(kept, incoming) {
   return [...latest.values()].sort(latestDateFirst).slice(0, MAX_SERIES);
 }
 
+/** The last day in `latest` for each `keyOf(commodity)`. */
+export function lastDatesBy(latest, keyOf) {
+  const dates = new Map();
+  for (const { commodity, date } of latest) {
+    const key = keyOf(commodity);
+    if (!dates.has(key)) dates.set(key, date);
+  }
+  return dates;
+}
+
 /**
  * Parts `latest` into what members see and the series that have been silent for a month while their
  * commodity traded on. A commodity's last known price stays current however old it is.
  */
 export function splitDormant(latest) {
-  const lastTraded = new Map(
-    [...latest].reverse().map(({ commodity, date }) => [commodityId(commodity), date]),
-  );
+  const lastTraded = lastDatesBy(latest, commodityId);
   const isCurrent = groupBy(latest, ({ commodity, date }) => {
     const last = lastTraded.get(commodityId(commodity));
     return date === last || daysBetween(date, last) < CHART_DAYS;

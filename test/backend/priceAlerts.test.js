@@ -88,6 +88,24 @@ it('never fires for an old file, an overtaken one, or one from before it was set
   expect(pushes()).toEqual([]);
 });
 
+it('fires for a later figure of the same day, but not for another market’s', async () => {
+  const { setAlert, publish, pushes } = await watcher();
+  await publish(7600, 0);
+  await setAlert('above', 7500);
+  await publish(7900, 0, { market: 'Jasdan' });
+  expect(pushes()).toEqual([]);
+  await publish(7650, 0);
+  expect(pushes()).toMatchObject([{ body: expect.stringContaining('Gondal: ₹7,650') }]);
+});
+
+it('does not fire for a slip that was corrected before its turn came', async () => {
+  const { setAlert, publish, publishOnly, pushes } = await watcher();
+  await setAlert('above', 7500);
+  await publishOnly(74_000, 0);
+  await publish(7400, 0);
+  expect(pushes()).toEqual([]);
+});
+
 it('tells of a fall in the language and unit of the member, until they are erased', async () => {
   const { uid, setAlert, publish, pushes } = await watcher({ language: 'gu' });
   await db.doc(`preferences/${uid}`).set({ priceUnit: 'kg20' });

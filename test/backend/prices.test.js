@@ -84,6 +84,14 @@ describe('publishing prices', () => {
     expect((await quotesOf('Jamnagar')).map(({ market }) => market).sort()).toEqual(markets);
   });
 
+  it('keeps a day’s history that the digest has no trace of', async () => {
+    await publish(quote('Botad', 1, 7000));
+    await context.db.doc(`districtDigests/${idOf('Botad')}`).delete();
+    const both = [quote('Botad', 1, 7000), quote('Botad', 1, 7100, { market: 'Gadhada' })];
+    await publish(both[1]);
+    expect(await previewPrices(context, both)).toEqual({ added: 0, changed: 0, unchanged: 2 });
+  });
+
   it.each([{ districtId: '99999' }, { date: '2025-02-30' }, { modalPaise: 0 }, { market: '' }])(
     'refuses a step with %o',
     (changes) => {

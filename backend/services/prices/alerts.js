@@ -1,6 +1,5 @@
 import { commodityName } from '@haatbaat/domain/crops/commodities.js';
 import { isReached, watchKey } from '@haatbaat/domain/prices/alerts.js';
-import { unpackQuotes } from '@haatbaat/domain/prices/packing.js';
 import { seriesId } from '@haatbaat/domain/prices/series.js';
 import { unitOf } from '@haatbaat/domain/prices/units.js';
 import { priceWithUnit, quoteInWords } from '@haatbaat/domain/prices/words.js';
@@ -11,6 +10,7 @@ import { notifyMember } from '../notices/notify.js';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
 import { pagesOf, queriesFor, readAll } from '../store/pages.js';
 import { plain } from '../store/plain.js';
+import { readMovedPrices } from './moves.js';
 import { alertsPath } from './paths.js';
 
 const AT_ONCE = { concurrency: 40 };
@@ -48,20 +48,20 @@ const putToRest = ({ db, now }, fired) =>
   });
 
 /** Fires the alerts that one step's new prices have reached, and then forgets the step. */
-export async function fireAlerts(context, movesId, { moves, publishedAt }) {
-  const watchedIn = remember(
-    (districtId) =>
-      new Map(unpackQuotes(moves[districtId]).map((quote) => [watchKey({ ...quote, districtId }), quote])),
-  );
+export async function fireAlerts(context, movesId, step) {
+  const watchedIn = remember(async (districtId) => {
+    const moved = await readMovedPrices(context, step, districtId);
+    return new Map(moved.map((quote) => [watchKey({ ...quote, districtId }), quote]));
+  });
   async function fireIfReached(snapshot) {
     const alert = { ...snapshot.data(), slot: snapshot.id };
-    const quote = watchedIn(alert.districtId).get(watchKey(alert));
-    if (!quote || !isReached(alert, quote) || alert.setAt > publishedAt) return;
+    const quote = (await watchedIn(alert.districtId)).get(watchKey(alert));
+    if (!quote || !isReached(alert, quote) || alert.setAt > step.publishedAt) return;
     await tell(context, snapshot.ref.parent.parent.id, alert, quote);
     await putToRest(context, snapshot);
   }
   const waiting = context.db.collectionGroup('priceAlerts').where('firedAt', '==', null);
-  await pMap(queriesFor(waiting, 'districtId', 'in', Object.keys(moves)), async (query) => {
+  await pMap(queriesFor(waiting, 'districtId', 'in', Object.keys(step.moves)), async (query) => {
     for await (const page of pagesOf(query)) await pMap(page, fireIfReached, AT_ONCE);
   });
   await context.db.doc(`priceMoves/${movesId}`).delete();

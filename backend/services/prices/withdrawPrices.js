@@ -8,8 +8,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
 import { pagesOf } from '../store/pages.js';
+import { digestOf, latestIn } from './digest.js';
 import { digestPath, historyPath } from './paths.js';
-import { digestOf, latestIn, readDays } from './publishPrices.js';
+import { readDays } from './publishPrices.js';
 
 const DAYS_AT_A_TIME = 10;
 const PRICE_FIELDS = ['stateId', 'latestDate', 'crops', 'cropDates', 'quotes', 'dormantQuotes'];
@@ -17,13 +18,13 @@ const NO_PRICES = Object.fromEntries(PRICE_FIELDS.map((field) => [field, FieldVa
 
 /** Each district-day that holds some of `quotes`, parted into what is `gone` and what is `left`. */
 async function findInHistory(db, quotes) {
-  return (await readDays(db, quotes)).flatMap(({ snapshot, ofDay }) => {
+  return (await readDays(db, quotes)).flatMap(({ districtId, snapshot, ofDay }) => {
     const named = new Map(ofDay.map((quote) => [seriesId(quote), quote]));
     const parts = groupBy(unpackQuotes(snapshot.get('quotes')), (quote) =>
       sameFigures(quote, named.get(seriesId(quote)) ?? {}),
     );
     const [gone, left = []] = [parts.get(true), parts.get(false)];
-    return gone ? { districtId: ofDay[0].districtId, snapshot, gone, left } : [];
+    return gone ? { districtId, snapshot, gone, left } : [];
   });
 }
 
@@ -49,7 +50,7 @@ async function withdrawInDistrict(db, batch, days) {
   const others = latestIn(digest).filter((quote) => !ids.has(seriesId(quote)));
   const latest = mergeLatest([...others, ...(await findLatestAgain(db, days, ids))], []);
 
-  setIfUnchanged(batch, digest, latest.length > 0 ? digestOf(digest.id, latest).fields : NO_PRICES);
+  setIfUnchanged(batch, digest, latest.length > 0 ? digestOf(digest.id, latest) : NO_PRICES);
   for (const { snapshot, left } of days) {
     if (left.length > 0) setIfUnchanged(batch, snapshot, { quotes: packQuotes(left) });
     else batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });

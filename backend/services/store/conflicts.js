@@ -15,7 +15,10 @@ export function setIfUnchanged(batch, snapshot, fields) {
     : batch.create(snapshot.ref, fields);
 }
 
-/** Runs `attempt` again, after a jittered pause, each time somebody else wrote first. */
+/** Stands for the snapshot of a document that was not read. If it exists after all, writing it is a conflict. */
+export const presumedAbsent = (ref) => ({ ref, exists: false, get: () => undefined });
+
+/** Runs `attempt(number)` again, after a jittered pause, each time somebody else wrote first. */
 export async function retryOnConflict(attempt) {
   try {
     return await retry(attempt, {
