@@ -10,9 +10,11 @@ export const sameFigures = (a, b) =>
 
 export const latestDateFirst = (a, b) => Number(a.date < b.date) - Number(a.date > b.date);
 
+const bySeries = (quotes) => quotes.reduce((all, quote) => all.set(seriesId(quote), quote), new Map());
+
 /** One district's quotes of one day with `incoming` laid over them, and which of those are news. */
 export function mergeDay(kept, incoming) {
-  const quotes = new Map(kept.map((quote) => [seriesId(quote), quote]));
+  const quotes = bySeries(kept);
   const added = [];
   const changed = [];
   for (const quote of incoming) {
@@ -46,7 +48,7 @@ function advance(latest, quote) {
 
 /** The latest quote of each series with the one before it, newest first. */
 export function mergeLatest(kept, incoming) {
-  const latest = new Map(kept.map((quote) => [seriesId(quote), quote]));
+  const latest = bySeries(kept);
   for (const quote of incoming) {
     const id = seriesId(quote);
     latest.set(id, advance(latest.get(id), quote));

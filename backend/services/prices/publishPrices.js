@@ -6,7 +6,7 @@ import { marketName } from '@haatbaat/domain/prices/series.js';
 import { sumOf } from '@haatbaat/domain/sumOf.js';
 import { presumedAbsent, retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
 import { readAll } from '../store/pages.js';
-import { digestOf, latestIn } from './digest.js';
+import { digestUpdate, latestIn, PRICE_FIELDS } from './digest.js';
 import { recordMoves } from './moves.js';
 import { digestPath, historyPath } from './paths.js';
 
@@ -43,7 +43,7 @@ function countsOf(days, total) {
 
 async function readDigests(db, quotes) {
   const paths = [...new Set(quotes.map((quote) => quote.districtId))].map(digestPath);
-  const digests = await readAll(db, paths, { fieldMask: ['latestDate', 'quotes', 'dormantQuotes'] });
+  const digests = await readAll(db, paths, { fieldMask: PRICE_FIELDS });
   return new Map(digests.map((digest) => [digest.id, digest]));
 }
 
@@ -71,7 +71,7 @@ export function publishPrices(context, quotes) {
         news.push(...added, ...changed);
       }
       const digest = digests.get(districtId);
-      setIfUnchanged(batch, digest, digestOf(districtId, mergeLatest(latestIn(digest), news)));
+      setIfUnchanged(batch, digest, digestUpdate(digest, mergeLatest(latestIn(digest), news)));
       moved.push({ districtId, news, lastDay: lastDayOf(districtId) });
     }
     recordMoves(context, batch, moved);

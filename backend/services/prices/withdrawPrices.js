@@ -8,12 +8,11 @@ import { FieldValue } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
 import { pagesOf } from '../store/pages.js';
-import { digestOf, latestIn } from './digest.js';
+import { digestUpdate, latestIn, PRICE_FIELDS } from './digest.js';
 import { digestPath, historyPath } from './paths.js';
 import { readDays } from './publishPrices.js';
 
 const DAYS_AT_A_TIME = 10;
-const PRICE_FIELDS = ['stateId', 'latestDate', 'crops', 'cropDates', 'quotes', 'dormantQuotes'];
 const NO_PRICES = Object.fromEntries(PRICE_FIELDS.map((field) => [field, FieldValue.delete()]));
 
 /** Each district-day that holds some of `quotes`, parted into what is `gone` and what is `left`. */
@@ -50,7 +49,7 @@ async function withdrawInDistrict(db, batch, days) {
   const others = latestIn(digest).filter((quote) => !ids.has(seriesId(quote)));
   const latest = mergeLatest([...others, ...(await findLatestAgain(db, days, ids))], []);
 
-  setIfUnchanged(batch, digest, latest.length > 0 ? digestOf(digest.id, latest) : NO_PRICES);
+  setIfUnchanged(batch, digest, latest.length > 0 ? digestUpdate(digest, latest) : NO_PRICES);
   for (const { snapshot, left } of days) {
     if (left.length > 0) setIfUnchanged(batch, snapshot, { quotes: packQuotes(left) });
     else batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
