@@ -13,14 +13,29 @@ const CLOCK_TOLERANCE = 20 * SECOND;
 
 const LONG_REQUEST = 10_000;
 
+const fetchBytes = (url, options) =>
+  fetch(url, { cache: 'no-store', ...options }).then((response) => response.arrayBuffer());
+
 const unreachable = (cause) => Promise.reject(new AppError(UNREACHABLE, {}, { cause }));
 
 /** `gzip(text)`, on a platform that has one, shrinks long requests. */
-export function createServer({ functionsUrl, gzip, clockOffset = 0, onClockOffset = () => {} }) {
+export function createServer({
+  functionsUrl,
+  firestoreUrl,
+  gzip,
+  clockOffset = 0,
+  onClockOffset = () => {},
+}) {
   const url = `${functionsUrl}/api`;
-  const download = (path, signal) =>
-    fetch(`${url}/${path}`, { signal, cache: 'no-store' }).then((response) => response.arrayBuffer());
-  const connection = createConnection({ ping: (signal) => download('ping', signal) });
+  const download = (path, signal) => fetchBytes(`${url}/${path}`, { signal });
+
+  function ping(signal) {
+    // Each knock also closes one of Firestore's dead idle sockets, and the last leaves a live one for the queue.
+    // Any reply will do.
+    if (firestoreUrl) fetchBytes(`${firestoreUrl}/generate_204`, { signal, mode: 'no-cors' }).catch(() => {});
+    return download('ping', signal);
+  }
+  const connection = createConnection({ ping });
 
   let offset = clockOffset;
   const now = () => Date.now() + offset;

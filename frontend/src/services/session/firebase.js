@@ -28,6 +28,9 @@ export function throwAsAppError(cause) {
   throw Object.hasOwn(OUR_CODES, cause.code) ? new AppError(OUR_CODES[cause.code], {}, { cause }) : cause;
 }
 
+export const firestoreUrlOf = ({ emulators }) =>
+  emulators ? `http://${emulators.host}:${emulators.firestorePort}` : 'https://firestore.googleapis.com';
+
 /** Each account has a Firebase app of its own name, so nothing can be sent under another's token. */
 export function openFirebase(name, { firebase, emulators }, persistence) {
   const open = getApps().find((app) => app.name === name);

@@ -5,6 +5,7 @@ import { settleIn } from '../device/host';
 import { watchNetwork } from '../device/watchNetwork.js';
 import { createServer } from '../network/server.js';
 import { createAccounts } from './accounts.js';
+import { firestoreUrlOf } from './firebase.js';
 
 /** Everything that happens before the first screen. None of it waits for the network. */
 export async function startPhone(parts, { onWaiting }) {
@@ -12,6 +13,7 @@ export async function startPhone(parts, { onWaiting }) {
   const { language, clockOffset } = useDevice.getState();
   const server = createServer({
     functionsUrl: parts.settings.functionsUrl,
+    firestoreUrl: firestoreUrlOf(parts.settings),
     clockOffset,
     onClockOffset: (offset) => useDevice.setState({ clockOffset: offset }),
   });
