@@ -195,6 +195,18 @@ test('check 8: a message written in airplane mode shows sending, and sent after 
   await expect(ticks(asha.page, 'Sent')).toHaveCount(2);
   expect(await messagesIn(backend, directId(asha.uid, bala.uid))).toHaveLength(2);
 
+  await test.step('a send that hangs gives up its socket, and goes again', async () => {
+    const isSend = (request) => /:commit/.test(request.url()) && request.postData().includes('/messages/');
+    let held = null;
+    await asha.page.route(/:commit/, (route) =>
+      !held && isSend(route.request()) ? void (held = route.request()) : route.fallback(),
+    );
+    const ended = asha.page.waitForEvent('requestfailed', (request) => request === held);
+    await say(asha.page, 'The signal comes and goes');
+    await ended;
+    await expect(ticks(asha.page, 'Sent')).toHaveCount(3);
+  });
+
   await test.step('a new phone shows as a key change, and both see one safety number', async () => {
     const second = await newPhone();
     await signIn(second, bala);

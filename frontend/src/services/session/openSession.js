@@ -1,5 +1,6 @@
 import { AppError, isPassing } from '@haatbaat/domain/errors.js';
 import { collection, doc } from 'firebase/firestore/lite';
+import { endingAbandoned } from '../network/abandoned.js';
 import { USUAL_TIMEOUT } from '../network/server.js';
 import { createCache } from '../storage/cache.js';
 import { keepsWaiting, openQueue } from '../storage/queue.js';
@@ -68,14 +69,14 @@ export async function openSession({ uid, firebase, server, database, senders, on
       (await notingSignOut(server.request(route, input, { ...options, getToken }))).result,
 
     /** Runs `work(db)` on the plain-HTTP Firestore client, under a deadline and with our error codes. */
-    firestore: (work, { timeoutMs = USUAL_TIMEOUT } = {}) =>
-      notingSignOut(
-        connection.attempt(timeoutMs, async () => {
-          await session.getToken();
-          if (closed) throw new AppError('access/signed-out');
-          return work(firebase.db).catch(throwAsAppError);
-        }),
-      ),
+    firestore(work, { timeoutMs = USUAL_TIMEOUT } = {}) {
+      const outcome = connection.attempt(timeoutMs, async () => {
+        await session.getToken();
+        if (closed) throw new AppError('access/signed-out');
+        return work(firebase.db).catch(throwAsAppError);
+      });
+      return notingSignOut(endingAbandoned(outcome));
+    },
 
     /** Runs `work`, which ends this phone's sign-in and makes a new one. The session stays open. */
     async replaceSignIn(work) {

@@ -3,6 +3,7 @@ import { useDevice } from '../../stores/device.js';
 import { openDatabase } from '../device/database.js';
 import { settleIn } from '../device/host';
 import { watchNetwork } from '../device/watchNetwork.js';
+import { followRequestsTo } from '../network/abandoned.js';
 import { createServer } from '../network/server.js';
 import { createAccounts } from './accounts.js';
 import { firestoreUrlOf } from './firebase.js';
@@ -11,9 +12,11 @@ import { firestoreUrlOf } from './firebase.js';
 export async function startPhone(parts, { onWaiting }) {
   await useDevice.persist.rehydrate();
   const { language, clockOffset } = useDevice.getState();
+  const firestoreUrl = firestoreUrlOf(parts.settings);
+  followRequestsTo(firestoreUrl);
   const server = createServer({
     functionsUrl: parts.settings.functionsUrl,
-    firestoreUrl: firestoreUrlOf(parts.settings),
+    firestoreUrl,
     clockOffset,
     onClockOffset: (offset) => useDevice.setState({ clockOffset: offset }),
   });
