@@ -38,7 +38,7 @@ export function usePaged(resource) {
       setFetched((current) =>
         current.start === start ? { start, pages: [...current.pages, ...added], moreError: error } : current,
       );
-    await session.call(resource.route, { ...resource.input, after: next }).then(
+    await session.call(resource.route, { ...resource.input, after: next }, { repeatable: true }).then(
       (page) => finish([page]),
       (error) => finish([], error),
     );

@@ -14,7 +14,7 @@ import { usePeopleSearch } from '../../hooks/usePeopleSearch.js';
 import { useT } from '../../i18n/language.js';
 import { ChatRow } from './ChatRow.jsx';
 import { ReplacedNotice, useIsReplaced } from './ReplacedNotice.jsx';
-import { useKnownFriends } from './useChat.js';
+import { useKnownFriends, useLinkCheck } from './useChat.js';
 import { useChatList } from './useChatList.js';
 
 const FEW_CHATS = 5;
@@ -26,6 +26,7 @@ export function ChatsScreen({ navigation }) {
   const { statusOf } = useKnownFriends();
   const replaced = useIsReplaced();
   const today = useToday();
+  useLinkCheck();
 
   const nothing = query ? (
     <NoMatch />

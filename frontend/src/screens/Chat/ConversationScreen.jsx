@@ -11,7 +11,7 @@ import { Composer } from './Composer.jsx';
 import { ConversationHeader } from './ConversationHeader.jsx';
 import { ReplacedNotice, useIsReplaced } from './ReplacedNotice.jsx';
 import { Timeline } from './Timeline.jsx';
-import { useAppearance, useKnownFriends } from './useChat.js';
+import { useAppearance, useKnownFriends, useLinkCheck } from './useChat.js';
 import { useLinkedChat } from './useLinkedChat.js';
 import { useMessageOptions } from './useMessageOptions.js';
 import { useThread } from './useThread.js';
@@ -42,6 +42,7 @@ function Conversation({ conversation }) {
   const list = useRef(null);
   const composer = useRef(null);
   const [reported, setReported] = useState(null);
+  useLinkCheck();
 
   const isPeer = (person) => isDirect(conversationId) && person.uid === peerOf(conversationId, uid);
   const blockedPeer = blocked.find(isPeer);

@@ -1,4 +1,5 @@
 import { isDirect, peerOf } from '@haatbaat/domain/chat/ids.js';
+import { useFocusEffect } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useFriends } from '../../hooks/useFriends.js';
@@ -12,6 +13,9 @@ import { ownPeople } from '../../services/friends/people.js';
 export const useChat = () => chatOf(useSession());
 
 export const useChatState = (select) => useStore(useChat().store, select);
+
+/** While the member is looking for messages, a signal that went unseen must not keep them away. */
+export const useLinkCheck = () => useFocusEffect(useSession().keepChecking);
 
 export const useUnreadChats = () => useChatState(({ conversations }) => countUnreadChats(conversations));
 

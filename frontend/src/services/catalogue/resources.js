@@ -6,7 +6,10 @@ export const catalogueCopy = (language) => ({
   key: 'catalogue/copy',
   freshFor: 10 * MINUTE,
   load: async (session, copy = EMPTY_COPY) =>
-    applyChanges(copy, await session.call('catalogue.changes', { language, ...tagsOf(copy) })),
+    applyChanges(
+      copy,
+      await session.call('catalogue.changes', { language, ...tagsOf(copy) }, { repeatable: true }),
+    ),
 });
 
 export const productDetails = (productId, language) => ({

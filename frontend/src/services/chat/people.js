@@ -41,7 +41,7 @@ export async function refreshPeople(chat, uids) {
   const { session } = chat;
   await recallPeople(chat, uids);
   for (const some of chunk([...new Set(uids)], PEOPLE_PER_REQUEST)) {
-    const fetched = await session.call('chat.people', { uids: some });
+    const fetched = await session.call('chat.people', { uids: some }, { repeatable: true });
     const checkedAt = session.now();
     const people = fetched.map((person) => ({
       ...person,

@@ -7,10 +7,14 @@ import { withDeadline } from './deadline.js';
 
 const KNOCK_EVERY = 2 * SECOND;
 
+// With the wait for the first knock, this is longer than a reply takes to begin on busy GPRS.
+const DOUBT_AFTER = 3 * SECOND;
+
 // Most knocks give up early, so that dead sockets do not pile up. Some wait out a slow handshake.
 const patienceOf = (knock) => (knock % 8 === 0 ? 15 : 4) * SECOND;
 
-export function createConnection({ ping }) {
+/** `pingOthers` goes with each knock, and its answer counts for nothing. */
+export function createConnection({ ping, pingOthers }) {
   const store = createStore(() => ({
     online: true,
     hasNetwork: true,
@@ -21,16 +25,23 @@ export function createConnection({ ping }) {
   const isOnline = () => store.getState().online;
   let knocking = null;
   let knocks = 0;
+  const doubts = new Set();
 
-  const knock = () =>
-    withDeadline(patienceOf(knocks++), ping).then(
-      () => report({ answering: true }),
-      () => {},
-    );
+  function knock() {
+    const earlier = [...doubts];
+    function onAnswer() {
+      const overtaken = earlier.filter((doubt) => doubts.delete(doubt));
+      report({ answering: true });
+      overtaken.forEach((onOvertaken) => onOvertaken());
+    }
+    const patience = patienceOf(knocks++);
+    if (pingOthers) withDeadline(patience, pingOthers).catch(() => {});
+    withDeadline(patience, ping).then(onAnswer, () => {});
+  }
 
   function report(changes) {
     const state = { ...store.getState(), ...changes };
-    const shouldKnock = state.hasNetwork && state.inForeground && !state.answering;
+    const shouldKnock = state.hasNetwork && state.inForeground && (!state.answering || doubts.size > 0);
     if (!shouldKnock) clearInterval(knocking);
     knocking = shouldKnock ? (knocking ?? setInterval(knock, KNOCK_EVERY)) : null;
     store.setState({ ...state, online: state.hasNetwork && state.answering });
@@ -52,6 +63,21 @@ export function createConnection({ ping }) {
         if (isOnline()) return resolve();
         const stop = onReturn(() => resolve(stop()));
       }),
+
+    /** For a request that starts now: `onOvertaken` is called if a later knock is answered first. Gives its own stop. */
+    doubt(onOvertaken) {
+      const timer = setTimeout(() => doubts.add(onOvertaken) && report({}), DOUBT_AFTER);
+      return () => {
+        clearTimeout(timer);
+        if (doubts.delete(onOvertaken)) report({});
+      };
+    },
+
+    /** The link went and came back unseen, so whatever follows its return must start again. */
+    reportBreak() {
+      report({ answering: false });
+      report({ answering: true });
+    },
 
     /** Runs a request under a deadline, and learns from how it went. */
     async attempt(timeoutMs, request) {

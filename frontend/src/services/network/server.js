@@ -3,6 +3,8 @@ import { AppError, UNREACHABLE } from '@haatbaat/domain/errors.js';
 import { SECOND } from '@haatbaat/domain/time.js';
 import { createConnection } from './connection.js';
 import { gatherCalls } from './gather.js';
+import { startHeartbeat } from './heartbeat.js';
+import { resendIfOvertaken } from './resend.js';
 import { createSpeedGauge } from './speed.js';
 
 // GPRS brings about 100 KB in this time.
@@ -29,13 +31,12 @@ export function createServer({
   const url = `${functionsUrl}/api`;
   const download = (path, signal) => fetchBytes(`${url}/${path}`, { signal });
 
-  function ping(signal) {
-    // Each knock also closes one of Firestore's dead idle sockets, and the last leaves a live one for the queue.
-    // Any reply will do.
-    if (firestoreUrl) fetchBytes(`${firestoreUrl}/generate_204`, { signal, mode: 'no-cors' }).catch(() => {});
-    return download('ping', signal);
-  }
-  const connection = createConnection({ ping });
+  const ping = (signal) => download('ping', signal);
+  // This uses up Firestore's dead idle sockets, and leaves a live one for the queue. Any reply will do.
+  const pingFirestore = (signal) => fetchBytes(`${firestoreUrl}/generate_204`, { signal, mode: 'no-cors' });
+  const connection = createConnection({ ping, pingOthers: firestoreUrl && pingFirestore });
+  const checkLink = () =>
+    connection.attempt(USUAL_TIMEOUT, (signal) => resendIfOvertaken(connection, signal, ping));
 
   let offset = clockOffset;
   const now = () => Date.now() + offset;
@@ -46,7 +47,7 @@ export function createServer({
     onClockOffset(offset);
   }
 
-  async function post(request, token, signal) {
+  async function post(request, token, signal, repeatable) {
     const json = JSON.stringify(request);
     const packed = json.length > LONG_REQUEST && (await gzip?.(json));
     const headers = {
@@ -54,7 +55,8 @@ export function createServer({
       ...(packed && { 'Content-Encoding': 'gzip' }),
       ...(token && { Authorization: `Bearer ${token}` }),
     };
-    const response = await fetch(url, { method: 'POST', headers, body: packed || json, signal }).catch(
+    const send = (signal) => fetch(url, { method: 'POST', headers, body: packed || json, signal });
+    const response = await (repeatable ? resendIfOvertaken(connection, signal, send) : send(signal)).catch(
       unreachable,
     );
     if (!response.headers.get('Content-Type')?.includes('json')) throw new AppError('server/failed');
@@ -70,15 +72,19 @@ export function createServer({
     speed: createSpeedGauge({ connection, download }),
     /** The server's time, whatever the phone's clock says. */
     now,
-    /** Gives `{ result }`. */
-    request: (route, input, { getToken, timeoutMs = USUAL_TIMEOUT } = {}) =>
-      connection.attempt(timeoutMs, async (signal) => post({ route, input }, await getToken?.(), signal)),
+    /** For a screen that waits on a listener. Gives its own stop. */
+    keepChecking: () => startHeartbeat(connection, checkLink),
+    /** Gives `{ result }`. One that is `repeatable` may be sent twice at once. */
+    request: (route, input, { getToken, repeatable, timeoutMs = USUAL_TIMEOUT } = {}) =>
+      connection.attempt(timeoutMs, async (signal) =>
+        post({ route, input }, await getToken?.(), signal, repeatable),
+      ),
     /** One account's `read({ route, input, have })`. It gives `{ result, tag }`, with no `result` if `have` is still its tag. */
     readerFor: (getToken) =>
       gatherCalls((takeCalls) =>
         connection.attempt(USUAL_TIMEOUT, async (signal) => {
           const token = await getToken();
-          return (await post({ calls: await takeCalls() }, token, signal)).replies;
+          return (await post({ calls: await takeCalls() }, token, signal, true)).replies;
         }),
       ),
   };

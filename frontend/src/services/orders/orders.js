@@ -14,8 +14,8 @@ export const oneOrder = (orderId, language) => ({
 });
 
 /** Calls a route that changes an order, and saves the order that it answers with. */
-export async function actOnOrder(session, action, input) {
-  const order = await session.call(`orders.${action}`, input);
+export async function actOnOrder(session, action, input, options) {
+  const order = await session.call(`orders.${action}`, input, options);
   await session.cache.write(keyOf(order.id), order);
   return order;
 }
@@ -27,7 +27,12 @@ export async function orderCart(session, { lines, ...request }) {
   await cache.write(UNANSWERED_ORDER, orderId, { keep: true });
 
   const wanted = lines.map(({ productId, qty }) => ({ productId, qty }));
-  const order = await actOnOrder(session, 'place', { ...request, orderId, lines: wanted });
+  const order = await actOnOrder(
+    session,
+    'place',
+    { ...request, orderId, lines: wanted },
+    { repeatable: true },
+  );
   await takeFromCart(session, order.lines);
   await cache.update(CART, (cart) => ({ ...cart, address: order.address }));
   await cache.remove(UNANSWERED_ORDER);

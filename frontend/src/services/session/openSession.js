@@ -15,7 +15,7 @@ const MAX_CACHE_BYTES = 20 * 1024 * 1024;
  * `senders` maps each kind of queued item to `(session, payload, { id, attempt, signal, saveProgress })`.
  */
 export async function openSession({ uid, firebase, server, database, senders, onSignedOut, ...parts }) {
-  const { connection, speed, now } = server;
+  const { connection, speed, now, keepChecking } = server;
   const getToken = () => tokenOf(firebase.auth);
   const read = server.readerFor(getToken);
   const closers = [];
@@ -55,6 +55,7 @@ export async function openSession({ uid, firebase, server, database, senders, on
     uid,
     app: firebase.app,
     connection,
+    keepChecking,
     speed,
     now,
     cache: createCache(storage),
