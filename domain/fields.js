@@ -71,6 +71,9 @@ export const documentId = () =>
     .required()
     .matches(/^(?!__)[\w-]{1,128}$/);
 
+/** A time in epoch milliseconds. */
+export const moment = () => yup.number().required().integer().min(0).max(1e14);
+
 export const faultOf = ({ message }) => (message?.code ? message : { code: 'input/invalid', values: {} });
 
 /** The clean value, or an AppError that names the first field at fault. */

@@ -1,7 +1,7 @@
 // The chat script's requests: `POST call` with `{ name, input, have }`.
-import { groupId, kid, memberId, moment } from '@haatbaat/domain/chat/schemas.js';
+import { groupId, kid, memberId } from '@haatbaat/domain/chat/schemas.js';
 import { AppError } from '@haatbaat/domain/errors.js';
-import { documentId, parse } from '@haatbaat/domain/fields.js';
+import { documentId, parse, moment } from '@haatbaat/domain/fields.js';
 import { checkUnpaused } from '@haatbaat/domain/floods.js';
 import { array, object } from 'yup';
 import { admit } from '../middleware/access.js';

@@ -1,6 +1,6 @@
-import { groupId, groupSchema, kid, memberId, memberIds, moment } from '@haatbaat/domain/chat/schemas.js';
+import { groupId, groupSchema, kid, memberId, memberIds } from '@haatbaat/domain/chat/schemas.js';
 import { PEOPLE_PER_REQUEST } from '@haatbaat/domain/chat/limits.js';
-import { choice, documentId } from '@haatbaat/domain/fields.js';
+import { choice, documentId, moment } from '@haatbaat/domain/fields.js';
 import { DAY, HOUR } from '@haatbaat/domain/time.js';
 import { boolean, number, object, string } from 'yup';
 import { leaveGroup, removeMember, setRole } from '../services/chat/departures.js';

@@ -1,4 +1,4 @@
-import { documentId } from '@haatbaat/domain/fields.js';
+import { documentId, moment } from '@haatbaat/domain/fields.js';
 import { findFriendSchema, peoplePageSchema } from '@haatbaat/domain/friends/schema.js';
 import { reportSchema } from '@haatbaat/domain/reports/schema.js';
 import { DAY, HOUR } from '@haatbaat/domain/time.js';
@@ -10,7 +10,6 @@ import { fileReport } from '../services/reports/file.js';
 import { route } from './route.js';
 
 const otherMember = object({ uid: documentId() });
-const figure = () => number().required().integer().min(0).max(1e14);
 
 const stepRoute = (step, limit) => ({
   access: 'member',
@@ -21,7 +20,11 @@ const stepRoute = (step, limit) => ({
 
 export default {
   list: route('signedIn', peoplePageSchema, listPeople),
-  changes: route('signedIn', object({ since: figure(), total: figure() }), listChanges),
+  changes: route(
+    'signedIn',
+    object({ since: moment(), total: number().required().integer().min(0) }),
+    listChanges,
+  ),
   member: {
     access: 'signedIn',
     input: otherMember,

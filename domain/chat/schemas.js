@@ -1,4 +1,4 @@
-import { array, number, object, string } from 'yup';
+import { array, object, string } from 'yup';
 import { documentId, text } from '../fields.js';
 import { MEMBERS_PER_REQUEST } from './limits.js';
 
@@ -11,7 +11,6 @@ export const kid = () =>
   string()
     .required()
     .matches(/^[0-9a-f]{32}$/);
-export const moment = () => number().required().integer().min(0).max(1e14);
 
 export const memberIds = () => array(memberId()).default([]).max(MEMBERS_PER_REQUEST);
 
