@@ -3,8 +3,7 @@ import { searchPeople } from '../services/friends/people.js';
 import { useOnline } from './useNetwork.js';
 import { usePeopleSearch } from './usePeopleSearch.js';
 import { useSession } from './useSession.js';
-
-const TYPING_PAUSE = 600;
+import { useSettled } from './useSettled.js';
 
 /**
  * usePeopleSearch for `people` drawn from a useFriends result. While the phone lacks some friends it also
@@ -16,17 +15,15 @@ export function useFriendSearch({ hasMore, refresh, refreshing, error }, people)
   const search = usePeopleSearch(people);
   const [answer, setAnswer] = useState({});
   const text = hasMore && online ? search.query.trim() : '';
+  const sought = useSettled(text);
 
   useEffect(() => {
-    if (!text) return undefined;
+    if (!sought) return undefined;
     let isWanted = true;
-    const settle = (failure) => isWanted && setAnswer({ text, failure });
-    const timer = setTimeout(() => searchPeople(session, text).then(() => settle(), settle), TYPING_PAUSE);
-    return () => {
-      isWanted = false;
-      clearTimeout(timer);
-    };
-  }, [session, text]);
+    const settle = (failure) => isWanted && setAnswer({ text: sought, failure });
+    searchPeople(session, sought).then(() => settle(), settle);
+    return () => void (isWanted = false);
+  }, [session, sought]);
 
   const isAnswered = answer.text === text;
   return {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState, Heading, SavedView, Stack } from '../../components/index.js';
 import { useSaved } from '../../hooks/useSaved.js';
+import { useSettled } from '../../hooks/useSettled.js';
 import { useT } from '../../i18n/language.js';
 import { foundQuestions } from '../../services/forums/resources.js';
 import { QuestionCard } from './QuestionCard.jsx';
-import { useSettled } from './useSettled.js';
 
 export function FoundQuestions({ query: typed }) {
   const t = useT();

@@ -9,11 +9,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from '../../hooks/useForm.js';
 import { useSaved } from '../../hooks/useSaved.js';
 import { useSession } from '../../hooks/useSession.js';
+import { useSettled } from '../../hooks/useSettled.js';
 import { useT } from '../../i18n/language.js';
 import { similarQuestions } from '../../services/forums/resources.js';
 import { askQuestion } from '../../services/forums/writing.js';
 import { useAttachments } from './useAttachments.js';
-import { useSettled } from './useSettled.js';
 
 function useSimilar(typedTitle, { cropTag, problem }) {
   const { language } = useT();
