@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlatList } from 'react-native';
 import { useFriends } from '../hooks/useFriends.js';
 import { useFriendSearch } from '../hooks/useFriendSearch.js';
+import { useSteady } from '../hooks/useLatest.js';
 import { useT } from '../i18n/language.js';
 import { EmptyState, NoMatch } from './EmptyState.jsx';
 import { Stack } from './Layout.jsx';
 import { CheckRow } from './LinkRow.jsx';
+import { List } from './List.jsx';
 import { MoreButton } from './MoreButton.jsx';
 import { PersonRow } from './PersonRow.jsx';
 import { SavedView } from './SavedView.jsx';
-import { screenContent } from './Screen.jsx';
 import { SearchBox } from './TextField.jsx';
 
 function Nobody({ searching, hasFriends }) {
@@ -40,28 +40,27 @@ export function FriendPicker({ onPick, value, onChange, exclude = [], header }) 
   const saved = useFriends();
   const { query, setQuery, found, more, onEndReached } = useFriendSearch(saved, saved.friends);
   const [excluded, picked] = [new Set(exclude), new Set(value)];
+  const toggle = useSteady((uid) =>
+    onChange(picked.has(uid) ? value.filter((other) => other !== uid) : [...value, uid]),
+  );
 
   function drawFriend({ item: friend }) {
     if (onPick) return <PersonRow person={friend} onPress={() => onPick(friend)} />;
-    const checked = picked.has(friend.uid);
     return (
       <PersonRow
         as={CheckRow}
-        checked={checked}
+        checked={picked.has(friend.uid)}
         person={friend}
-        onPress={() => onChange(checked ? value.filter((uid) => uid !== friend.uid) : [...value, friend.uid])}
+        onPress={() => toggle(friend.uid)}
       />
     );
   }
 
   return (
-    <FlatList
+    <List
       data={found.filter(({ uid }) => !excluded.has(uid))}
       keyExtractor={({ uid }) => uid}
       renderItem={drawFriend}
-      contentContainerStyle={screenContent}
-      keyboardShouldPersistTaps="handled"
-      windowSize={7}
       ListHeaderComponent={
         <Stack>
           {header}

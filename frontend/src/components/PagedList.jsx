@@ -1,22 +1,18 @@
-import { FlatList } from 'react-native';
 import { Stack } from './Layout.jsx';
+import { List } from './List.jsx';
 import { MoreButton } from './MoreButton.jsx';
 import { SavedView, UpdatedLabel } from './SavedView.jsx';
-import { screenContent, usePullToRefresh } from './Screen.jsx';
+import { usePullToRefresh } from './Screen.jsx';
 
 /** A usePaged result as a list with all its states. `items` may stand in for its own, to add unsent ones. */
 export function PagedList({ paged, items = paged.items, renderItem, header, empty, ...props }) {
   const stale = paged.error && paged.savedAt;
   return (
-    <FlatList
+    <List
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
-      contentContainerStyle={screenContent}
-      keyboardShouldPersistTaps="handled"
       initialNumToRender={5}
-      maxToRenderPerBatch={3}
-      windowSize={7}
       refreshControl={usePullToRefresh(paged.refresh)}
       onEndReached={() => paged.moreError || paged.error || paged.loadMore()}
       onEndReachedThreshold={0.5}

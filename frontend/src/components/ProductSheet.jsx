@@ -1,12 +1,12 @@
 import { arrangeCards } from '@haatbaat/domain/catalogue/arrange.js';
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../constants/theme.js';
 import { useCatalogue, useProductSearch } from '../hooks/useCatalogue.js';
 import { NoMatch } from './EmptyState.jsx';
+import { List } from './List.jsx';
 import { ProductRow } from './ProductRow.jsx';
 import { SavedView } from './SavedView.jsx';
-import { screenContent } from './Screen.jsx';
 import { Sheet } from './Sheet.jsx';
 import { SearchBox } from './TextField.jsx';
 
@@ -30,11 +30,9 @@ export function ProductSheet({ title, crop, onPick, onClose }) {
   return (
     <Sheet tall visible title={title} onClose={onClose}>
       <SearchBox value={query} onChange={setQuery} style={styles.gutter} />
-      <FlatList
+      <List
         data={cards}
         renderItem={({ item }) => <ProductRow compact card={item} onPress={() => pick(item)} />}
-        contentContainerStyle={screenContent}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<SavedView saved={catalogue}>{() => <NoMatch />}</SavedView>}
       />
     </Sheet>

@@ -1,10 +1,11 @@
 import { matcherFor } from '@haatbaat/domain/text/fold.js';
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, space } from '../constants/theme.js';
 import { NoMatch } from './EmptyState.jsx';
 import { Icon } from './Icon.jsx';
 import { Stack } from './Layout.jsx';
+import { List } from './List.jsx';
 import { Sheet } from './Sheet.jsx';
 import { Text } from './Text.jsx';
 import { SearchBox } from './TextField.jsx';
@@ -19,10 +20,12 @@ function Options({ options, value, onPick }) {
   return (
     <>
       <SearchBox value={query} onChange={setQuery} style={styles.search} />
-      <FlatList
+      <List
         data={shown}
         keyExtractor={(option) => String(option.value)}
-        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={null}
+        initialNumToRender={10}
+        maxToRenderPerBatch={4}
         ListEmptyComponent={<NoMatch />}
         renderItem={({ item }) => (
           <Touchable

@@ -12,6 +12,7 @@ export { Header } from './Header.jsx';
 export { Icon, IconDisc } from './Icon.jsx';
 export { Divider, Row, Stack } from './Layout.jsx';
 export { CheckRow, LinkRow, SwitchRow } from './LinkRow.jsx';
+export { List } from './List.jsx';
 export { Logo } from './Logo.jsx';
 export { ErrorNotice, Notice } from './Notice.jsx';
 export { PagedList } from './PagedList.jsx';

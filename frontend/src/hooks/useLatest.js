@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 
 /** A ref to the newest `value`, for callbacks that must not change with it. */
 export function useLatest(value) {
@@ -7,4 +7,10 @@ export function useLatest(value) {
     latest.current = value;
   });
   return latest;
+}
+
+/** One unchanging function that calls the newest `callback`. */
+export function useSteady(callback) {
+  const latest = useLatest(callback);
+  return useCallback((...values) => latest.current(...values), [latest]);
 }

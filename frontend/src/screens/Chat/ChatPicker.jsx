@@ -2,16 +2,15 @@ import { directId, isDirect, peerOf } from '@haatbaat/domain/chat/ids.js';
 import { placeOf } from '@haatbaat/domain/friends/place.js';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { FlatList } from 'react-native';
 import {
   Avatar,
   Button,
   CheckRow,
   EmptyState,
   ErrorNotice,
+  List,
   SavedView,
   Screen,
-  screenContent,
   SearchBox,
   Stack,
 } from '../../components/index.js';
@@ -112,13 +111,9 @@ export function ChatPicker({ header, onSend }) {
         </>
       }
     >
-      <FlatList
+      <List
         data={found}
-        keyExtractor={({ id }) => id}
         renderItem={drawDestination}
-        contentContainerStyle={screenContent}
-        keyboardShouldPersistTaps="handled"
-        windowSize={7}
         ListHeaderComponent={
           <Stack>
             {header}

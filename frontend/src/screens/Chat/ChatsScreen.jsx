@@ -1,7 +1,8 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
+  List,
   MaxTextScale,
   NoMatch,
   SavedView,
@@ -35,9 +36,8 @@ export function ChatsScreen({ navigation }) {
   );
   return (
     <View style={styles.screen}>
-      <FlatList
+      <List
         data={found}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ChatRow
             conversation={item}
@@ -47,8 +47,6 @@ export function ChatsScreen({ navigation }) {
           />
         )}
         contentContainerStyle={styles.list}
-        keyboardShouldPersistTaps="handled"
-        windowSize={7}
         ListHeaderComponent={
           <>
             {replaced && <ReplacedNotice style={styles.above} />}

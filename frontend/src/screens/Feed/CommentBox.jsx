@@ -2,12 +2,13 @@ import { commentSchema } from '@haatbaat/domain/feed/schema.js';
 import { Platform, StyleSheet } from 'react-native';
 import { ErrorNotice, IconButton, Row, TextField } from '../../components/index.js';
 import { TOUCH_TARGET } from '../../constants/theme.js';
+import { useDraft } from '../../hooks/useDraft.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useT } from '../../i18n/language.js';
 import { addComment } from '../../services/feed/reactions.js';
 
-export function CommentBox({ postId, draft, inputRef, onSent }) {
+function CommentForm({ postId, draft, inputRef, onSent }) {
   const t = useT();
   const session = useSession();
   const form = useForm({
@@ -45,6 +46,11 @@ export function CommentBox({ postId, draft, inputRef, onSent }) {
       </Row>
     </>
   );
+}
+
+export function CommentBox(props) {
+  const draft = useDraft(`comment/${props.postId}`);
+  return draft.loaded && <CommentForm {...props} draft={draft} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { ErrorNotice, Heading, PagedList, Screen, Stack, Text } from '../../components/index.js';
-import { useDraft } from '../../hooks/useDraft.js';
 import { useMember } from '../../hooks/useMember.js';
 import { useT } from '../../i18n/language.js';
 import { ClosedPost } from './ClosedPost.jsx';
@@ -14,7 +13,6 @@ export function PostScreen({ route, navigation }) {
   const { postId } = route.params;
   const comments = usePost(postId);
   const { post, members } = comments;
-  const draft = useDraft(`comment/${postId}`);
   const { account } = useMember();
   const [list, input, postHeight] = [useRef(null), useRef(null), useRef(0)];
   const isOpen = post && !post.closed;
@@ -23,7 +21,7 @@ export function PostScreen({ route, navigation }) {
   const footer = account.suspended ? (
     <ErrorNotice error={{ code: 'access/suspended' }} />
   ) : (
-    <CommentBox key={postId} postId={postId} draft={draft} inputRef={input} onSent={showNewest} />
+    <CommentBox key={postId} postId={postId} inputRef={input} onSent={showNewest} />
   );
 
   const header = isOpen ? (
@@ -45,7 +43,7 @@ export function PostScreen({ route, navigation }) {
   );
 
   return (
-    <Screen scroll={false} footer={isOpen && !post.hidden && draft.loaded && footer}>
+    <Screen scroll={false} footer={isOpen && !post.hidden && footer}>
       <PagedList
         ref={list}
         paged={comments}

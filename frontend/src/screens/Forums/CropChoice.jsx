@@ -2,13 +2,14 @@ import { CROP_IDS, cropName } from '@haatbaat/domain/crops/index.js';
 import { useMemo, useState } from 'react';
 import { cropOption } from '../../components/cropOption.jsx';
 import { Chip, CropPicture, Field, Row, SelectSheet } from '../../components/index.js';
+import { memoField } from '../../components/memoField.jsx';
 import { useMember } from '../../hooks/useMember.js';
 import { useT } from '../../i18n/language.js';
 
 const MAX_CHIPS = 5;
 
 /** The member's own crops at one tap, and every other in a sheet. A second tap takes the choice back. */
-export function CropChoice({ value, onChange }) {
+export const CropChoice = memoField(function CropChoice({ value, onChange }) {
   const t = useT();
   const { crops } = useMember().profile;
   const [choosing, setChoosing] = useState(false);
@@ -41,4 +42,4 @@ export function CropChoice({ value, onChange }) {
       />
     </Field>
   );
-}
+});

@@ -1,12 +1,11 @@
 import { findGroups } from '@haatbaat/domain/forums/groups.js';
 import { TITLE_LENGTH } from '@haatbaat/domain/forums/writing.js';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 import {
   Heading,
+  List,
   SavedView,
   Screen,
-  screenContent,
   SearchBox,
   Stack,
   UpdatedLabel,
@@ -46,13 +45,9 @@ export function ForumsScreen({ navigation }) {
   );
   return (
     <Screen scroll={false}>
-      <FlatList
+      <List
         data={groups}
         renderItem={renderGroup}
-        contentContainerStyle={screenContent}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={6}
-        windowSize={7}
         refreshControl={usePullToRefresh(directory.refresh)}
         ListHeaderComponent={
           <Stack>

@@ -2,11 +2,12 @@ import { PROBLEMS } from '@haatbaat/domain/forums/writing.js';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Field, Icon, Row, Text, Touchable } from '../../components/index.js';
+import { memoField } from '../../components/memoField.jsx';
 import { PROBLEM_PICTURES } from '../../constants/problemPictures.js';
 import { colors, radius, space } from '../../constants/theme.js';
 import { useT } from '../../i18n/language.js';
 
-export function ProblemChoice({ value, onChange }) {
+export const ProblemChoice = memoField(function ProblemChoice({ value, onChange }) {
   const t = useT();
   return (
     <Field label={t('forums.whatProblem')} icon="medkit-outline">
@@ -34,7 +35,7 @@ export function ProblemChoice({ value, onChange }) {
       </Row>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,14 +1,13 @@
 import { groupBy } from '@haatbaat/domain/groupBy.js';
 import { useMemo } from 'react';
-import { SectionList } from 'react-native';
 import {
   Button,
   Card,
   EmptyState,
+  List,
   NoMatch,
   SavedView,
   Screen,
-  screenContent,
   SearchBox,
   Stack,
   Text,
@@ -44,15 +43,27 @@ export function FriendsScreen({ navigation }) {
     [received, friends, sent, blocked],
   );
   const { query, setQuery, found, more, onEndReached } = useFriendSearch(saved, people);
-  const sections = [...groupBy(found, ({ status }) => status)].map(([key, data]) => ({ key, data }));
+  const sections = groupBy(found, ({ status }) => status);
   const searchable = people.length >= SEARCH_FROM || query !== '';
 
   function drawPerson({ item: person }) {
     const open = () => navigation.navigate('Member', { uid: person.uid });
-    return person.status === 'received' ? (
-      <Request person={person} onOpen={open} />
-    ) : (
-      <PersonRow person={person} onPress={open} />
+    const section = sections.get(person.status);
+    return (
+      <Stack>
+        {person === section[0] && (
+          <Text role="heading" variant="heading">
+            {[t(`friends.sections.${person.status}`), !saved.hasMore && section.length]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        )}
+        {person.status === 'received' ? (
+          <Request person={person} onOpen={open} />
+        ) : (
+          <PersonRow person={person} onPress={open} />
+        )}
+      </Stack>
     );
   }
   const nobody = query ? (
@@ -71,21 +82,10 @@ export function FriendsScreen({ navigation }) {
         <Button icon="person-add" label={t('friends.add')} onPress={() => navigation.navigate('AddFriend')} />
       }
     >
-      <SectionList
-        sections={sections}
+      <List
+        data={found}
         keyExtractor={({ uid }) => uid}
         renderItem={drawPerson}
-        renderSectionHeader={({ section }) => (
-          <Text role="heading" variant="heading">
-            {[t(`friends.sections.${section.key}`), !saved.hasMore && section.data.length]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-        )}
-        stickySectionHeadersEnabled={false}
-        contentContainerStyle={screenContent}
-        keyboardShouldPersistTaps="handled"
-        windowSize={7}
         refreshControl={usePullToRefresh(saved.refresh)}
         ListHeaderComponent={
           searchable || saved.error ? (

@@ -1,10 +1,11 @@
 import { CATEGORIES } from '@haatbaat/domain/catalogue/product.js';
 import { MAX_QUERY_LENGTH } from '@haatbaat/domain/catalogue/search.js';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   ChipRow,
   EmptyState,
   Icon,
+  List,
   Loading,
   Row,
   SavedView,
@@ -91,14 +92,11 @@ export function MarketScreen({ navigation }) {
   );
 
   return (
-    <FlatList
+    <List
       data={market.cards}
       renderItem={renderCard}
       contentContainerStyle={[screenContent, styles.content]}
-      keyboardShouldPersistTaps="handled"
       initialNumToRender={4}
-      maxToRenderPerBatch={2}
-      windowSize={7}
       refreshControl={usePullToRefresh(market.refresh)}
       ListHeaderComponent={header}
       ListEmptyComponent={<SavedView saved={catalogue}>{() => <NothingListed market={market} />}</SavedView>}

@@ -3,13 +3,12 @@ import { cropName } from '@haatbaat/domain/crops/index.js';
 import { districtName } from '@haatbaat/domain/places/index.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { FlatList } from 'react-native';
 import {
   Card,
   CropPicture,
   EmptyState,
   LinkRow,
-  screenContent,
+  List,
   Stack,
   UpdatedLabel,
   usePullToRefresh,
@@ -104,11 +103,9 @@ export function PriceTable({
     </Stack>
   );
   return (
-    <FlatList
+    <List
       data={pieces}
       renderItem={({ item }) => <Piece districtId={districtId} piece={item} view={view} />}
-      contentContainerStyle={screenContent}
-      keyboardShouldPersistTaps="handled"
       initialNumToRender={3}
       maxToRenderPerBatch={1}
       windowSize={9}

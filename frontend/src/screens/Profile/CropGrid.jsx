@@ -3,6 +3,7 @@ import { matcherFor } from '@haatbaat/domain/text/fold.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CropPicture, Field, Icon, Row, SearchBox, Text, Touchable } from '../../components/index.js';
+import { memoField } from '../../components/memoField.jsx';
 import { colors, radius, space } from '../../constants/theme.js';
 import { useTextScale } from '../../hooks/useTextScale';
 import { useT } from '../../i18n/language.js';
@@ -10,7 +11,7 @@ import { useT } from '../../i18n/language.js';
 const TILE_WIDTH = 90;
 
 /** Crops keep the order in which they were tapped, which is the order of the member's prices on Home. */
-export function CropGrid({ value, onChange, error }) {
+export const CropGrid = memoField(function CropGrid({ value, onChange, error }) {
   const t = useT();
   const textScale = useTextScale();
   const [query, setQuery] = useState('');
@@ -50,7 +51,7 @@ export function CropGrid({ value, onChange, error }) {
       </Row>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {
