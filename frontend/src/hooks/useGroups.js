@@ -1,7 +1,8 @@
 import { GONE } from '@haatbaat/domain/gone.js';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useT } from '../i18n/language.js';
 import { groupDirectory, withMembership } from '../services/forums/groups.js';
+import { useLookedAgain } from './useLookedAgain.js';
 import { useQueued } from './useQueued.js';
 import { useSaved } from './useSaved.js';
 
@@ -30,11 +31,7 @@ export function useGroups() {
 /** One group, as SavedView takes it. It may be newer than the saved list, so only a fresh list rules it out. */
 export function useGroup(groupId) {
   const { groups, error, refresh } = useGroups();
-  const [soughtId, setSoughtId] = useState(null);
   const group = groups.find(({ id }) => id === groupId);
-  const isMissing = !group;
-  useEffect(() => {
-    if (isMissing) refresh().then(() => setSoughtId(groupId));
-  }, [isMissing, refresh, groupId]);
-  return { data: group, error: error ?? (soughtId === groupId ? GONE : null), refresh };
+  const isRuledOut = useLookedAgain(refresh, !group && groupId);
+  return { data: group, error: error ?? (isRuledOut ? GONE : null), refresh };
 }

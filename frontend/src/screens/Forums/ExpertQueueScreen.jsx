@@ -1,7 +1,8 @@
 import { languagesOf, tagName } from '@haatbaat/domain/forums/experts.js';
 import { findLanguage } from '@haatbaat/domain/languages.js';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { EmptyState, Gone, SavedView, Screen, SectionTabs, Text } from '../../components/index.js';
+import { useLookedAgain } from '../../hooks/useLookedAgain.js';
 import { useMember } from '../../hooks/useMember.js';
 import { useSaved } from '../../hooks/useSaved.js';
 import { useT } from '../../i18n/language.js';
@@ -58,10 +59,7 @@ function Queues({ account, navigation }) {
 function NotAnExpert() {
   const t = useT();
   const { error, refresh } = useSaved(ownMember);
-  const [checked, setChecked] = useState(false);
-  useEffect(() => {
-    refresh().then(() => setChecked(true));
-  }, [refresh]);
+  const checked = useLookedAgain(refresh, 'expert');
   if (!checked || error) return <SavedView saved={{ error, refresh }} />;
   return <Gone icon="lock-closed-outline" title={t('errors.access/denied')} />;
 }
