@@ -13,6 +13,7 @@ export function PagedList({ paged, items = paged.items, renderItem, header, empt
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       initialNumToRender={5}
+      maxToRenderPerBatch={1}
       refreshControl={usePullToRefresh(paged.refresh)}
       onEndReached={() => paged.moreError || paged.error || paged.loadMore()}
       onEndReachedThreshold={0.5}

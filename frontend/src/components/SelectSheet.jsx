@@ -21,9 +21,9 @@ function Options({ options, value, onPick }) {
     <>
       <SearchBox value={query} onChange={setQuery} style={styles.search} />
       <List
+        flush
         data={shown}
         keyExtractor={(option) => String(option.value)}
-        contentContainerStyle={null}
         initialNumToRender={10}
         maxToRenderPerBatch={4}
         ListEmptyComponent={<NoMatch />}

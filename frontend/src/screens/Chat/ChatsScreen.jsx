@@ -37,6 +37,7 @@ export function ChatsScreen({ navigation }) {
   return (
     <View style={styles.screen}>
       <List
+        flush
         data={found}
         renderItem={({ item }) => (
           <ChatRow
@@ -46,7 +47,7 @@ export function ChatsScreen({ navigation }) {
             onPress={() => navigation.navigate('Conversation', { conversationId: item.id })}
           />
         )}
-        contentContainerStyle={styles.list}
+        contentStyle={styles.list}
         ListHeaderComponent={
           <>
             {replaced && <ReplacedNotice style={styles.above} />}

@@ -1,6 +1,6 @@
-import { useCallback, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { IconButton, Loading } from '../../components/index.js';
+import { useCallback, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, List, Loading } from '../../components/index.js';
 import { colors, shadows, space } from '../../constants/theme.js';
 import { useLatest } from '../../hooks/useLatest.js';
 import { useOnline } from '../../hooks/useNetwork.js';
@@ -25,14 +25,14 @@ export function Timeline({ ref, conversation, thread, onOptions }) {
   const t = useT();
   const [scrolledUp, setScrolledUp] = useState(false);
   const [paging] = useState(createPaging);
-  const latestEntries = useLatest(thread.entries);
+  const shownEntries = useLatest(useDeferredValue(thread.entries));
 
   const showMessage = useCallback(
     (id) => {
-      const index = latestEntries.current.findIndex(({ key }) => key === id);
+      const index = shownEntries.current.findIndex(({ key }) => key === id);
       if (index >= 0) ref.current.scrollToIndex({ index, viewPosition: 0.5 });
     },
-    [latestEntries, ref],
+    [shownEntries, ref],
   );
 
   function noteScroll({ nativeEvent: { contentOffset } }) {
@@ -65,15 +65,14 @@ export function Timeline({ ref, conversation, thread, onOptions }) {
 
   return (
     <View style={styles.fill}>
-      <FlatList
+      <List
+        flush
         inverted
         ref={ref}
         data={thread.entries}
         renderItem={({ item, index }) => drawers[item.kind](item, index)}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
+        contentStyle={styles.content}
         initialNumToRender={12}
-        maxToRenderPerBatch={3}
         windowSize={5}
         onEndReached={thread.loadEarlier}
         onEndReachedThreshold={0.5}

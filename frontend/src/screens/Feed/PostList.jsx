@@ -7,7 +7,6 @@ export function PostList({ posts, ...props }) {
   return (
     <PagedList
       paged={posts}
-      maxToRenderPerBatch={1}
       renderItem={(post) => (
         <PostCard
           post={post}

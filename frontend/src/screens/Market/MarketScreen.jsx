@@ -9,7 +9,6 @@ import {
   Loading,
   Row,
   SavedView,
-  screenContent,
   SearchBox,
   Stack,
   Text,
@@ -95,7 +94,7 @@ export function MarketScreen({ navigation }) {
     <List
       data={market.cards}
       renderItem={renderCard}
-      contentContainerStyle={[screenContent, styles.content]}
+      contentStyle={styles.content}
       initialNumToRender={4}
       refreshControl={usePullToRefresh(market.refresh)}
       ListHeaderComponent={header}
