@@ -48,6 +48,7 @@ export function ForumsScreen({ navigation }) {
       <List
         data={groups}
         renderItem={renderGroup}
+        maxToRenderPerBatch={1}
         refreshControl={usePullToRefresh(directory.refresh)}
         ListHeaderComponent={
           <Stack>
