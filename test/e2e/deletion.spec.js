@@ -42,7 +42,9 @@ test('account: deletion waits for an open order, then leaves neither name nor nu
     totalPaise: 649_00,
     userId: null,
   });
-  expect((await db.doc(`chatMembers/${conversationId}_${friend.uid}`).get()).get('role')).toBe('admin');
+  // A trigger hands the group on.
+  const heir = db.doc(`chatMembers/${conversationId}_${friend.uid}`);
+  await expect.poll(async () => (await heir.get()).get('role')).toBe('admin');
   expect(JSON.stringify(await runRoute(backend, friend.uid, 'feed.page', { language: 'en' }))).toContain(
     'The canal opens on Monday',
   );
