@@ -47,6 +47,15 @@ export function createConnection({ ping, pingOthers }) {
     store.setState({ ...state, online: state.hasNetwork && state.answering });
   }
 
+  async function waitFor(timeoutMs, work) {
+    try {
+      return await withDeadline(timeoutMs, work);
+    } catch (error) {
+      if (error.code === UNREACHABLE && store.getState().hasNetwork) report({ answering: false });
+      throw error;
+    }
+  }
+
   /** Calls `listener` each time the link comes back. */
   const onReturn = (listener) =>
     store.subscribe((state, before) => state.online && !before.online && listener());
@@ -79,16 +88,14 @@ export function createConnection({ ping, pingOthers }) {
       report({ answering: true });
     },
 
+    /** Like `attempt`, for work that can succeed without the network: only its failure tells of the link. */
+    waitFor,
+
     /** Runs a request under a deadline, and learns from how it went. */
     async attempt(timeoutMs, request) {
-      try {
-        const answer = await withDeadline(timeoutMs, request);
-        report({ answering: true });
-        return answer;
-      } catch (error) {
-        if (error.code === UNREACHABLE && store.getState().hasNetwork) report({ answering: false });
-        throw error;
-      }
+      const answer = await waitFor(timeoutMs, request);
+      report({ answering: true });
+      return answer;
     },
   };
 }

@@ -69,14 +69,13 @@ export async function openSession({ uid, firebase, server, database, senders, on
     call: async (route, input, options) =>
       (await notingSignOut(server.request(route, input, { ...options, getToken }))).result,
 
-    /** Runs `work(db)` on the plain-HTTP Firestore client, under a deadline and with our error codes. */
-    firestore(work, { timeoutMs = USUAL_TIMEOUT } = {}) {
-      const outcome = connection.attempt(timeoutMs, async () => {
-        await session.getToken();
-        if (closed) throw new AppError('access/signed-out');
-        return work(firebase.db).catch(throwAsAppError);
-      });
-      return notingSignOut(endingAbandoned(outcome));
+    /** Runs `work(db)` on the plain-HTTP Firestore client, with our error codes. `timeoutMs` starts once there is a token. */
+    async firestore(work, { timeoutMs = USUAL_TIMEOUT } = {}) {
+      await notingSignOut(connection.waitFor(USUAL_TIMEOUT, () => session.getToken()));
+      if (closed) throw new AppError('access/signed-out');
+      return endingAbandoned(
+        connection.attempt(timeoutMs, async () => work(firebase.db).catch(throwAsAppError)),
+      );
     },
 
     /** Runs `work`, which ends this phone's sign-in and makes a new one. The session stays open. */
