@@ -31,6 +31,20 @@ export function throwAsAppError(cause) {
 export const firestoreUrlOf = ({ emulators }) =>
   emulators ? `http://${emulators.host}:${emulators.firestorePort}` : 'https://firestore.googleapis.com';
 
+const authEmulatorUrlOf = ({ host, authPort }) => `http://${host}:${authPort}`;
+
+// None of these uses anything up: a refresh token and a custom token can both be shown again.
+const REPEATABLE_AUTH_ENDPOINTS = [
+  'identitytoolkit.googleapis.com/v1/accounts:lookup',
+  'identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken',
+  'securetoken.googleapis.com/v1/token',
+];
+
+export const repeatableAuthUrlsOf = ({ emulators }) =>
+  REPEATABLE_AUTH_ENDPOINTS.map((endpoint) =>
+    emulators ? `${authEmulatorUrlOf(emulators)}/${endpoint}` : `https://${endpoint}`,
+  );
+
 /** Each account has a Firebase app of its own name, so nothing can be sent under another's token. */
 export function openFirebase(name, { firebase, emulators }, persistence) {
   const open = getApps().find((app) => app.name === name);
@@ -42,7 +56,7 @@ export function openFirebase(name, { firebase, emulators }, persistence) {
   const auth = initializeAuth(app, { persistence });
   const db = getFirestore(app);
   if (emulators) {
-    connectAuthEmulator(auth, `http://${emulators.host}:${emulators.authPort}`, { disableWarnings: true });
+    connectAuthEmulator(auth, authEmulatorUrlOf(emulators), { disableWarnings: true });
     connectFirestoreEmulator(db, emulators.host, emulators.firestorePort);
   }
   return { app, auth, db };

@@ -3,10 +3,10 @@ import { useDevice } from '../../stores/device.js';
 import { openDatabase } from '../device/database.js';
 import { settleIn } from '../device/host';
 import { watchNetwork } from '../device/watchNetwork.js';
-import { followRequestsTo } from '../network/abandoned.js';
+import { followRequestsTo, repeatRequestsTo } from '../network/abandoned.js';
 import { createServer } from '../network/server.js';
 import { createAccounts } from './accounts.js';
-import { firestoreUrlOf } from './firebase.js';
+import { firestoreUrlOf, repeatableAuthUrlsOf } from './firebase.js';
 
 /** Everything that happens before the first screen. None of it waits for the network. */
 export async function startPhone(parts, { onWaiting }) {
@@ -20,6 +20,7 @@ export async function startPhone(parts, { onWaiting }) {
     clockOffset,
     onClockOffset: (offset) => useDevice.setState({ clockOffset: offset }),
   });
+  for (const url of repeatableAuthUrlsOf(parts.settings)) repeatRequestsTo(url, server.connection);
   watchNetwork(server.connection);
 
   const [database] = await Promise.all([
