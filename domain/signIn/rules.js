@@ -1,5 +1,5 @@
 import { boolean, object } from 'yup';
-import { digits, phone } from '../fields.js';
+import { digits, documentId, phone } from '../fields.js';
 import { replyLanguage } from '../text/fields.js';
 import { MINUTE, SECOND } from '../time.js';
 
@@ -12,4 +12,9 @@ export const MAX_CODES_A_DAY = 10;
 
 export const phoneSchema = object({ phone: phone() });
 export const codeRequestSchema = phoneSchema.shape({ language: replyLanguage() });
-export const codeSchema = phoneSchema.shape({ code: digits(CODE_LENGTH), signOutOthers: boolean() });
+export const codeSchema = phoneSchema.shape({
+  code: digits(CODE_LENGTH),
+  signOutOthers: boolean(),
+  // Random, and known only to the phone that sends it, which may then repeat the request.
+  repeatSecret: documentId().uuid().optional(),
+});

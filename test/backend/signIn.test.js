@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { directOrigin, hostedOrigin } from '@haatbaat/backend/middleware/origin.js';
 import { DAY, indianDay, MINUTE, SECOND } from '@haatbaat/domain/time.js';
-import { describe, expect, test } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { testBackend } from '../support/backend.js';
 import { addMember, unusedPhone } from '../support/members.js';
 
@@ -84,6 +85,93 @@ test('of fifty guesses at once, only five are judged', async () => {
   );
   expect(count(outcomes, 'sign-in/code-incorrect')).toBe(4);
   expect(count(outcomes, 'sign-in/locked')).toBe(46);
+});
+
+describe('a request with a secret can be repeated', () => {
+  const rightRequest = async (phone, more) => ({
+    phone,
+    code: await askCode(phone),
+    repeatSecret: randomUUID(),
+    ...more,
+  });
+  const send = (request) => call(null, 'signIn.verifyCode', request);
+  const sendTwice = (request) => Promise.all([outcome(send(request)), outcome(send(request))]);
+
+  afterEach(() => void vi.restoreAllMocks());
+
+  test('at once or later, until its code runs out', async () => {
+    const request = await rightRequest(unusedPhone());
+    const [first, second] = await Promise.all([send(request), send(request)]);
+    expect(second.uid).toBe(first.uid);
+    const stored = await context.db.doc(`signInCodes/${request.phone}`).get();
+    expect(JSON.stringify(stored.data())).not.toContain(request.repeatSecret);
+
+    clock.advance(9 * MINUTE);
+    expect(await send(request)).toMatchObject({ uid: first.uid, token: expect.any(String) });
+    clock.advance(MINUTE);
+    expect(await outcome(send(request))).toBe('sign-in/code-expired');
+  });
+
+  test('and no longer because a newer code was sent', async () => {
+    const request = await rightRequest(unusedPhone());
+    await send(request);
+    clock.advance(9 * MINUTE);
+    await askCode(request.phone);
+    expect(await outcome(send(request))).toBe('ok');
+    clock.advance(30 * SECOND);
+    expect(await outcome(send(request))).toBe('sign-in/code-incorrect');
+  });
+
+  test('but not by anybody else, nor with any change', async () => {
+    const request = await rightRequest(unusedPhone());
+    expect(await outcome(send({ ...request, repeatSecret: 'guessable' }))).toBe('input/invalid');
+    await send(request);
+    for (const change of [
+      { repeatSecret: undefined },
+      { repeatSecret: randomUUID() },
+      { code: otherThan(request.code) },
+      { signOutOthers: true },
+    ]) {
+      expect(await outcome(send({ ...request, ...change }))).toBe('sign-in/code-expired');
+    }
+  });
+
+  test('a wrong code counts once, and five under one secret still lock the number', async () => {
+    const request = await rightRequest(unusedPhone());
+    const guess = (by) => sendTwice({ ...request, code: otherThan(request.code, by) });
+    for (const by of [1, 2, 3, 4, 1]) expect(count(await guess(by), 'sign-in/code-incorrect')).toBe(2);
+    expect(count(await guess(5), 'sign-in/locked')).toBe(2);
+    expect(await outcome(send(request))).toBe('sign-in/locked');
+  });
+
+  test('other phones are signed out once, and cannot come back by a repeat of their own', async () => {
+    const { phone } = await addMember(context);
+    const lostPhone = await rightRequest(phone);
+    await send(lostPhone);
+    const revoke = vi.spyOn(context.auth, 'revokeRefreshTokens');
+    const request = await rightRequest(phone, { signOutOthers: true });
+    expect(await sendTwice(request)).toEqual(['ok', 'ok']);
+    expect(await outcome(send(request))).toBe('ok');
+    expect(revoke).toHaveBeenCalledOnce();
+    expect(await outcome(send(lostPhone))).toBe('sign-in/code-expired');
+  });
+
+  test('a repeat never passes off an unfinished sign-out as done', async () => {
+    const request = await rightRequest(unusedPhone(), { signOutOthers: true });
+    vi.spyOn(context.auth, 'revokeRefreshTokens').mockRejectedValueOnce(new Error('down'));
+    await expect(send(request)).rejects.toThrow('down');
+    expect(await outcome(send(request))).toBe('sign-in/code-expired');
+  });
+
+  test('a stored code that lists no requests keeps its count of wrong guesses', async () => {
+    const request = await rightRequest(unusedPhone());
+    const stored = context.db.doc(`signInCodes/${request.phone}`);
+    const { hash, sentAt, sendTimes } = (await stored.get()).data();
+    await stored.set({ hash, sentAt, sendTimes, wrongCodes: 4 });
+    expect(await outcome(send({ ...request, code: otherThan(request.code) }))).toBe('sign-in/locked');
+    await stored.set({ hash, sentAt, sendTimes, wrongCodes: 4 });
+    expect(await sendTwice(request)).toEqual(['ok', 'ok']);
+  });
 });
 
 test('a number gets one code in 30 seconds and ten in a day', async () => {

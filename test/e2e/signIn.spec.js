@@ -29,6 +29,18 @@ test('sign-in: a bad number or a lost link keeps what was typed', async ({ newPh
   await expect(field(page, '6-digit code')).toBeVisible();
 });
 
+test('sign-in: the same code works again after its reply was lost', async ({ newPhone }) => {
+  const page = await newPhone();
+  const phone = unusedPhone();
+  const t = await askForCode(page, { phone, language: 'en' });
+  await page.route('**/api', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await field(page, '6-digit code').fill(await codeSentTo(phone));
+  await expect(shown(page, t('errors.network/unreachable'))).toBeVisible();
+
+  await button(page, t('signIn.verify')).click();
+  await expect(field(page, '6-digit code')).toBeHidden();
+});
+
 test('sign-in: five wrong codes lock the number, though the phone is a day ahead', async ({ newPhone }) => {
   const page = await newPhone();
   const phone = unusedPhone();

@@ -1,5 +1,6 @@
 // One-time codes. No reply tells whether a number has an account, so a code that is held back is stored like any other.
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { AppError } from '@haatbaat/domain/errors.js';
 import {
   CODE_LENGTH,
@@ -13,11 +14,24 @@ import { DAY, MINUTE } from '@haatbaat/domain/time.js';
 import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
 import { takeShare } from './smsShares.js';
 
-const UNUSED_NUMBER = { hash: null, sentAt: 0, sendTimes: [], wrongCodes: 0, lockedUntil: 0 };
+const UNUSED_NUMBER = {
+  hash: null,
+  sentAt: 0,
+  sendTimes: [],
+  wrongCodes: 0,
+  wrongRequests: [],
+  lockedUntil: 0,
+};
+
+const SIGN_OUT_WAIT = { looks: 20, everyMs: 250 };
 
 // Keyed, because a plain hash of six digits is undone in a second.
 const hashCode = ({ signInSecret }, phone, code) =>
   createHmac('sha256', signInSecret).update(`${phone}:${code}`).digest();
+
+/** The same for every copy of one request. A request with no secret cannot be told from a stranger's, and has none. */
+const hashRequest = (settings, { phone, code, signOutOthers, repeatSecret }) =>
+  repeatSecret ? hashCode(settings, phone, `${code}:${Boolean(signOutOthers)}:${repeatSecret}`) : null;
 
 const lockedFor = (time) => new AppError('sign-in/locked', { minutes: Math.ceil(time / MINUTE) });
 
@@ -78,25 +92,53 @@ export async function sendCode(context, { phone, language }, origin) {
 }
 
 /**
- * Spends the code, or counts a wrong guess. A guess has no outcome until its write has won, so
- * fifty at once are judged one after another and the sixth meets the lock.
+ * A guess has no outcome until its write has won, so fifty at once are judged one after another and
+ * the sixth meets the lock. A copy of a judged request gets the same verdict and changes nothing.
  */
-export function spendCode(context, { phone, code }) {
-  return retryOnConflict(async () => {
-    const { snapshot, state } = await readUnlocked(context, phone);
-    const record = (fields) => setIfUnchanged(context.db.batch(), snapshot, fields).commit();
-    if (!state.hash || context.now() >= state.sentAt + CODE_LIFETIME)
-      throw new AppError('sign-in/code-expired');
+async function judgeCode(context, input) {
+  const { settings, now } = context;
+  const { snapshot, state } = await readUnlocked(context, input.phone);
+  const record = (fields) => setIfUnchanged(context.db.batch(), snapshot, fields).commit();
+  const isCopyOf = (judged) =>
+    judged && input.repeatSecret && timingSafeEqual(judged, hashRequest(settings, input));
 
-    if (timingSafeEqual(state.hash, hashCode(context.settings, phone, code))) {
-      await record({ hash: null, wrongCodes: 0 });
-      return;
-    }
-    if (state.wrongCodes + 1 < MAX_WRONG_CODES) {
-      await record({ wrongCodes: state.wrongCodes + 1 });
-      throw new AppError('sign-in/code-incorrect');
-    }
-    await record({ hash: null, wrongCodes: 0, lockedUntil: context.now() + LOCK_TIME });
-    throw lockedFor(LOCK_TIME);
-  });
+  if (isCopyOf(state.spent?.request) && now() < state.spent.until)
+    return { isRepeat: true, mustWait: input.signOutOthers && !isCopyOf(state.signedOutBy) };
+
+  const until = state.sentAt + CODE_LIFETIME;
+  if (!state.hash || now() >= until) throw new AppError('sign-in/code-expired');
+  // Before the comparison, or a copy would be a free guess at a newer code.
+  if (state.wrongRequests.some(isCopyOf)) throw new AppError('sign-in/code-incorrect');
+
+  const request = hashRequest(settings, input);
+  const ended = { hash: null, wrongCodes: 0, wrongRequests: [] };
+  if (timingSafeEqual(state.hash, hashCode(settings, input.phone, input.code))) {
+    await record({ ...ended, spent: { request, until } });
+    return { isRepeat: false };
+  }
+  if (state.wrongCodes + 1 < MAX_WRONG_CODES) {
+    await record({
+      wrongCodes: state.wrongCodes + 1,
+      wrongRequests: [...state.wrongRequests, request].filter(Boolean),
+    });
+    throw new AppError('sign-in/code-incorrect');
+  }
+  await record({ ...ended, lockedUntil: now() + LOCK_TIME });
+  throw lockedFor(LOCK_TIME);
 }
+
+/**
+ * Spends the code, or counts a wrong guess. A repeat of a request that signs other phones out waits
+ * for `noteSignedOut`, since a sign-in made before that would be ended with the rest.
+ */
+export async function spendCode(context, input) {
+  for (let look = 0; look < SIGN_OUT_WAIT.looks; look += 1) {
+    const { isRepeat, mustWait } = await retryOnConflict(() => judgeCode(context, input));
+    if (!mustWait) return { isRepeat };
+    await sleep(SIGN_OUT_WAIT.everyMs);
+  }
+  throw new AppError('sign-in/code-expired');
+}
+
+export const noteSignedOut = ({ db, settings }, input) =>
+  db.doc(`signInCodes/${input.phone}`).update({ signedOutBy: hashRequest(settings, input) });

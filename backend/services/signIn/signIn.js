@@ -1,7 +1,7 @@
 import { readOwnMember } from '../profile/members.js';
 import { retryOnConflict } from '../store/conflicts.js';
 import { takeOverBar } from './barredNumbers.js';
-import { spendCode } from './codes.js';
+import { noteSignedOut, spendCode } from './codes.js';
 import { endSignIns } from './otherPhones.js';
 
 /** Adds the server's two documents of a new account to `batch`. */
@@ -33,10 +33,14 @@ function findOrAddAccount(context, phone) {
  * The user id of whoever holds this code. Signing the other phones out takes a code too, or whoever
  * found a phone could do it to its owner.
  */
-export async function proveNumber(context, { phone, code, signOutOthers }) {
-  await spendCode(context, { phone, code });
-  const uid = await findOrAddAccount(context, phone);
-  if (signOutOthers) await endSignIns(context, uid);
+export async function proveNumber(context, input) {
+  const { isRepeat } = await spendCode(context, input);
+  const uid = await findOrAddAccount(context, input.phone);
+  // A late copy must not end the sign-in that the first one earned.
+  if (input.signOutOthers && !isRepeat) {
+    await endSignIns(context, uid);
+    await noteSignedOut(context, input);
+  }
   return uid;
 }
 

@@ -28,7 +28,7 @@ export const memberRoutes = ({ postId, code, version }) => ({
   'signIn.sendCode': ['anyone', { phone: PHONE, language }],
   'signIn.verifyCode': [
     'anyone',
-    { phone: '9811100002', code: '123456', signOutOthers: true },
+    { phone: '9811100002', code: '123456', signOutOthers: true, repeatSecret: crypto.randomUUID() },
     'sign-in/code-expired',
   ],
   'profile.mine': ['signedIn'],
