@@ -92,6 +92,9 @@ test('a leaver passes on admin and has the key changed within a day, and the las
   await act(asha, 'editGroup', { name: 'Growers', photoUrl: 'photo' });
   await act(asha, 'leave');
   expect(await roles(bala)).toEqual({ [bala]: 'admin', [chetan]: 'member' });
+  const paths = [`chatMembers/${conversationId}_${bala}`, `conversations/${conversationId}`];
+  const [heir, group] = await Promise.all(paths.map((path) => context.db.doc(path).get()));
+  expect(heir.updateTime, 'one commit').toEqual(group.updateTime);
   await rotateDueKeys(context);
   expect((await act(bala, 'sendState')).epoch).toBe(1);
   clock.advance(DAY - HOUR);

@@ -42,9 +42,7 @@ test('account: deletion waits for an open order, then leaves neither name nor nu
     totalPaise: 649_00,
     userId: null,
   });
-  // A trigger hands the group on.
-  const heir = db.doc(`chatMembers/${conversationId}_${friend.uid}`);
-  await expect.poll(async () => (await heir.get()).get('role')).toBe('admin');
+  expect((await db.doc(`chatMembers/${conversationId}_${friend.uid}`).get()).get('role')).toBe('admin');
   expect(JSON.stringify(await runRoute(backend, friend.uid, 'feed.page', { language: 'en' }))).toContain(
     'The canal opens on Monday',
   );

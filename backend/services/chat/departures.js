@@ -1,13 +1,13 @@
 // Leaving, removal and roles. A group always ends up with an admin, or is deleted with its last member.
 import { AppError } from '@haatbaat/domain/errors.js';
 import { FieldValue } from 'firebase-admin/firestore';
-import { retryOnConflict } from '../store/conflicts.js';
+import { retryOnConflict, setIfUnchanged } from '../store/conflicts.js';
 import { deleteAll, pagesOf } from '../store/pages.js';
 import { headOf, invitesOf, membershipPath, membersOf, requireAdmin } from './documents.js';
 import { raiseEpoch, rotateSoon } from './rotation.js';
 
-const giveRole = (membership, role) =>
-  membership.ref.update({ role, changedAt: FieldValue.serverTimestamp() });
+const asRole = (role) => ({ role, changedAt: FieldValue.serverTimestamp() });
+const giveRole = (membership, role) => membership.ref.update(asRole(role));
 
 async function deleteGroup({ db, mediaStore }, conversationId) {
   const head = await headOf(db, conversationId).get();
@@ -30,6 +30,13 @@ async function keepAnAdmin(context, conversationId) {
   else if (senior.get('role') !== 'admin') await giveRole(senior, 'admin');
 }
 
+/** In the departure's own commit, because one that is cut short afterwards is never run again. */
+async function handOn(db, batch, conversationId, leaver) {
+  const { docs: seniors } = await membersOf(db, conversationId).limit(2).get();
+  const heir = seniors.find(({ id }) => id !== leaver.id);
+  if (heir && heir.get('role') !== 'admin') setIfUnchanged(batch, heir, asRole('admin'));
+}
+
 /** `shutOut(batch, head)` gives the head's fields that keep the member from later keys. */
 async function depart(context, conversationId, uid, shutOut) {
   const { db } = context;
@@ -40,6 +47,7 @@ async function depart(context, conversationId, uid, shutOut) {
     );
     if (!membership.exists) return;
     const batch = db.batch();
+    if (membership.get('role') === 'admin') await handOn(db, batch, conversationId, membership);
     batch.delete(membership.ref, { lastUpdateTime: membership.updateTime });
     batch.delete(head.ref.collection('reads').doc(uid));
     await batch.update(head.ref, { memberCount: FieldValue.increment(-1), ...shutOut(batch, head) }).commit();
