@@ -1,31 +1,23 @@
-const MAX_COPIES = 3;
-
 /**
  * Runs `send(signal)`, which must be safe to repeat. A request that a knock has overtaken is most likely on a dead
- * socket, so a copy joins it, and the first answer stands.
+ * socket, so a copy joins it, and the first answer stands. There is only one copy, since the server may just be busy.
  */
-export function resendIfOvertaken(connection, signal, send) {
-  const copies = [];
+export async function resendIfOvertaken(connection, signal, send) {
+  const [first, copy] = [new AbortController(), new AbortController()];
+  const endBoth = () => [first, copy].forEach((request) => request.abort());
+  if (signal.aborted) endBoth();
+  signal.addEventListener('abort', endBoth);
+
   let stopDoubting;
-
-  function endAllBut(winner) {
+  let loser;
+  const overtaken = new Promise((resolve) => (stopDoubting = connection.doubt(resolve)));
+  const race = (own, rival) => send(own.signal).finally(() => (loser ??= rival));
+  try {
+    const answer = await Promise.race([race(first, copy), overtaken.then(() => race(copy, first))]);
+    if (loser === first) connection.reportBreak();
+    return answer;
+  } finally {
     stopDoubting();
-    for (const copy of copies.splice(0)) if (copy !== winner) copy.abort();
+    loser.abort();
   }
-
-  return new Promise((resolve, reject) => {
-    function sendCopy() {
-      const copy = new AbortController();
-      signal.addEventListener('abort', () => copy.abort());
-      const isFirst = copies.push(copy) === 1;
-      if (copies.length < MAX_COPIES) stopDoubting = connection.doubt(sendCopy);
-      send(copy.signal)
-        .then((answer) => {
-          if (!isFirst) connection.reportBreak();
-          resolve(answer);
-        }, reject)
-        .then(() => endAllBut(copy));
-    }
-    if (!signal.aborted) sendCopy();
-  });
 }

@@ -40,10 +40,10 @@ test('any other request is sent only once', async () => {
   expect(sent()).toEqual(['route, ended', 'ping']);
 });
 
-test('a slow answer still counts, is asked for three times at most, and restarts nothing', async () => {
+test('a slow answer still counts, is asked for twice at most, and restarts nothing', async () => {
   const { ask, sent, onReturn } = serverBehind({ routeMs: 25_000 });
   expect(await ask({ repeatable: true })).toBe('done');
-  expect(sent()).toEqual(['route', 'ping', 'route, ended', 'ping', 'route, ended']);
+  expect(sent()).toEqual(['route', 'ping', 'route, ended']);
   expect(onReturn).not.toHaveBeenCalled();
 });
 
