@@ -22,7 +22,7 @@ export default {
   list: route('signedIn', peoplePageSchema, listPeople),
   changes: route(
     'signedIn',
-    object({ since: moment(), total: number().required().integer().min(0) }),
+    object({ since: moment(), total: number().required().integer().min(0).max(1e14) }),
     listChanges,
   ),
   member: {
