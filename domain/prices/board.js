@@ -2,7 +2,7 @@
 import { commodityId, cropOfCommodity } from '../crops/commodities.js';
 import { CROPS } from '../crops/index.js';
 import { groupBy } from '../groupBy.js';
-import { daysBetween } from '../time.js';
+import { addDays } from '../time.js';
 import { FRESH_DAYS } from './limits.js';
 import { latestDateFirst } from './merge.js';
 import { marketId, seriesId } from './series.js';
@@ -21,7 +21,9 @@ const dearestFirst = mostFirst((quote) => quote.modalPaise);
 const bestFirst = inOrder(latestDateFirst, dearestFirst, byId);
 const sorted = (list, ...comparisons) => [...list].sort(inOrder(...comparisons));
 
-export const isOld = (quote, today) => daysBetween(quote.date, today) > FRESH_DAYS;
+export const lastOldDayOn = (today) => addDays(today, -FRESH_DAYS - 1);
+
+export const isOld = (quote, today) => quote.date <= lastOldDayOn(today);
 
 /** Quotes with the ids that everything below goes by. */
 export const withQuoteIds = (quotes) =>

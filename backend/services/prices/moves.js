@@ -1,10 +1,9 @@
 // An import step leaves a record of which prices it moved. A trigger fires the alerts from that,
 // so none is lost when an import is cut short, and the import does not wait for them.
-import { marketPrices } from '@haatbaat/domain/prices/board.js';
-import { FRESH_DAYS } from '@haatbaat/domain/prices/limits.js';
+import { lastOldDayOn, marketPrices } from '@haatbaat/domain/prices/board.js';
 import { packQuotes, unpackQuotes } from '@haatbaat/domain/prices/packing.js';
 import { seriesId } from '@haatbaat/domain/prices/series.js';
-import { addDays, indianDay } from '@haatbaat/domain/time.js';
+import { indianDay } from '@haatbaat/domain/time.js';
 import { FieldValue } from 'firebase-admin/firestore';
 import { readDistrict } from './read.js';
 
@@ -15,7 +14,7 @@ const datedId = (quote) => seriesId(quote) + quote.date;
  * news, so `moves` lists only the others. An old file moves nothing.
  */
 export function recordMoves({ db, now }, batch, districts) {
-  const lastOldDay = addDays(indianDay(now()), -FRESH_DAYS - 1);
+  const lastOldDay = lastOldDayOn(indianDay(now()));
   const [moves, allAfter] = [{}, {}];
   for (const { districtId, news, lastDay } of districts) {
     const fresh = news.filter(({ date }) => date > lastOldDay);
