@@ -99,8 +99,8 @@ async function judgeCode(context, input) {
   const { settings, now } = context;
   const { snapshot, state } = await readUnlocked(context, input.phone);
   const record = (fields) => setIfUnchanged(context.db.batch(), snapshot, fields).commit();
-  const isCopyOf = (judged) =>
-    judged && input.repeatSecret && timingSafeEqual(judged, hashRequest(settings, input));
+  const request = hashRequest(settings, input);
+  const isCopyOf = (judged) => judged && request && timingSafeEqual(judged, request);
 
   if (isCopyOf(state.spent?.request) && now() < state.spent.until)
     return { isRepeat: true, mustWait: input.signOutOthers && !isCopyOf(state.signedOutBy) };
@@ -110,7 +110,6 @@ async function judgeCode(context, input) {
   // Before the comparison, or a copy would be a free guess at a newer code.
   if (state.wrongRequests.some(isCopyOf)) throw new AppError('sign-in/code-incorrect');
 
-  const request = hashRequest(settings, input);
   const ended = { hash: null, wrongCodes: 0, wrongRequests: [] };
   if (timingSafeEqual(state.hash, hashCode(settings, input.phone, input.code))) {
     await record({ ...ended, spent: { request, until } });
