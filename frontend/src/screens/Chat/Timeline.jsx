@@ -1,8 +1,8 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, List, Loading } from '../../components/index.js';
 import { colors, shadows, space } from '../../constants/theme.js';
-import { useLatest } from '../../hooks/useLatest.js';
+import { useSteady } from '../../hooks/useLatest.js';
 import { useOnline } from '../../hooks/useNetwork.js';
 import { useT } from '../../i18n/language.js';
 import { CallRow } from '../Calls/CallRow.jsx';
@@ -25,15 +25,12 @@ export function Timeline({ ref, conversation, thread, onOptions }) {
   const t = useT();
   const [scrolledUp, setScrolledUp] = useState(false);
   const [paging] = useState(createPaging);
-  const shownEntries = useLatest(useDeferredValue(thread.entries));
+  const shownEntries = useDeferredValue(thread.entries);
 
-  const showMessage = useCallback(
-    (id) => {
-      const index = shownEntries.current.findIndex(({ key }) => key === id);
-      if (index >= 0) ref.current.scrollToIndex({ index, viewPosition: 0.5 });
-    },
-    [shownEntries, ref],
-  );
+  const showMessage = useSteady((id) => {
+    const index = shownEntries.findIndex(({ key }) => key === id);
+    if (index >= 0) ref.current.scrollToIndex({ index, viewPosition: 0.5 });
+  });
 
   function noteScroll({ nativeEvent: { contentOffset } }) {
     setScrolledUp(contentOffset.y > FAR_FROM_NEWEST);

@@ -1,10 +1,9 @@
 import { isDirect } from '@haatbaat/domain/chat/ids.js';
 import { linkTo } from '@haatbaat/domain/links.js';
 import { useLinkTo, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { Linking } from 'react-native';
 import { offer } from '../../components/offer.js';
-import { useLatest } from '../../hooks/useLatest.js';
+import { useSteady } from '../../hooks/useLatest.js';
 import { useT } from '../../i18n/language.js';
 import { fetchAttachment } from '../../services/chat/attachments.js';
 import {
@@ -82,7 +81,7 @@ export function useMessageOptions({ id: conversationId, membership, left }, { on
     ];
   }
 
-  const latest = useLatest((message) => {
+  return useSteady((message) => {
     const options = message.unsent
       ? [
           {
@@ -101,5 +100,4 @@ export function useMessageOptions({ id: conversationId, membership, left }, { on
         ];
     return offer(t('chat.messageOptions'), options);
   });
-  return useCallback((message) => latest.current(message), [latest]);
 }
